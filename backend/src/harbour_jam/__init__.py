@@ -1,0 +1,1 @@
+"""The Harbour Jam server."""

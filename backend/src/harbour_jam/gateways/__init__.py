@@ -1,0 +1,1 @@
+"""Interfaces to everything outside the process. Entry points choose the implementations."""
