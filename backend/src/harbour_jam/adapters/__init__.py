@@ -1,0 +1,1 @@
+"""Release implementations of the gateway protocols."""

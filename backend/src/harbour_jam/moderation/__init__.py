@@ -1,0 +1,1 @@
+"""Screening of text and images that other users can see."""
