@@ -21,7 +21,7 @@ module.exports = {
     {
       displayName: 'logic',
       rootDir: __dirname,
-      testEnvironment: 'node',
+      testEnvironment: '<rootDir>/dev/testing/nativeAddonEnvironment.js',
       testMatch: ['**/*.test.ts'],
       transform: { '\\.ts$': 'babel-jest' },
     },
