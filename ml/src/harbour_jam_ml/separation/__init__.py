@@ -1,0 +1,1 @@
+"""Four-stem music separation: training data, network, export and evaluation."""

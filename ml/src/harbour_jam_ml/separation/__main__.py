@@ -1,0 +1,75 @@
+"""Command line: python -m harbour_jam_ml.separation train|export|evaluate."""
+
+import logging
+from pathlib import Path
+from typing import Annotated
+
+import numpy as np
+import typer
+
+from harbour_jam_ml.separation.corpus import build_cache
+from harbour_jam_ml.separation.evaluation import evaluate_model
+from harbour_jam_ml.separation.graphs import export_pcm_encoder, export_separator
+from harbour_jam_ml.separation.spectrum import STEM_NAMES
+from harbour_jam_ml.separation.training import load_network, train_network
+
+CHECKPOINT_NAME = "checkpoint.pt"
+
+ExistingDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
+
+app = typer.Typer(add_completion=False, no_args_is_help=True)
+
+
+@app.command("train")
+def run_training(
+    corpus_directory: ExistingDirectory,
+    run_directory: Path,
+    soundfont: Annotated[Path, typer.Option(exists=True, help="A General MIDI soundfont.")],
+    drum_kit: Annotated[
+        list[Path] | None, typer.Option(exists=True, help="A single-kit soundfont. Repeatable.")
+    ] = None,
+    minutes: Annotated[float, typer.Option(min=0, help="Total duration, across resumes.")] = 96,
+    worker_count: Annotated[int, typer.Option(min=1)] = 2,
+) -> None:
+    """Train the network, resuming from the checkpoint in RUN_DIRECTORY if there is one."""
+    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
+    cache_directory, checkpoint_path = run_directory / "cache", run_directory / CHECKPOINT_NAME
+    if not checkpoint_path.exists():
+        build_cache(
+            corpus_directory=corpus_directory,
+            soundfont=soundfont,
+            drum_kits=drum_kit or [],
+            cache_directory=cache_directory,
+            worker_count=worker_count,
+        )
+    train_network(
+        cache_directory=cache_directory,
+        checkpoint_path=checkpoint_path,
+        duration_sec=minutes * 60,
+        worker_count=worker_count,
+    )
+
+
+@app.command("export")
+def export_graphs(run_directory: ExistingDirectory, output_directory: ExistingDirectory) -> None:
+    """Write separation.onnx and pcm.onnx to OUTPUT_DIRECTORY."""
+    network = load_network(run_directory / CHECKPOINT_NAME)
+    export_separator(network, output_directory / "separation.onnx")
+    export_pcm_encoder(output_directory / "pcm.onnx")
+
+
+@app.command("evaluate")
+def print_scores(
+    model_path: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
+    clips_directory: ExistingDirectory,
+) -> None:
+    """Print the SDR in dB of each stem in CLIPS_DIRECTORY/CLIP/STEM.flac."""
+    scores = evaluate_model(model_path, clips_directory)
+    scores["mean"] = list(np.nanmean(list(scores.values()), axis=0))
+    typer.echo(f"{'clip':28}" + "".join(f"{name:>8}" for name in (*STEM_NAMES, "mean")))
+    for name, sdrs in scores.items():
+        typer.echo(f"{name:28}" + "".join(f"{sdr:8.2f}" for sdr in (*sdrs, np.nanmean(sdrs))))
+
+
+if __name__ == "__main__":
+    app()

@@ -1,0 +1,134 @@
+"""Trains for a fixed wall-clock duration, resuming from the checkpoint if there is one."""
+
+import logging
+import time
+from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+from pathlib import Path
+from random import Random
+from statistics import fmean
+
+import torch
+from torch import Tensor, nn
+from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
+
+from harbour_jam_ml.separation.corpus import load_cache
+from harbour_jam_ml.separation.loss import compute_loss
+from harbour_jam_ml.separation.mixtures import draw_batch
+from harbour_jam_ml.separation.network import SeparationNetwork, extract_features
+from harbour_jam_ml.separation.optimizer import Muon
+from harbour_jam_ml.separation.spectrum import Spectrum
+
+logger = logging.getLogger(__name__)
+
+MUON_LEARNING_RATE = 0.01
+ADAMW_LEARNING_RATE = 0.002
+WARMUP_STEP_COUNT = 40
+DECAY_FRACTION = 0.75
+CHECKPOINT_INTERVAL_SEC = 60
+
+# Short crops give more mixtures per second; the last part of the run adapts to longer context.
+WORKER_FRAME_COUNT = 512
+SHORT_CROP_FRAME_COUNT = 128
+LONG_CROP_FRAME_COUNT = 256
+LONG_CROP_PROGRESS = 0.8
+
+
+class Trainer:
+    def __init__(self) -> None:
+        self.network = SeparationNetwork()
+        update_average = get_ema_multi_avg_fn(0.995)  # type: ignore[no-untyped-call]
+        self.average = AveragedModel(self.network, multi_avg_fn=update_average)
+        self.parameters = list(self.network.parameters())
+        matrices: list[Tensor] = []
+        others: list[Tensor] = []
+        for name, parameter in self.network.named_parameters():
+            is_hidden = not name.startswith(("band_embedding", "output_layer"))
+            (matrices if parameter.ndim > 1 and is_hidden else others).append(parameter)
+        self.optimizers = (
+            Muon(matrices, lr=MUON_LEARNING_RATE, weight_decay=0.05),
+            torch.optim.AdamW(others, lr=ADAMW_LEARNING_RATE, betas=(0.9, 0.98), fused=True),
+        )
+        self.step_count = 0
+        self.elapsed_sec = 0.0
+
+    def compute_gradients(
+        self, cache: dict[str, list[Spectrum]], frame_count: int, rng: Random
+    ) -> tuple[float, tuple[Tensor, ...]]:
+        torch.set_flush_denormal(True)
+        batch_size = WORKER_FRAME_COUNT // frame_count
+        batch = draw_batch(cache, batch_size=batch_size, frame_count=frame_count, rng=rng)
+        filters = self.network(extract_features(Spectrum(batch.low_bins, batch.high_covariance)))
+        loss = compute_loss(filters, batch)
+        return loss.item(), torch.autograd.grad(loss, self.parameters)
+
+    def apply_gradients(self, worker_gradients: list[tuple[Tensor, ...]], progress: float) -> None:
+        for index, parameter in enumerate(self.parameters):
+            stacked = torch.stack([gradients[index] for gradients in worker_gradients])
+            parameter.grad = stacked.mean(0).contiguous()
+        nn.utils.clip_grad_norm_(self.parameters, max_norm=5, error_if_nonfinite=True)
+        self.step_count += 1
+        scale = min(1, self.step_count / WARMUP_STEP_COUNT, (1 - progress) / DECAY_FRACTION)
+        for optimizer in self.optimizers:
+            optimizer.param_groups[0]["lr"] = optimizer.defaults["lr"] * scale
+            optimizer.step()
+        self.average.update_parameters(self.network)
+
+    def save_checkpoint(self, path: Path) -> None:
+        checkpoint = {
+            "network": self.network.state_dict(),
+            "average": self.average.state_dict(),
+            "optimizers": [optimizer.state_dict() for optimizer in self.optimizers],
+            "step_count": self.step_count,
+            "elapsed_sec": self.elapsed_sec,
+        }
+        temporary_path = path.with_suffix(".tmp")
+        torch.save(checkpoint, temporary_path)
+        temporary_path.replace(path)
+
+    def load_checkpoint(self, path: Path) -> None:
+        checkpoint = torch.load(path)
+        self.network.load_state_dict(checkpoint["network"])
+        self.average.load_state_dict(checkpoint["average"])
+        for optimizer, state in zip(self.optimizers, checkpoint["optimizers"], strict=True):
+            optimizer.load_state_dict(state)
+        self.step_count = checkpoint["step_count"]
+        self.elapsed_sec = checkpoint["elapsed_sec"]
+
+
+def load_network(checkpoint_path: Path) -> nn.Module:
+    """Return the network with the checkpoint's averaged weights."""
+    trainer = Trainer()
+    trainer.load_checkpoint(checkpoint_path)
+    return trainer.average.module.eval()
+
+
+def train_network(
+    *, cache_directory: Path, checkpoint_path: Path, duration_sec: float, worker_count: int
+) -> None:
+    # Threads that each compute a whole small batch scale better than threads within an operator.
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
+    torch.manual_seed(0)
+    cache = load_cache(cache_directory)
+    trainer = Trainer()
+    if checkpoint_path.exists():
+        trainer.load_checkpoint(checkpoint_path)
+    rngs = [Random(f"{trainer.step_count}/{index}") for index in range(worker_count)]
+    started_at = time.monotonic() - trainer.elapsed_sec
+
+    with ThreadPoolExecutor(worker_count) as executor:
+        while trainer.elapsed_sec < duration_sec:
+            checkpoint_sec = min(trainer.elapsed_sec + CHECKPOINT_INTERVAL_SEC, duration_sec)
+            losses: list[float] = []
+            while trainer.elapsed_sec < checkpoint_sec:
+                progress = trainer.elapsed_sec / duration_sec
+                is_long = progress > LONG_CROP_PROGRESS
+                frame_count = LONG_CROP_FRAME_COUNT if is_long else SHORT_CROP_FRAME_COUNT
+                compute_gradients = partial(trainer.compute_gradients, cache, frame_count)
+                results = list(executor.map(compute_gradients, rngs))
+                trainer.apply_gradients([gradients for _, gradients in results], progress)
+                losses.extend(loss for loss, _ in results)
+                trainer.elapsed_sec = time.monotonic() - started_at
+            trainer.save_checkpoint(checkpoint_path)
+            logger.info("step_count=%d loss=%.3f", trainer.step_count, fmean(losses))
