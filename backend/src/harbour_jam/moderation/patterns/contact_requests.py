@@ -19,14 +19,15 @@ _CONTACT_REQUEST = compile_alternatives(
     r"\bmy (?:phone |mobile |cell )?number(?: is\b|:)",
     r"\b(?:your|ur) (?:phone |mobile )?(?:number|no) ?(?:\?|pls|please)",
     # "Call me Ken" introduces a name.
-    r"\b(?:call|ring|phone) me(?: (?:on|at|back|directly|now|later|tonight|when|pls|please)\b|$)",
+    r"\b(?:call|ring|phone) me(?: (?:on|at|directly|instead)\b|$)",
     r"\b(?:text|sms|e-?mail) me (?:at|on|directly|instead)\b",
     r"\bgive me a (?:call|ring)\b",
     r"\b(?:talk|chat|contact me|continue|take this) (?:off|outside)(?: of)?(?: the| this)?[ -]"
     r"(?:app|platform)\b",
-    rf"{_CHINESE_DETAIL}(?:號?碼)? ?[係是]?(?:幾多|幾號|多少|咩(?!牌))",
+    # The number of a third party, such as a hotel, is not the recipient's.
+    rf"(?:^|[你您][哋們]?[個的嘅]?|老師|請問) ?{_CHINESE_DETAIL}(?:號?碼)? ?"
+    rf"(?:[係是]?(?:幾多|幾號|多少|咩(?!牌))|(?:{GIVE}|發|告訴)我)",
     rf"(?:留|{GIVE}|交換|發)[我你]?[一低]?[個下吓]?(?:[你我][個的嘅]?)? ?{_CHINESE_DETAIL}",
-    rf"{_CHINESE_DETAIL}碼? ?(?:{GIVE}|發|告訴)我",
     rf"打個?(?:電話)?{GIVE}我(?![聽睇看])|給我打個?電話|打我(?:電話|手機|手提)|\bcall ?我",
     r"冧[把巴]|手機號",
     # 抄牌 also means to receive a parking ticket.

@@ -64,7 +64,8 @@ _EXEMPT_PHRASE = compile_alternatives(
     r"\b(?:24|25|30|48|50|60|120|240|97|976) ?fps\b|\b(?:what|which|many) fps\b|\bfps game",
     r"\b(?:johnny|rosanne) cash\b|\bcash[ -](?:flow|back|prize|bar|member|award)\w*",
     # CASH is also the Composers and Authors Society of Hong Kong.
-    r"\b(?:member of|registered with) cash\b|\bcash ?(?:會員|金帆|流行曲)|現金(?:獎|券|流|回贈)",
+    r"\b(?:member of|registered with) cash\b|\bcash ?(?:會員|金帆|流行曲|音樂)",
+    r"現金(?:獎|券|流|回贈)",
     rf"(?:{_PLATFORM}|\b(?:they|it|system))(?: will| would| doesn'?t| didn'?t)? pay me\b",
     r"\bpay me (?:a visit|a compliment|no mind)\b",
     rf"(?:黑膠|唱[盤片]|摩打|引擎|風扇){_IN_CLAUSE}{{0,4}}轉數|(?:門票|張飛){_IN_CLAUSE}{{0,4}}過戶",
