@@ -1,0 +1,1 @@
+"""Demo data, dated relative to today. Every person, business and address is invented."""

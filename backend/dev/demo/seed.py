@@ -1,0 +1,20 @@
+from sqlalchemy.orm import Session, sessionmaker
+
+from dev.demo.bookings import seed_upcoming_bookings
+from dev.demo.history import seed_booking_history
+from dev.demo.providers import seed_providers
+from dev.demo.users import seed_clients
+from harbour_jam.gateways.container import Gateways
+
+SEED_STEPS = (
+    seed_clients,
+    seed_providers,
+    seed_booking_history,
+    seed_upcoming_bookings,
+)
+
+
+def seed_demo_data(session_factory: sessionmaker[Session], gateways: Gateways) -> None:
+    now = gateways.get_current_time()
+    for seed_step in SEED_STEPS:
+        seed_step(session_factory, gateways, now)

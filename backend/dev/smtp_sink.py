@@ -1,0 +1,21 @@
+"""A local SMTP server that prints each e-mail, sign-in codes included."""
+
+from email import message_from_bytes, policy
+from threading import Event
+
+from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP, Envelope, Session
+
+from dev.settings import DevSettings
+
+
+class PrintingHandler:
+    async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
+        message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
+        print(f"To {message['To']}: {message['Subject']}\n{message.get_content()}", flush=True)
+        return "250 OK"
+
+
+if __name__ == "__main__":
+    Controller(PrintingHandler(), hostname="127.0.0.1", port=DevSettings().smtp_port).start()
+    Event().wait()

@@ -1,0 +1,1 @@
+"""Assembles the HTTP API from the domain routers."""

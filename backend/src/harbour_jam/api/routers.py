@@ -1,0 +1,21 @@
+from harbour_jam.accounts.router import router as accounts_router
+from harbour_jam.api.configuration import router as configuration_router
+from harbour_jam.auth.router import router as auth_router
+from harbour_jam.availability.router import router as availability_router
+from harbour_jam.bookings.router import router as bookings_router
+from harbour_jam.discovery.router import router as discovery_router
+from harbour_jam.media.router import router as media_router
+from harbour_jam.payments.router import router as payments_router
+from harbour_jam.reviews.router import router as reviews_router
+
+ROUTERS = (
+    accounts_router,
+    auth_router,
+    availability_router,
+    bookings_router,
+    configuration_router,
+    discovery_router,
+    media_router,
+    payments_router,
+    reviews_router,
+)

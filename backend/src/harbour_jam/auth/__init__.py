@@ -1,0 +1,1 @@
+"""Sign-in codes, session tokens and the dependencies that identify a caller."""

@@ -1,0 +1,1 @@
+"""Opening hours, the slots that they produce, and the reservations that occupy them."""

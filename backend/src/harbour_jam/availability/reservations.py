@@ -1,0 +1,109 @@
+from collections.abc import Collection
+from dataclasses import replace
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from harbour_jam.availability.calendars import load_calendars
+from harbour_jam.availability.errors import SlotNotOfferedError, SlotTakenError
+from harbour_jam.availability.models import Reservation, ReservationKind
+from harbour_jam.availability.periods import Period
+from harbour_jam.availability.policy import BusyPeriod, Calendar, list_slot_starts
+from harbour_jam.core.database import acquire_advisory_lock
+from harbour_jam.core.hong_kong_time import get_local_date
+from harbour_jam.providers.models import Offering
+
+
+def lock_resource(session: Session, *, resource_id: UUID) -> None:
+    """Serialise changes to one calendar. Take this lock before any hold, booking or payment row.
+
+    The exclusion constraint alone knows nothing of buffers or expiry, and concurrent inserts
+    under it deadlock.
+    """
+    acquire_advisory_lock(session, key=f"resource:{resource_id}")
+
+
+def require_free_slot(
+    session: Session,
+    *,
+    offering: Offering,
+    period: Period,
+    viewer_id: UUID,
+    now: datetime,
+    ignored_reservation_ids: Collection[UUID] = (),
+) -> None:
+    """Raise unless the slot listing would show period to viewer_id."""
+    start_date = get_local_date(period.starts_at)
+    calendar = load_calendars(
+        session,
+        offerings=[offering],
+        first_date=start_date,
+        last_date=start_date,
+        viewer_id=viewer_id,
+        now=now,
+        ignored_reservation_ids=ignored_reservation_ids,
+    )[offering.id]
+    if _is_listed(calendar, period=period, now=now):
+        return
+    if _is_listed(replace(calendar, busy_periods=()), period=period, now=now):
+        raise SlotTakenError(resource_id=offering.resource_id, starts_at=period.starts_at)
+    raise SlotNotOfferedError(offering_id=offering.id, starts_at=period.starts_at)
+
+
+def hold_slot(
+    session: Session,
+    *,
+    offering: Offering,
+    period: Period,
+    holder_id: UUID,
+    expires_at: datetime,
+    now: datetime,
+) -> Reservation:
+    """Reserve a free slot until expires_at. The caller has locked the resource."""
+    require_free_slot(session, offering=offering, period=period, viewer_id=holder_id, now=now)
+    delete_replaceable_holds(session, offering=offering, period=period, user_id=holder_id, now=now)
+    reservation = Reservation(
+        resource_id=offering.resource_id,
+        kind=ReservationKind.HOLD,
+        starts_at=period.starts_at,
+        ends_at=period.ends_at,
+        buffer_min=offering.buffer_min,
+        holder_id=holder_id,
+        expires_at=expires_at,
+    )
+    session.add(reservation)
+    return reservation
+
+
+def convert_hold_to_booking(reservation: Reservation) -> None:
+    reservation.kind = ReservationKind.BOOKING
+    reservation.holder_id = None
+    reservation.expires_at = None
+
+
+def delete_replaceable_holds(
+    session: Session, *, offering: Offering, period: Period, user_id: UUID, now: datetime
+) -> None:
+    """Delete the holds that the listing ignored: expired ones, and user_id's own near period."""
+    holds = session.scalars(
+        select(Reservation).where(
+            Reservation.resource_id == offering.resource_id, Reservation.expires_at.is_not(None)
+        )
+    )
+    for hold in holds:
+        blocked_period = BusyPeriod(hold.starts_at, hold.ends_at, hold.buffer_min).add_buffer(
+            other_buffer_min=offering.buffer_min
+        )
+        is_expired = hold.expires_at is not None and hold.expires_at <= now
+        if is_expired or (hold.holder_id == user_id and blocked_period.overlaps_period(period)):
+            session.delete(hold)
+    session.flush()
+
+
+def _is_listed(calendar: Calendar, *, period: Period, now: datetime) -> bool:
+    start_date = get_local_date(period.starts_at)
+    return period.starts_at in list_slot_starts(
+        calendar, duration=period.duration, first_date=start_date, last_date=start_date, now=now
+    )

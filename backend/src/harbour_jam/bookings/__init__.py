@@ -1,0 +1,1 @@
+"""Checkout, and the bookings that it creates."""

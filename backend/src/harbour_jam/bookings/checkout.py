@@ -1,0 +1,163 @@
+"""Turns a hold into a booking. Every step can be repeated without a second authorisation."""
+
+from datetime import datetime
+from typing import NoReturn
+from uuid import UUID
+
+from sqlalchemy.orm import Session, sessionmaker
+
+from harbour_jam.availability.periods import Period
+from harbour_jam.availability.reservations import convert_hold_to_booking, require_free_slot
+from harbour_jam.bookings import holds
+from harbour_jam.bookings.charges import estimate_charge_plan, schedule_charge
+from harbour_jam.bookings.errors import AddressRequiredError, HoldExpiredError
+from harbour_jam.bookings.models import Booking, BookingStatus, Hold
+from harbour_jam.bookings.policy import calculate_request_deadline
+from harbour_jam.bookings.schemas import ConfirmRequest
+from harbour_jam.core.random_codes import generate_readable_code
+from harbour_jam.gateways.payments import PaymentGateway
+from harbour_jam.payments.models import AuthorizationState, Payment
+from harbour_jam.payments.service import create_payment, lock_payment, request_authorization
+from harbour_jam.payments.settlement import require_authorized, settle_payment
+from harbour_jam.payments.sources import PaymentSource, resolve_source
+from harbour_jam.providers.codes import LocationType
+
+
+def confirm_hold(
+    session_factory: sessionmaker[Session],
+    gateway: PaymentGateway,
+    *,
+    hold_id: UUID,
+    client_id: UUID,
+    request: ConfirmRequest,
+    now: datetime,
+) -> None:
+    """Return once a booking with id hold_id exists, whether this call or another saved it."""
+    with session_factory.begin() as session:
+        hold = holds.find_hold(session, hold_id=hold_id, client_id=client_id)
+    if hold and hold.expires_at > now and _is_bookable(hold):
+        _pay_for_hold(session_factory, gateway, hold=hold, request=request, now=now)
+    with session_factory.begin() as session:
+        if session.get(Booking, hold_id) is None:
+            _raise_lost_hold_error(session, hold_id=hold_id, hold=hold, now=now)
+
+
+def generate_reference() -> str:
+    return f"HJ-{generate_readable_code(length=4)}-{generate_readable_code(length=4)}"
+
+
+def _is_bookable(hold: Hold) -> bool:
+    offering = hold.offering
+    return hold.reservation is not None and offering.active and offering.provider.is_listed
+
+
+def _pay_for_hold(
+    session_factory: sessionmaker[Session],
+    gateway: PaymentGateway,
+    *,
+    hold: Hold,
+    request: ConfirmRequest,
+    now: datetime,
+) -> None:
+    if hold.offering.location_type is LocationType.CLIENT and not request.client_address:
+        raise AddressRequiredError(offering_id=hold.offering_id)
+    charge_plan = estimate_charge_plan(gateway, starts_at=hold.starts_at, now=now)
+    source = resolve_source(
+        session_factory,
+        gateway,
+        user_id=hold.client_id,
+        method=request.payment_method,
+        must_be_reusable=charge_plan.renew_authorization_at is not None,
+    )
+    with session_factory.begin() as session:
+        locked_hold = holds.lock_hold(session, hold=hold)
+        if locked_hold is None:
+            return
+        payment = _start_payment(session, hold=locked_hold, source=source, now=now)
+
+    payment = settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
+    require_authorized(payment.latest_authorization)
+
+    with session_factory.begin() as session:
+        # The hold may have been confirmed, released or taken over during the gateway call.
+        locked_hold = holds.lock_hold(session, hold=hold)
+        payment = lock_payment(session, payment_id=payment.id)
+        if locked_hold and _is_bookable(locked_hold):
+            _save_booking(session, hold=locked_hold, payment=payment, request=request, now=now)
+        elif locked_hold:
+            holds.release_hold(session, hold=locked_hold, now=now)
+    if payment.settle_at is not None:
+        settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
+
+
+def _start_payment(
+    session: Session, *, hold: Hold, source: PaymentSource, now: datetime
+) -> Payment:
+    """Request an authorisation, unless an earlier attempt is unresolved or has succeeded."""
+    if hold.payment_id:
+        payment = lock_payment(session, payment_id=hold.payment_id)
+        if payment.latest_authorization.state is not AuthorizationState.DECLINED:
+            return payment
+    else:
+        payment = create_payment(
+            session,
+            payer_id=hold.client_id,
+            payee_id=hold.offering.provider.user_id,
+            title=hold.offering.name,
+            now=now,
+        )
+        hold.payment = payment
+    request_authorization(
+        session, payment=payment, source=source, amount_hkd=hold.price_hkd, now=now
+    )
+    return payment
+
+
+def _save_booking(
+    session: Session, *, hold: Hold, payment: Payment, request: ConfirmRequest, now: datetime
+) -> None:
+    assert hold.reservation is not None
+    convert_hold_to_booking(hold.reservation)
+    offering = hold.offering
+    is_at_client = offering.location_type is LocationType.CLIENT
+    booking = Booking(
+        id=hold.id,
+        reference=generate_reference(),
+        client_id=hold.client_id,
+        provider_id=offering.provider_id,
+        offering_id=offering.id,
+        reservation=hold.reservation,
+        payment=payment,
+        status=BookingStatus.CONFIRMED if offering.instant_booking else BookingStatus.REQUESTED,
+        starts_at=hold.starts_at,
+        ends_at=hold.ends_at,
+        title=offering.name,
+        price_hkd=hold.price_hkd,
+        location_type=offering.location_type,
+        note=request.note,
+        client_address=request.client_address if is_at_client else "",
+        created_at=now,
+    )
+    if booking.status is BookingStatus.CONFIRMED:
+        schedule_charge(booking, now=now)
+    else:
+        booking.request_expires_at = calculate_request_deadline(
+            starts_at=booking.starts_at, requested_at=now
+        )
+    session.add(booking)
+    session.delete(hold)
+
+
+def _raise_lost_hold_error(
+    session: Session, *, hold_id: UUID, hold: Hold | None, now: datetime
+) -> NoReturn:
+    """Raise SlotTakenError if someone else has the slot, and HoldExpiredError if it is free."""
+    if hold is not None:
+        require_free_slot(
+            session,
+            offering=hold.offering,
+            period=Period(hold.starts_at, hold.ends_at),
+            viewer_id=hold.client_id,
+            now=now,
+        )
+    raise HoldExpiredError(hold_id=hold_id)

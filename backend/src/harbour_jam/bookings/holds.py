@@ -1,0 +1,102 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, joinedload
+
+from harbour_jam.availability.periods import Period
+from harbour_jam.availability.reservations import hold_slot, lock_resource
+from harbour_jam.bookings.errors import SelfBookingError, TooManyHoldsError
+from harbour_jam.bookings.models import Hold
+from harbour_jam.bookings.policy import HOLD_DURATION, MAX_HOLD_COUNT
+from harbour_jam.core.database import acquire_advisory_lock
+from harbour_jam.payments.service import lock_payment, set_target
+from harbour_jam.providers.models import Offering
+from harbour_jam.providers.policy import calculate_price_hkd, resolve_duration
+from harbour_jam.providers.service import get_bookable_offering
+
+
+def create_hold(
+    session: Session,
+    *,
+    client_id: UUID,
+    offering_id: UUID,
+    starts_at: datetime,
+    hours: int | None,
+    now: datetime,
+) -> Hold:
+    """Hold a slot, or return the client's live hold on the same slot with its first expiry."""
+    offering = get_bookable_offering(session, offering_id=offering_id)
+    if offering.provider.user_id == client_id:
+        raise SelfBookingError(offering_id=offering_id)
+    period = Period(starts_at, starts_at + resolve_duration(offering, hours=hours))
+
+    acquire_advisory_lock(session, key=f"holds:{client_id}")
+    lock_resource(session, resource_id=offering.resource_id)
+    for hold in _list_live_holds(session, client_id=client_id, now=now):
+        if hold.offering_id == offering_id and Period(hold.starts_at, hold.ends_at) == period:
+            return hold
+
+    expires_at = now + HOLD_DURATION
+    reservation = hold_slot(
+        session,
+        offering=offering,
+        period=period,
+        holder_id=client_id,
+        expires_at=expires_at,
+        now=now,
+    )
+    # Counted after hold_slot, which replaces the client's own overlapping holds.
+    if len(_list_live_holds(session, client_id=client_id, now=now)) >= MAX_HOLD_COUNT:
+        raise TooManyHoldsError(max_hold_count=MAX_HOLD_COUNT)
+    hold = Hold(
+        client_id=client_id,
+        offering=offering,
+        reservation=reservation,
+        starts_at=period.starts_at,
+        ends_at=period.ends_at,
+        price_hkd=calculate_price_hkd(offering, duration=period.duration),
+        expires_at=expires_at,
+    )
+    session.add(hold)
+    session.flush()
+    return hold
+
+
+def find_hold(session: Session, *, hold_id: UUID, client_id: UUID) -> Hold | None:
+    return session.scalar(
+        select(Hold)
+        .where(Hold.id == hold_id, Hold.client_id == client_id)
+        .options(
+            joinedload(Hold.offering).joinedload(Offering.provider), joinedload(Hold.reservation)
+        )
+        .execution_options(populate_existing=True)
+    )
+
+
+def lock_hold(session: Session, *, hold: Hold) -> Hold | None:
+    """Lock the resource of hold and read the hold again. None means that it has been removed."""
+    lock_resource(session, resource_id=hold.offering.resource_id)
+    return find_hold(session, hold_id=hold.id, client_id=hold.client_id)
+
+
+def release_hold(session: Session, *, hold: Hold, now: datetime) -> None:
+    """Free the slot, and have settlement void whatever a confirmation attempt authorised."""
+    locked_hold = lock_hold(session, hold=hold)
+    if locked_hold is None:
+        return
+    if locked_hold.payment_id:
+        set_target(lock_payment(session, payment_id=locked_hold.payment_id), target_hkd=0, now=now)
+    if locked_hold.reservation:
+        session.delete(locked_hold.reservation)
+    session.delete(locked_hold)
+
+
+def _list_live_holds(session: Session, *, client_id: UUID, now: datetime) -> list[Hold]:
+    return list(
+        session.scalars(
+            select(Hold).where(
+                Hold.client_id == client_id, Hold.expires_at > now, Hold.reservation_id.is_not(None)
+            )
+        )
+    )

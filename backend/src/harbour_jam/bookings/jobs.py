@@ -1,0 +1,20 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, joinedload, sessionmaker
+
+from harbour_jam.bookings.holds import release_hold
+from harbour_jam.bookings.models import Hold
+from harbour_jam.gateways.container import Gateways
+
+
+def release_expired_holds(
+    session_factory: sessionmaker[Session], gateways: Gateways, now: datetime
+) -> None:
+    with session_factory.begin() as session:
+        expired_holds = session.scalars(
+            select(Hold).where(Hold.expires_at <= now).options(joinedload(Hold.offering))
+        ).all()
+    for hold in expired_holds:
+        with session_factory.begin() as session:
+            release_hold(session, hold=hold, now=now)

@@ -1,0 +1,1 @@
+"""Building blocks that every domain uses: settings, database, errors and validated types."""

@@ -1,0 +1,1 @@
+"""Read-only search and public profiles."""

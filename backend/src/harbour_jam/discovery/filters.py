@@ -1,0 +1,79 @@
+"""Translates a search into SQL. The date filter is applied afterwards, in search.py."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func, select
+
+from harbour_jam.discovery.schemas import SearchQuery, SearchSort
+from harbour_jam.providers.codes import MusicianCategory, RoomType
+from harbour_jam.providers.models import Offering, Provider
+from harbour_jam.providers.search_terms import parse_search_terms
+
+# Ranking adds these imaginary reviews, so that one 5-star review does not outrank fifty at 4.9.
+PRIOR_REVIEW_COUNT = 5
+PRIOR_RATING = 4.0
+
+
+def build_offering_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
+    """Return the conditions that one and the same offering must meet."""
+    conditions: list[ColumnElement[bool]] = [Offering.active.expression]
+    if isinstance(query.category, RoomType):
+        conditions.append(Offering.__table__.c.room_type == query.category)
+    if query.min_price_hkd is not None:
+        conditions.append(Offering.price_hkd >= query.min_price_hkd)
+    if query.max_price_hkd is not None:
+        conditions.append(Offering.price_hkd <= query.max_price_hkd)
+    return conditions
+
+
+def select_provider_ids(query: SearchQuery) -> Select[UUID]:
+    """Select the ids of the matching providers, in the order of query.sort."""
+    matching_offerings = select(Offering.id).where(
+        Offering.provider_id == Provider.id, *build_offering_conditions(query)
+    )
+    from_price = matching_offerings.with_only_columns(func.min(Offering.price_hkd))
+    return (
+        select(Provider.id)
+        .where(*_build_provider_conditions(query), matching_offerings.exists())
+        .order_by(_build_ordering(query.sort, from_price.scalar_subquery()), Provider.id)
+    )
+
+
+def _build_provider_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
+    conditions = [Provider.is_listed.expression, *_build_text_conditions(query.text)]
+    if query.kind:
+        conditions.append(Provider.kind == query.kind)
+    if query.district:
+        conditions.append(Provider.district.in_(query.district))
+    if isinstance(query.category, MusicianCategory):
+        conditions.append(Provider.categories.contains([query.category]))
+    return conditions
+
+
+def _build_text_conditions(text: str) -> list[ColumnElement[bool]]:
+    terms = parse_search_terms(text)
+    conditions = [
+        Provider.search_text.contains(word, autoescape=True) for word in terms.other_words
+    ]
+    if terms.concepts:
+        conditions.append(Provider.search_concepts.contains(sorted(terms.concepts)))
+    for place_name, districts in terms.districts_by_place_name.items():
+        # A place name can also be a provider's name, as Jordan is.
+        is_named_so = Provider.search_name.contains(place_name, autoescape=True)
+        conditions.append(Provider.district.in_(districts) | is_named_so)
+    return conditions
+
+
+def _build_ordering(sort: SearchSort, from_price: ColumnElement[int]) -> ColumnElement[Any]:
+    match sort:
+        case SearchSort.RATING:
+            star_total = Provider.rating_avg * Provider.rating_count
+            weighted_total = star_total + PRIOR_RATING * PRIOR_REVIEW_COUNT
+            return (weighted_total / (Provider.rating_count + PRIOR_REVIEW_COUNT)).desc()
+        case SearchSort.REVIEW_COUNT:
+            return Provider.rating_count.desc()
+        case SearchSort.PRICE_ASCENDING:
+            return from_price.asc()
+        case SearchSort.PRICE_DESCENDING:
+            return from_price.desc()

@@ -1,0 +1,153 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from harbour_jam.availability.next_slots import find_next_starts
+from harbour_jam.availability.policy import MAX_LEAD_TIME
+from harbour_jam.core.hong_kong_time import get_local_date
+from harbour_jam.discovery.filters import build_offering_conditions, select_provider_ids
+from harbour_jam.discovery.responses import build_provider_card
+from harbour_jam.discovery.schemas import SearchQuery, SearchResponse
+from harbour_jam.providers.models import Offering, Provider
+
+# Calendars are checked in batches until the page is full, so the cost follows the page size.
+DATE_FILTER_BATCH_SIZE = 40
+# Most providers are free within the first horizon, so few need the second.
+NEXT_START_HORIZONS = (timedelta(days=6), timedelta(days=60))
+
+
+@dataclass(kw_only=True)
+class Match:
+    provider_id: UUID
+    offerings: list[Offering]
+    next_starts: list[datetime] = field(default_factory=list)
+
+
+@dataclass(frozen=True, kw_only=True)
+class MatchPage:
+    matches: list[Match]
+    total_count: int
+    is_total_exact: bool = True
+
+
+def search_providers(
+    session: Session, *, query: SearchQuery, viewer_id: UUID, now: datetime
+) -> SearchResponse:
+    if query.date is None:
+        page = _find_matches(session, query=query, viewer_id=viewer_id, now=now)
+    else:
+        page = _find_free_matches(
+            session, query=query, free_date=query.date, viewer_id=viewer_id, now=now
+        )
+    provider_ids = [match.provider_id for match in page.matches]
+    providers = {
+        provider.id: provider
+        for provider in session.scalars(select(Provider).where(Provider.id.in_(provider_ids)))
+    }
+    next_offset = query.offset + query.limit
+    return SearchResponse(
+        items=[
+            build_provider_card(
+                providers[match.provider_id], offerings=match.offerings, starts=match.next_starts
+            )
+            for match in page.matches
+        ],
+        next_offset=next_offset if next_offset < page.total_count else None,
+        total_count=page.total_count,
+        is_total_exact=page.is_total_exact,
+    )
+
+
+def _find_matches(
+    session: Session, *, query: SearchQuery, viewer_id: UUID, now: datetime
+) -> MatchPage:
+    id_query = select_provider_ids(query)
+    provider_ids = session.scalars(id_query.offset(query.offset).limit(query.limit)).all()
+    matches = _load_matches(session, query=query, provider_ids=provider_ids)
+    today = get_local_date(now)
+    for horizon in NEXT_START_HORIZONS:
+        _fill_next_starts(
+            session,
+            matches=[match for match in matches if not match.next_starts],
+            first_date=today,
+            last_date=today + horizon,
+            viewer_id=viewer_id,
+            now=now,
+        )
+    count_query = select(func.count()).select_from(id_query.order_by(None).subquery())
+    return MatchPage(matches=matches, total_count=session.scalars(count_query).one())
+
+
+def _find_free_matches(
+    session: Session, *, query: SearchQuery, free_date: date, viewer_id: UUID, now: datetime
+) -> MatchPage:
+    if not get_local_date(now) <= free_date <= get_local_date(now + MAX_LEAD_TIME):
+        return MatchPage(matches=[], total_count=0)
+    unchecked_ids = session.scalars(select_provider_ids(query)).all()
+    page_end = query.offset + query.limit
+    free_matches: list[Match] = []
+    while unchecked_ids and len(free_matches) <= page_end:
+        batch_ids = unchecked_ids[:DATE_FILTER_BATCH_SIZE]
+        unchecked_ids = unchecked_ids[DATE_FILTER_BATCH_SIZE:]
+        matches = _load_matches(session, query=query, provider_ids=batch_ids)
+        _fill_next_starts(
+            session,
+            matches=matches,
+            first_date=free_date,
+            last_date=free_date,
+            viewer_id=viewer_id,
+            now=now,
+        )
+        free_matches += [match for match in matches if match.next_starts]
+    return MatchPage(
+        matches=free_matches[query.offset : page_end],
+        total_count=len(free_matches),
+        is_total_exact=not unchecked_ids,
+    )
+
+
+def _load_matches(
+    session: Session, *, query: SearchQuery, provider_ids: Sequence[UUID]
+) -> list[Match]:
+    offerings = defaultdict(list)
+    for offering in session.scalars(
+        select(Offering).where(
+            Offering.provider_id.in_(provider_ids), *build_offering_conditions(query)
+        )
+    ):
+        offerings[offering.provider_id].append(offering)
+    return [
+        Match(provider_id=provider_id, offerings=offerings[provider_id])
+        for provider_id in provider_ids
+        if provider_id in offerings
+    ]
+
+
+def _fill_next_starts(
+    session: Session,
+    *,
+    matches: Sequence[Match],
+    first_date: date,
+    last_date: date,
+    viewer_id: UUID,
+    now: datetime,
+) -> None:
+    if not matches:
+        return
+    starts = find_next_starts(
+        session,
+        offerings=[offering for match in matches for offering in match.offerings],
+        first_date=first_date,
+        last_date=last_date,
+        viewer_id=viewer_id,
+        now=now,
+    )
+    for match in matches:
+        match.next_starts = sorted(
+            {start for offering in match.offerings for start in starts.get(offering.id, [])}
+        )

@@ -1,0 +1,7 @@
+"""Run with `uvicorn harbour_jam.entrypoints.api:app`."""
+
+from harbour_jam.api.factory import create_api
+from harbour_jam.core.settings import Settings
+from harbour_jam.entrypoints.gateways import create_release_gateways
+
+app = create_api(Settings(), create_release_gateways())

@@ -1,0 +1,7 @@
+"""Run with `celery --app harbour_jam.entrypoints.worker worker`, and once with `beat`."""
+
+from harbour_jam.core.settings import Settings
+from harbour_jam.entrypoints.gateways import create_release_gateways
+from harbour_jam.worker.factory import create_worker
+
+app = create_worker(Settings(), create_release_gateways())

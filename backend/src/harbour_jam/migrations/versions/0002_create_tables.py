@@ -1,0 +1,596 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_auth_id"), "auth_sessions", ["auth_id"], unique=False)
+    op.create_index(op.f("ix_auth_sessions_email"), "auth_sessions", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_client_address"), "sign_in_codes", ["client_address"], unique=False
+    )
+    op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "client",
+                "musician",
+                "venue",
+                "admin",
+                name="userrole",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("active", "suspended", name="userstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "zh-Hant", "zh-Hans", name="locale", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
+    )
+    op.create_table(
+        "media_images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_images_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_images")),
+    )
+    op.create_index(op.f("ix_media_images_owner_id"), "media_images", ["owner_id"], unique=False)
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=False),
+        sa.Column("payee_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("target_hkd", sa.Integer(), nullable=True),
+        sa.Column("settle_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("payable_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["payee_id"], ["users.id"], name=op.f("fk_payments_payee_id")),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_payee_id"), "payments", ["payee_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_payer_id_created_at"),
+        "payments",
+        ["payer_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_settle_at"),
+        "payments",
+        ["settle_at"],
+        unique=False,
+        postgresql_where=sa.text("settle_at IS NOT NULL"),
+    )
+    op.create_table(
+        "providers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("musician", "venue", name="providerkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("instruments", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("experience_years", sa.Integer(), nullable=True),
+        sa.Column(
+            "district",
+            sa.Enum(
+                "central_western",
+                "wan_chai",
+                "eastern",
+                "southern",
+                "yau_tsim_mong",
+                "sham_shui_po",
+                "kowloon_city",
+                "wong_tai_sin",
+                "kwun_tong",
+                "kwai_tsing",
+                "tsuen_wan",
+                "tuen_mun",
+                "yuen_long",
+                "north",
+                "tai_po",
+                "sha_tin",
+                "sai_kung",
+                "islands",
+                name="district",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("rating_avg", sa.Double(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_concepts", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_providers_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_providers")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_providers_user_id")),
+    )
+    op.create_index(
+        op.f("ix_providers_kind_district"), "providers", ["kind", "district"], unique=False
+    )
+    op.create_index(
+        op.f("ix_providers_search_concepts"),
+        "providers",
+        ["search_concepts"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hold",
+                "booking",
+                "time_block",
+                "event",
+                name="reservationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "period",
+            postgresql.TSTZRANGE(),
+            sa.Computed("tstzrange(starts_at, ends_at)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("buffer_min", sa.Integer(), nullable=True),
+        sa.Column("holder_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("resource_id"), "="),
+            (sa.column("period"), "&&"),
+            using="gist",
+            name="ex_reservations_overlap",
+        ),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_reservations_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["holder_id"], ["users.id"], name=op.f("fk_reservations_holder_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+    )
+    op.create_index(
+        op.f("ix_reservations_resource_id_expires_at"),
+        "reservations",
+        ["resource_id", "expires_at"],
+        unique=False,
+        postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_table(
+        "saved_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("processor_card_id", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("last4", sa.Text(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_cards_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_cards")),
+        sa.UniqueConstraint("processor_card_id", name=op.f("uq_saved_cards_processor_card_id")),
+    )
+    op.create_index(op.f("ix_saved_cards_user_id"), "saved_cards", ["user_id"], unique=False)
+    op.create_table(
+        "authorizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "declined",
+                "authorized",
+                "captured",
+                "voided",
+                name="authorizationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_hkd", sa.Integer(), nullable=False),
+        sa.Column("captured_hkd", sa.Integer(), nullable=False),
+        sa.Column("refunded_hkd", sa.Integer(), nullable=False),
+        sa.Column("source_reference", sa.Text(), nullable=False),
+        sa.Column("is_source_reusable", sa.Boolean(), nullable=False),
+        sa.Column("card_brand", sa.Text(), nullable=True),
+        sa.Column("card_last4", sa.Text(), nullable=True),
+        sa.Column("processor_id", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "0 <= refunded_hkd AND refunded_hkd <= captured_hkd AND captured_hkd <= amount_hkd",
+            name=op.f("ck_authorizations_amounts"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_authorizations_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_authorizations")),
+    )
+    op.create_index(
+        op.f("ix_authorizations_payment_id"), "authorizations", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "offerings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("service", "room", name="offeringkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column(
+            "location_type",
+            sa.Enum(
+                "provider", "client", "online", name="locationtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("access_instructions", sa.Text(), nullable=False),
+        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("instant_booking", sa.Boolean(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=True),
+        sa.Column(
+            "room_type",
+            sa.Enum(
+                "band",
+                "drum",
+                "recording",
+                "rehearsal",
+                "livehouse",
+                "cafe",
+                name="roomtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("capacity", sa.Integer(), nullable=True),
+        sa.Column("amenities", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("min_hours", sa.Integer(), nullable=True),
+        sa.Column("max_hours", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_offerings_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offerings")),
+    )
+    op.create_index(op.f("ix_offerings_provider_id"), "offerings", ["provider_id"], unique=False)
+    op.create_table(
+        "availability_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.Column("slot_min", sa.Integer(), nullable=False),
+        sa.CheckConstraint("slot_min > 0", name=op.f("ck_availability_rules_slot_min")),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_availability_rules_weekday")),
+        sa.ForeignKeyConstraint(
+            ["offering_id"],
+            ["offerings.id"],
+            name=op.f("fk_availability_rules_offering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability_rules")),
+    )
+    op.create_index(
+        op.f("ix_availability_rules_offering_id"),
+        "availability_rules",
+        ["offering_id"],
+        unique=False,
+    )
+    op.create_table(
+        "blackouts",
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["offering_id"],
+            ["offerings.id"],
+            name=op.f("fk_blackouts_offering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("offering_id", "date", name=op.f("pk_blackouts")),
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "declined",
+                "cancelled",
+                "completed",
+                "refunded",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column(
+            "location_type",
+            sa.Enum(
+                "provider", "client", "online", name="locationtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renew_authorization_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("capture_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_bookings_client_id")),
+        sa.ForeignKeyConstraint(
+            ["offering_id"], ["offerings.id"], name=op.f("fk_bookings_offering_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_bookings_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_bookings_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_bookings_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_bookings_payment_id")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_bookings_reservation_id")),
+    )
+    op.create_index(
+        op.f("ix_bookings_client_id_starts_at"),
+        "bookings",
+        ["client_id", "starts_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_offering_id"), "bookings", ["offering_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_provider_id_starts_at"),
+        "bookings",
+        ["provider_id", "starts_at"],
+        unique=False,
+    )
+    op.create_table(
+        "gateway_operations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("authorization_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "authorize",
+                "capture",
+                "void",
+                "refund",
+                name="operationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_hkd", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "declined",
+                name="operationstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["authorization_id"],
+            ["authorizations.id"],
+            name=op.f("fk_gateway_operations_authorization_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_gateway_operations_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gateway_operations")),
+    )
+    op.create_index(
+        op.f("ix_gateway_operations_payment_id"), "gateway_operations", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "holds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_holds_client_id")),
+        sa.ForeignKeyConstraint(
+            ["offering_id"], ["offerings.id"], name=op.f("fk_holds_offering_id")
+        ),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_holds_payment_id")),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_holds_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_holds")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_holds_reservation_id")),
+    )
+    op.create_index(op.f("ix_holds_client_id"), "holds", ["client_id"], unique=False)
+    op.create_index(op.f("ix_holds_expires_at"), "holds", ["expires_at"], unique=False)
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("operation_id", sa.Uuid(), nullable=False),
+        sa.Column("payee_id", sa.Uuid(), nullable=False),
+        sa.Column("gross_hkd", sa.Integer(), nullable=False),
+        sa.Column("fee_hkd", sa.Integer(), nullable=False),
+        sa.Column("net_hkd", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "gross_hkd = fee_hkd + net_hkd", name=op.f("ck_ledger_entries_balanced")
+        ),
+        sa.ForeignKeyConstraint(
+            ["operation_id"], ["gateway_operations.id"], name=op.f("fk_ledger_entries_operation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payee_id"], ["users.id"], name=op.f("fk_ledger_entries_payee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_ledger_entries_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint("operation_id", name=op.f("uq_ledger_entries_operation_id")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_payee_id_created_at"),
+        "ledger_entries",
+        ["payee_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_payment_id"), "ledger_entries", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("reply", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_reviews_stars")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reviews_author_id")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reviews_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_reviews_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_reviews_booking_id")),
+    )
+    op.create_index(op.f("ix_reviews_author_id"), "reviews", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_reviews_provider_id_created_at"),
+        "reviews",
+        ["provider_id", "created_at"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("reviews")
+    op.drop_table("ledger_entries")
+    op.drop_table("holds")
+    op.drop_table("gateway_operations")
+    op.drop_table("bookings")
+    op.drop_table("blackouts")
+    op.drop_table("availability_rules")
+    op.drop_table("offerings")
+    op.drop_table("authorizations")
+    op.drop_table("saved_cards")
+    op.drop_table("reservations")
+    op.drop_table("providers")
+    op.drop_table("payments")
+    op.drop_table("media_images")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_table("auth_sessions")

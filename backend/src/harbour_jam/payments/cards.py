@@ -1,0 +1,69 @@
+from collections.abc import Sequence
+from datetime import datetime
+from hashlib import sha256
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from harbour_jam.core.database import acquire_advisory_lock
+from harbour_jam.core.errors import NotFoundError
+from harbour_jam.core.pagination import PageRequest
+from harbour_jam.gateways.payments import (
+    GatewayDeclinedError,
+    GatewayTimeoutError,
+    PaymentGateway,
+    ProcessorCard,
+)
+from harbour_jam.payments.errors import PaymentDeclinedError, PaymentPendingError
+from harbour_jam.payments.models import SavedCard
+
+
+def exchange_token(gateway: PaymentGateway, *, user_id: UUID, token: str) -> ProcessorCard:
+    """Exchange a single-use token for a reusable card. A retry returns the same card."""
+    idempotency_key = sha256(f"{user_id}:{token}".encode()).hexdigest()
+    try:
+        return gateway.save_card(token=token, idempotency_key=idempotency_key)
+    except GatewayDeclinedError as error:
+        raise PaymentDeclinedError from error
+    except GatewayTimeoutError as error:
+        raise PaymentPendingError from error
+
+
+def add_card(
+    session: Session, *, user_id: UUID, processor_card: ProcessorCard, now: datetime
+) -> SavedCard:
+    """Store processor_card once. A user's first card becomes the default."""
+    acquire_advisory_lock(session, key=f"cards:{user_id}")
+    existing_cards = session.scalars(select(SavedCard).where(SavedCard.user_id == user_id)).all()
+    for card in existing_cards:
+        if card.processor_card_id == processor_card.id:
+            return card
+    card = SavedCard(
+        user_id=user_id,
+        processor_card_id=processor_card.id,
+        brand=processor_card.brand,
+        last4=processor_card.last4,
+        is_default=not existing_cards,
+        created_at=now,
+    )
+    session.add(card)
+    session.flush()
+    return card
+
+
+def get_card(session: Session, *, card_id: UUID, user_id: UUID) -> SavedCard:
+    card = session.get(SavedCard, card_id)
+    if card is None or card.user_id != user_id:
+        raise NotFoundError(entity_name="card", entity_id=card_id)
+    return card
+
+
+def list_cards(session: Session, *, user_id: UUID, page: PageRequest) -> Sequence[SavedCard]:
+    return session.scalars(
+        select(SavedCard)
+        .where(SavedCard.user_id == user_id)
+        .order_by(SavedCard.is_default.desc(), SavedCard.created_at, SavedCard.id)
+        .offset(page.offset)
+        .limit(page.fetch_limit)
+    ).all()

@@ -1,0 +1,67 @@
+"""Records the intended state of a payment. settlement.py makes the gateway calls."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, selectinload
+
+from harbour_jam.payments.models import Authorization, AuthorizationState, OperationKind, Payment
+from harbour_jam.payments.operations import add_operation
+from harbour_jam.payments.sources import PaymentSource
+
+
+def create_payment(
+    session: Session, *, payer_id: UUID, payee_id: UUID, title: str, now: datetime
+) -> Payment:
+    payment = Payment(
+        id=uuid4(),
+        payer_id=payer_id,
+        payee_id=payee_id,
+        title=title,
+        created_at=now,
+        authorizations=[],
+    )
+    session.add(payment)
+    return payment
+
+
+def lock_payment(session: Session, *, payment_id: UUID) -> Payment:
+    return session.scalars(
+        select(Payment)
+        .where(Payment.id == payment_id)
+        .options(selectinload(Payment.authorizations))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    ).one()
+
+
+def request_authorization(
+    session: Session, *, payment: Payment, source: PaymentSource, amount_hkd: int, now: datetime
+) -> Authorization:
+    authorization = Authorization(
+        state=AuthorizationState.PENDING,
+        amount_hkd=amount_hkd,
+        captured_hkd=0,
+        refunded_hkd=0,
+        source_reference=source.reference,
+        is_source_reusable=source.is_reusable,
+        card_brand=source.card_brand,
+        card_last4=source.card_last4,
+        created_at=now,
+    )
+    payment.authorizations.append(authorization)
+    add_operation(
+        session,
+        authorization=authorization,
+        kind=OperationKind.AUTHORIZE,
+        amount_hkd=amount_hkd,
+        now=now,
+    )
+    return authorization
+
+
+def set_target(payment: Payment, *, target_hkd: int, now: datetime) -> None:
+    """Have settlement capture, void or refund until the payer has paid exactly target_hkd."""
+    payment.target_hkd = target_hkd
+    payment.settle_at = now

@@ -1,0 +1,117 @@
+"""Moves a payment to its target, one stored gateway operation at a time."""
+
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session, joinedload, sessionmaker
+
+from harbour_jam.gateways.payments import PaymentGateway
+from harbour_jam.payments.errors import PaymentDeclinedError, PaymentPendingError
+from harbour_jam.payments.models import (
+    Authorization,
+    AuthorizationState,
+    GatewayOperation,
+    OperationKind,
+    OperationState,
+    Payment,
+)
+from harbour_jam.payments.operations import add_operation, record_result, send_operation
+from harbour_jam.payments.policy import calculate_retry_delay
+from harbour_jam.payments.service import lock_payment
+
+
+class PlannedOperation(NamedTuple):
+    kind: OperationKind
+    authorization: Authorization
+    amount_hkd: int
+
+
+def settle_payment(
+    session_factory: sessionmaker[Session],
+    gateway: PaymentGateway,
+    *,
+    payment_id: UUID,
+    now: datetime,
+) -> Payment:
+    """Run operations until the payment is settled or one fails, and return the payment.
+
+    Concurrent calls are safe: they send the same pending operation under the same idempotency
+    key, and only the first records its result.
+    """
+    with session_factory.begin() as session:
+        payment = lock_payment(session, payment_id=payment_id)
+        operation = _prepare_next_operation(session, payment=payment, now=now)
+    while operation is not None:
+        result = send_operation(gateway, operation)
+        with session_factory.begin() as session:
+            payment = lock_payment(session, payment_id=payment_id)
+            operation = session.get_one(GatewayOperation, operation.id)
+            is_unrecorded = operation.state is OperationState.PENDING
+            if is_unrecorded and result.state is not OperationState.PENDING:
+                record_result(session, operation=operation, result=result, now=now)
+            if _needs_retry(operation):
+                payment.failure_count += 1
+                payment.settle_at = now + calculate_retry_delay(failure_count=payment.failure_count)
+                break
+            payment.failure_count = 0
+            operation = _prepare_next_operation(session, payment=payment, now=now)
+    return payment
+
+
+def require_authorized(authorization: Authorization) -> None:
+    if authorization.state is AuthorizationState.PENDING:
+        raise PaymentPendingError
+    if authorization.state is AuthorizationState.DECLINED:
+        raise PaymentDeclinedError
+
+
+def _needs_retry(operation: GatewayOperation) -> bool:
+    if operation.state is OperationState.DECLINED:
+        # A declined authorisation is final: the payer must choose another payment method.
+        return operation.kind is not OperationKind.AUTHORIZE
+    return operation.state is OperationState.PENDING
+
+
+def _prepare_next_operation(
+    session: Session, *, payment: Payment, now: datetime
+) -> GatewayOperation | None:
+    pending_operation = session.scalar(
+        select(GatewayOperation)
+        .where(
+            GatewayOperation.payment_id == payment.id,
+            GatewayOperation.state == OperationState.PENDING,
+        )
+        .options(joinedload(GatewayOperation.authorization))
+        .order_by(GatewayOperation.sequence_number)
+    )
+    if pending_operation:
+        return pending_operation
+    plan = _plan_operation(payment)
+    if plan is None:
+        payment.settle_at = None
+        return None
+    return add_operation(
+        session,
+        authorization=plan.authorization,
+        kind=plan.kind,
+        amount_hkd=plan.amount_hkd,
+        now=now,
+    )
+
+
+def _plan_operation(payment: Payment) -> PlannedOperation | None:
+    if payment.target_hkd is None:
+        return None
+    shortfall_hkd = payment.target_hkd - payment.retained_hkd
+    for authorization in reversed(payment.authorizations):
+        if authorization.state is AuthorizationState.AUTHORIZED:
+            if shortfall_hkd > 0:
+                capture_hkd = min(shortfall_hkd, authorization.amount_hkd)
+                return PlannedOperation(OperationKind.CAPTURE, authorization, capture_hkd)
+            return PlannedOperation(OperationKind.VOID, authorization, authorization.amount_hkd)
+        if shortfall_hkd < 0 and authorization.retained_hkd > 0:
+            refund_hkd = min(-shortfall_hkd, authorization.retained_hkd)
+            return PlannedOperation(OperationKind.REFUND, authorization, refund_hkd)
+    return None

@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session, contains_eager
+
+from harbour_jam.core.errors import NotFoundError
+from harbour_jam.providers.models import Offering, Provider
+
+_BOOKABLE_OFFERING_QUERY = (
+    select(Offering)
+    .join(Offering.provider)
+    .where(Offering.id == bindparam("offering_id"), Offering.active, Provider.is_listed)
+    .options(contains_eager(Offering.provider))
+)
+
+
+def get_listed_provider(session: Session, *, provider_id: UUID) -> Provider:
+    provider = session.get(Provider, provider_id)
+    if provider is None or not provider.is_listed:
+        raise NotFoundError(entity_name="provider", entity_id=provider_id)
+    return provider
+
+
+def get_bookable_offering(session: Session, *, offering_id: UUID) -> Offering:
+    """Return an active offering of a listed provider, with the provider loaded."""
+    offering = session.scalar(_BOOKABLE_OFFERING_QUERY, {"offering_id": offering_id})
+    if offering is None:
+        raise NotFoundError(entity_name="offering", entity_id=offering_id)
+    return offering

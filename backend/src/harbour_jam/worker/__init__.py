@@ -1,0 +1,1 @@
+"""Assembles the Celery worker and its beat schedule from the domain jobs."""

@@ -1,0 +1,100 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.databases import open_temporary_database
+from dev.settings import DevSettings
+from harbour_jam.api.factory import create_api
+from harbour_jam.auth.sessions import issue_token
+from harbour_jam.worker.schedule import JOB_INTERVALS
+from tests.fakes.clock import FakeClock
+from tests.support.database import delete_all_rows
+from tests.support.factory import Factory
+from tests.support.gateways import create_fake_gateways
+from tests.support.times import parse_time
+
+
+@pytest.fixture(scope="session")
+def settings():
+    with open_temporary_database(DevSettings().database_url) as database_url:
+        yield DevSettings(database_url=database_url)
+
+
+@pytest.fixture(scope="session")
+def shared_api(settings, tmp_path_factory):
+    """One application for all tests, because building its routes is slow."""
+    clock = FakeClock(parse_time("01-08 12:00"))
+    return create_api(settings, create_fake_gateways(clock, tmp_path_factory.mktemp("media")))
+
+
+@pytest.fixture
+def session_factory(shared_api):
+    delete_all_rows(shared_api.state.session_factory)
+    return shared_api.state.session_factory
+
+
+@pytest.fixture
+def clock():
+    """Noon on Friday 8 January 2027."""
+    return FakeClock(parse_time("01-08 12:00"))
+
+
+@pytest.fixture
+def gateways(clock, tmp_path):
+    return create_fake_gateways(clock, tmp_path / "media")
+
+
+@pytest.fixture
+def api(shared_api, session_factory, gateways):
+    shared_api.state.gateways = gateways
+    return shared_api
+
+
+@pytest.fixture
+def factory(session_factory, clock):
+    return Factory(session_factory, clock)
+
+
+@pytest.fixture
+def anonymous_client(api):
+    return TestClient(api)
+
+
+@pytest.fixture
+def create_token(session_factory, settings, clock):
+    def issue_user_token(user):
+        with session_factory.begin() as session:
+            return issue_token(
+                session, email=user.email, token_secret=settings.token_secret, now=clock.now
+            )
+
+    return issue_user_token
+
+
+@pytest.fixture
+def create_client(api, factory, create_token):
+    """Return a function that makes an HTTP client signed in as the given user, or a new one."""
+
+    def build_signed_in_client(user=None):
+        token = create_token(user or factory.create_user())
+        return TestClient(api, headers={"Authorization": f"Bearer {token}"})
+
+    return build_signed_in_client
+
+
+@pytest.fixture
+def user(factory):
+    return factory.create_user()
+
+
+@pytest.fixture
+def client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def run_jobs(session_factory, gateways, clock):
+    def run_all_jobs():
+        for job in JOB_INTERVALS:
+            job(session_factory, gateways, clock.now)
+
+    return run_all_jobs
