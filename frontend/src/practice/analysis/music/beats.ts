@@ -1,0 +1,93 @@
+import { BEAT_FRAME_RATE } from './activations';
+import { findBeatPath } from './beatPath';
+import {
+  calculateDifferences,
+  calculateLogOdds,
+  calculateMean,
+  calculateMedian,
+  calculateSum,
+  findLocalMax,
+} from './statistics';
+
+/** A beat adds to a path's score above this probability and subtracts from it below. */
+const NEUTRAL_PROBABILITY = 0.22;
+const PROBABILITY_UNCERTAINTY = 0.02;
+/** The centre of the log-normal tempo prior: the tempo at which listeners prefer to tap. */
+const PREFERRED_BPM = 120;
+const TEMPO_PRIOR_COST_PER_SEC = 2;
+const OTHER_TEMPO_COST_PER_SEC = 1.5;
+const SAME_TEMPO_OCTAVES = 0.3;
+const PEAK_RADIUS_FRAMES = 2;
+const MIN_BEAT_COUNT = 6;
+/** The grid starts at the first beat with this probability and ends at the last. */
+const MIN_BEAT_PROBABILITY = 0.15;
+const SMOOTHING_RADIUS_BEATS = 2;
+const MAX_SMOOTHING_SEC = 0.025;
+
+/** Returns the centroid of the probabilities around `frame`, in seconds. */
+function interpolateBeatTime(probabilities: Float32Array, frame: number): number {
+  const startFrame = Math.max(0, frame - PEAK_RADIUS_FRAMES);
+  const weights = Array.from(
+    probabilities.subarray(startFrame, frame + PEAK_RADIUS_FRAMES + 1),
+    (probability) => probability ** 2 + 1e-4,
+  );
+  const offset =
+    calculateSum(weights.map((weight, index) => weight * index)) / calculateSum(weights);
+  return (startFrame + offset) / BEAT_FRAME_RATE;
+}
+
+/** Removes timing jitter, which a metronome makes audible, without flattening tempo changes. */
+function smoothBeatTimes(beats: number[]): number[] {
+  return beats.map((beat, index) => {
+    const radius = Math.min(SMOOTHING_RADIUS_BEATS, index, beats.length - 1 - index);
+    const shiftSec = calculateMean(beats.slice(index - radius, index + radius + 1)) - beat;
+    return beat + Math.max(-MAX_SMOOTHING_SEC, Math.min(MAX_SMOOTHING_SEC, shiftSec));
+  });
+}
+
+function calculateTempoPriorCost(periodFrames: number): number {
+  const periodSec = periodFrames / BEAT_FRAME_RATE;
+  return TEMPO_PRIOR_COST_PER_SEC * periodSec * Math.log2(60 / periodSec / PREFERRED_BPM) ** 2;
+}
+
+function findBeatFrames(probabilities: Float32Array): number[] {
+  const neutralScore = calculateLogOdds(NEUTRAL_PROBABILITY, PROBABILITY_UNCERTAINTY);
+  const scores = probabilities.map(
+    (value) => calculateLogOdds(value, PROBABILITY_UNCERTAINTY) - neutralScore,
+  );
+  const intervals = calculateDifferences(findBeatPath(scores, calculateTempoPriorCost));
+  const prevailingPeriod = calculateMedian(
+    intervals.flatMap((interval) => new Array<number>(interval).fill(interval)),
+  );
+  // The second search keeps a sparse verse and a busy chorus at one metrical level. A real tempo
+  // change outweighs its cost, because the prevailing tempo would miss most beats there.
+  return findBeatPath(scores, (period) => {
+    const isOtherTempo = Math.abs(Math.log2(period / prevailingPeriod)) > SAME_TEMPO_OCTAVES;
+    return isOtherTempo
+      ? (OTHER_TEMPO_COST_PER_SEC * period) / BEAT_FRAME_RATE + calculateTempoPriorCost(period)
+      : 0;
+  });
+}
+
+/** Returns beat times in seconds, or none if `probabilities` has no pulse. */
+export function decodeBeats(probabilities: Float32Array): number[] {
+  const frames = findBeatFrames(probabilities);
+  const isDetected = frames.map(
+    (frame) => findLocalMax(probabilities, frame, PEAK_RADIUS_FRAMES) >= MIN_BEAT_PROBABILITY,
+  );
+  if (isDetected.filter(Boolean).length < MIN_BEAT_COUNT) return [];
+
+  const beats = frames
+    .slice(isDetected.indexOf(true), isDetected.lastIndexOf(true) + 1)
+    .map((frame) => interpolateBeatTime(probabilities, frame));
+  return smoothBeatTimes(beats).map((beat) => Math.round(beat * 1000) / 1000);
+}
+
+/** Returns the prevailing tempo, ignoring passages more than 10% from the median. */
+export function calculateBpm(beats: number[]): number | null {
+  if (beats.length < 2) return null;
+  const intervalsSec = calculateDifferences(beats);
+  const medianSec = calculateMedian(intervalsSec);
+  const typicalSec = intervalsSec.filter((interval) => Math.abs(interval / medianSec - 1) < 0.1);
+  return Math.round(600 / calculateMean(typicalSec)) / 10;
+}
