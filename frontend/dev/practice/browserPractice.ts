@@ -1,4 +1,5 @@
 import { Asset } from 'expo-asset';
+import wasmAsset from 'onnxruntime-web/ort-wasm-simd-threaded.wasm';
 
 import { pickAudioFile } from '../../src/services/native/audioPicker';
 import { MODEL_ASSETS } from '../../src/services/native/modelAssets';
@@ -15,8 +16,7 @@ export async function createBrowserPracticeServices(): Promise<PracticeServices>
     decoder: createWebAudioDecoder(files, OfflineAudioContext),
     async loadModel(name) {
       const onnxRuntime = await import('onnxruntime-web/wasm');
-      const wasm = Asset.fromModule(require('onnxruntime-web/ort-wasm-simd-threaded.wasm'));
-      onnxRuntime.env.wasm.wasmPaths = { wasm: wasm.uri };
+      onnxRuntime.env.wasm.wasmPaths = { wasm: Asset.fromModule(wasmAsset).uri };
       onnxRuntime.env.wasm.numThreads = 1;
       const session = await createModelSession(
         onnxRuntime,

@@ -1,7 +1,6 @@
+import music from '../../../assets/models/music.onnx';
+import pcm from '../../../assets/models/pcm.onnx';
+import separation from '../../../assets/models/separation.onnx';
 import type { ModelName } from '../practice';
 
-export const MODEL_ASSETS: Record<ModelName, number> = {
-  pcm: require('../../../assets/models/pcm.onnx'),
-  music: require('../../../assets/models/music.onnx'),
-  separation: require('../../../assets/models/separation.onnx'),
-};
+export const MODEL_ASSETS: Record<ModelName, number> = { pcm, music, separation };

@@ -8,7 +8,7 @@ import numpy as np
 import typer
 
 from harbour_jam_ml.separation.corpus import build_cache
-from harbour_jam_ml.separation.evaluation import evaluate_model
+from harbour_jam_ml.separation.evaluation import score_clip
 from harbour_jam_ml.separation.graphs import export_pcm_encoder, export_separator
 from harbour_jam_ml.separation.spectrum import STEM_NAMES
 from harbour_jam_ml.separation.training import load_network, train_network
@@ -59,12 +59,9 @@ def export_graphs(run_directory: ExistingDirectory, output_directory: ExistingDi
 
 
 @app.command("evaluate")
-def print_scores(
-    model_path: Annotated[Path, typer.Argument(exists=True, dir_okay=False)],
-    clips_directory: ExistingDirectory,
-) -> None:
-    """Print the SDR in dB of each stem in CLIPS_DIRECTORY/CLIP/STEM.flac."""
-    scores = evaluate_model(model_path, clips_directory)
+def print_scores(clips_directory: ExistingDirectory) -> None:
+    """Print the app's SDR in dB for each stem in CLIPS_DIRECTORY/CLIP/STEM.flac."""
+    scores = {path.name: score_clip(path) for path in sorted(clips_directory.iterdir())}
     scores["mean"] = list(np.nanmean(list(scores.values()), axis=0))
     typer.echo(f"{'clip':28}" + "".join(f"{name:>8}" for name in (*STEM_NAMES, "mean")))
     for name, sdrs in scores.items():

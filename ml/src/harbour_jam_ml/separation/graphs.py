@@ -131,7 +131,7 @@ class ChunkSeparator(nn.Module):
         return sum(others, start=first)
 
 
-def _export_module(
+def export_module(
     module: nn.Module,
     inputs: dict[str, Tensor],
     dynamic_shapes: dict[str, dict[int, str]],
@@ -161,7 +161,7 @@ def export_separator(network: nn.Module, path: Path) -> None:
         "state": torch.zeros(STATE_SIZE),
     }
     dynamic_shapes = {"state": {0: "state_size"}}
-    _export_module(ChunkSeparator(network), inputs, dynamic_shapes, ["stems", "nextState"], path)
+    export_module(ChunkSeparator(network), inputs, dynamic_shapes, ["stems", "nextState"], path)
 
 
 def export_pcm_encoder(path: Path) -> None:
@@ -170,4 +170,4 @@ def export_pcm_encoder(path: Path) -> None:
         "downmix": torch.zeros(2, 6),
     }
     dynamic_shapes = {"audio": {0: "channel_count"}, "downmix": {1: "channel_count"}}
-    _export_module(PcmEncoder(), inputs, dynamic_shapes, ["pcm", "peaks"], path)
+    export_module(PcmEncoder(), inputs, dynamic_shapes, ["pcm", "peaks"], path)

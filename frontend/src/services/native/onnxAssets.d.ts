@@ -1,0 +1,4 @@
+declare module '*.onnx' {
+  const assetId: number;
+  export default assetId;
+}
