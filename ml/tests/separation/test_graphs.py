@@ -1,6 +1,5 @@
 import numpy as np
 import onnxruntime
-import pytest
 import torch
 
 from harbour_jam_ml.separation.graphs import (
