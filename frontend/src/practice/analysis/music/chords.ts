@@ -13,9 +13,10 @@ import { findMaxIndex } from './statistics';
 const DOWNBEAT_CHANGE_COST = 3;
 const BEAT_CHANGE_COST = 7;
 const OFFBEAT_CHANGE_COST = 14;
-const SILENCE_NO_CHORD_SCORE = 3;
 /** -70 dBFS. */
 const SILENCE_POWER = 1e-7;
+/** Replaces the model's scores in silent frames. It is mild, so a chord lasts through a short rest. */
+const SILENCE_SCORES = new Float32Array(CHORD_CLASS_COUNT).fill(-1, 0, NO_CHORD_CLASS);
 /** Mean log probability by which another chord tone must beat the root to be named as the bass. */
 const INVERSION_MARGIN = 0.7;
 
@@ -43,15 +44,16 @@ function findChordPath({ chord, power }: Activations, changePoints: ChangePoint[
   const scores = new Float64Array(CHORD_CLASS_COUNT);
   const previousClasses = new Uint8Array(chord.length);
   changePoints.forEach(({ cost }, frame) => {
+    const row = frame * CHORD_CLASS_COUNT;
+    const frameScores = power[frame]! < SILENCE_POWER ? SILENCE_SCORES : chord.subarray(row);
     const bestClass = findMaxIndex(scores);
     const changeScore = scores[bestClass]! - cost;
     for (let chordClass = 0; chordClass < CHORD_CLASS_COUNT; chordClass++) {
-      const index = frame * CHORD_CLASS_COUNT + chordClass;
       const isChange = changeScore > scores[chordClass]!;
-      previousClasses[index] = isChange ? bestClass : chordClass;
-      scores[chordClass] = (isChange ? changeScore : scores[chordClass]!) + chord[index]!;
+      previousClasses[row + chordClass] = isChange ? bestClass : chordClass;
+      scores[chordClass] =
+        (isChange ? changeScore : scores[chordClass]!) + frameScores[chordClass]!;
     }
-    if (power[frame]! < SILENCE_POWER) scores[NO_CHORD_CLASS]! += SILENCE_NO_CHORD_SCORE;
   });
 
   const path = [];
