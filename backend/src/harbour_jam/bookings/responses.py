@@ -1,5 +1,6 @@
 """Builds what the app displays, so that the app repeats no rule."""
 
+import math
 from datetime import datetime, timedelta
 
 from harbour_jam.bookings import policy
@@ -24,7 +25,7 @@ def build_hold_response(hold: Hold, *, plan: policy.ChargePlan, now: datetime) -
     offering = hold.offering
     return HoldResponse(
         id=hold.id,
-        expires_in_sec=int((hold.expires_at - now).total_seconds()),
+        expires_in_sec=math.ceil((hold.expires_at - now).total_seconds()),
         hold_duration_sec=policy.HOLD_DURATION.seconds,
         title=offering.name,
         photo=build_first_photo(offering.photo_ids or offering.provider.photo_ids),

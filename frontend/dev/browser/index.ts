@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '../../src/services/types';
+import { silentHaptics } from '../fakes/haptics';
+
+/** Stand-ins that let the app run in a browser, for previews and end-to-end tests. */
+export const browserServices: DeviceServices = {
+  secureStorage: AsyncStorage,
+  haptics: silentHaptics,
+  getLanguageTags: () => [...navigator.languages],
+  subscribeToConnectivity(listener) {
+    const reportStatus = () => listener(navigator.onLine);
+    const subscription = new AbortController();
+    window.addEventListener('online', reportStatus, { signal: subscription.signal });
+    window.addEventListener('offline', reportStatus, { signal: subscription.signal });
+    reportStatus();
+    return () => subscription.abort();
+  },
+};

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import ActionButton, { type ActionButtonProps } from './ActionButton';
+import Row from './Row';
+
+interface ButtonPairProps {
+  secondary: ActionButtonProps;
+  primary: ActionButtonProps;
+}
+
+export default function ButtonPair({ secondary, primary }: ButtonPairProps) {
+  const isSideBySide = !useIsLargeText();
+
+  return (
+    <Row gap={spacing.compact} align="stretch" stacksOnLargeText>
+      <ActionButton variant="tonal" {...secondary} style={isSideBySide && styles.secondary} />
+      <ActionButton {...primary} style={isSideBySide && styles.primary} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondary: { flex: 1 },
+  primary: { flex: 1.5 },
+});

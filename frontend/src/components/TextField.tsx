@@ -1,0 +1,75 @@
+import { type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { colors, radii, spacing, typography } from '../constants/theme';
+import AppText from './AppText';
+import Column from './Column';
+import FieldError from './FieldError';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export default function TextField({
+  label,
+  hint,
+  error,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Column gap={6}>
+      <AppText variant="captionStrong" color="contentSecondary">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.contentTertiary}
+        selectionColor={colors.accent}
+        {...inputProps}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
+      />
+      <FieldError message={error} />
+      {hint && !error ? (
+        <AppText variant="caption" color="contentTertiary">
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 52,
+    paddingHorizontal: 14,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.outlineControl,
+    backgroundColor: colors.backgroundCard,
+    color: colors.contentPrimary,
+    fontSize: typography.button.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: spacing.compact, textAlignVertical: 'top' },
+  focused: { borderColor: colors.contentPrimary },
+  invalid: { borderColor: colors.statusError },
+});

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import type { CardMethod, WalletMethod } from '../../api/generated';
+import { useCardsQuery, useWalletTokenMutation } from '../../queries/payments';
+
+export const WALLET_OPTION_ID = 'wallet';
+
+export type PaymentChoice = ReturnType<typeof usePaymentChoice>;
+
+/** The selected saved card or wallet. It starts as the default card, which is listed first. */
+export function usePaymentChoice() {
+  const cardsQuery = useCardsQuery();
+  const walletMutation = useWalletTokenMutation();
+  const [pickedOptionId, setPickedOptionId] = useState<string>();
+  const optionId = pickedOptionId ?? cardsQuery.data?.[0]?.id ?? WALLET_OPTION_ID;
+
+  /** Calls onReady with the payment method, unless the user closes the wallet sheet. */
+  function requestPaymentMethod(
+    amountHkd: number,
+    onReady: (method: CardMethod | WalletMethod) => void,
+  ) {
+    if (optionId === WALLET_OPTION_ID) {
+      walletMutation.mutate(amountHkd, {
+        onSuccess: (token) => token && onReady({ type: 'wallet', token }),
+      });
+    } else {
+      walletMutation.reset();
+      onReady({ type: 'card', cardId: optionId });
+    }
+  }
+
+  return {
+    cardsQuery,
+    optionId,
+    isBusy: cardsQuery.isLoading || walletMutation.isPending,
+    walletError: walletMutation.error,
+    selectOption: setPickedOptionId,
+    requestPaymentMethod,
+  };
+}

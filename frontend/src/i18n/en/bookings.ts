@@ -1,0 +1,35 @@
+export default {
+  scope: {
+    upcoming: 'Upcoming',
+    past: 'Past',
+  },
+  status: {
+    requested: 'Requested',
+    confirmed: 'Confirmed',
+    declined: 'Declined',
+    cancelled: 'Cancelled',
+    completed: 'Completed',
+    refunded: 'Refunded',
+  },
+  empty: {
+    upcoming: 'Nothing booked yet',
+    past: 'No past bookings',
+  },
+  emptyMessage: 'Your lessons, sessions and rooms will appear here.',
+  emptyAction: 'Find a musician or room',
+  awaitingReply: '{{name}} has {{duration}} left to reply. Not charged yet.',
+  detailTitle: 'Booking details',
+  startsIn: 'Starts in {{duration}}',
+  address: 'Address',
+  access: 'Getting in',
+  accessFrom: 'Shown here from {{time}}',
+  note: 'Note',
+  payment: 'Payment',
+  step: {
+    authorize: 'Amount held',
+    renew: 'Hold renewal',
+    capture: 'Charge',
+  },
+  policy: 'Cancellation policy',
+  reference: 'Booking reference {{reference}}',
+};

@@ -1,0 +1,32 @@
+import type en from '../en';
+import type { Translation } from '../types';
+import auth, { authErrors } from './auth';
+import bookings from './bookings';
+import checkout, { checkoutErrors } from './checkout';
+import codes from './codes';
+import common, { commonErrors } from './common';
+import discover from './discover';
+import payment, { paymentErrors } from './payment';
+import profile from './profile';
+import slots, { slotsErrors } from './slots';
+import terms from './terms';
+
+export default {
+  auth,
+  bookings,
+  checkout,
+  codes,
+  common,
+  discover,
+  payment,
+  profile,
+  slots,
+  terms,
+  errors: {
+    ...authErrors,
+    ...checkoutErrors,
+    ...commonErrors,
+    ...paymentErrors,
+    ...slotsErrors,
+  },
+} satisfies Translation<typeof en>;

@@ -1,0 +1,94 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import RingAvatar from '../components/RingAvatar';
+import SignInPrompt from '../components/SignInPrompt';
+import { LARGE_FONT_SCALE } from '../constants/theme';
+import { useAccountQuery } from '../queries/account';
+import BookingsScreen from '../screens/bookings/BookingsScreen';
+import ThreadListScreen from '../screens/chat/ThreadListScreen';
+import DiscoverScreen from '../screens/discover/DiscoverScreen';
+import MeScreen from '../screens/me/MeScreen';
+import LibraryScreen from '../screens/practice/library/LibraryScreen';
+import { useIsSignedIn } from '../store/sessionStore';
+
+export type HomeTabParamList = {
+  Discover: undefined;
+  Bookings: undefined;
+  Practice: undefined;
+  Messages: undefined;
+  Me: undefined;
+};
+
+type TabIconName = 'compass' | 'calendar' | 'musical-notes' | 'chatbubble' | 'person-circle';
+
+const Tabs = createBottomTabNavigator<HomeTabParamList>();
+
+export default function HomeTabs() {
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const account = useAccountQuery().data;
+  const meOptions = createTabOptions(t('common.tabs.me'), 'person-circle');
+  if (account) {
+    meOptions.tabBarIcon = ({ focused }) => (
+      <RingAvatar name={account.displayName} size={28} ringColor={focused ? 'accent' : undefined} />
+    );
+  }
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={isSignedIn ? 'Discover' : 'Practice'}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen
+        name="Discover"
+        component={isSignedIn ? DiscoverScreen : SignInPrompt}
+        options={createTabOptions(t('common.tabs.discover'), 'compass')}
+      />
+      <Tabs.Screen
+        name="Bookings"
+        component={isSignedIn ? BookingsScreen : SignInPrompt}
+        options={createTabOptions(t('common.tabs.bookings'), 'calendar')}
+      />
+      <Tabs.Screen
+        name="Practice"
+        component={LibraryScreen}
+        options={createTabOptions(t('common.tabs.practice'), 'musical-notes')}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={isSignedIn ? ThreadListScreen : SignInPrompt}
+        options={createTabOptions(t('common.tabs.messages'), 'chatbubble')}
+      />
+      <Tabs.Screen name="Me" component={MeScreen} options={meOptions} />
+    </Tabs.Navigator>
+  );
+}
+
+function createTabOptions(label: string, icon: TabIconName): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? 'accent' : 'contentPrimary'}
+      />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant="micro"
+        color={focused ? 'accent' : 'contentSecondary'}
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+    ),
+  };
+}

@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+
+import { navigationTheme } from '../constants/libraryThemes';
+import { useAccountLocaleSync } from '../queries/account';
+import { useSessionStore } from '../store/sessionStore';
+import RootStack from './RootStack';
+import { profileSetupScreen, signInScreens, termsScreen, welcomeScreen } from './routes/auth';
+import { bookingScreens } from './routes/bookings';
+import { homeScreen } from './routes/home';
+import { profileScreens } from './routes/profiles';
+
+/** The session decides which screens exist. The first that exists is the one shown. */
+export default function RootNavigator() {
+  const status = useSessionStore((session) => session.status);
+  const isSignedOut = status === 'signedOut' || status === 'expired';
+  useAccountLocaleSync();
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedOut && welcomeScreen}
+        {status === 'needsProfile' && profileSetupScreen}
+        {(status === 'guest' || status === 'signedIn') && homeScreen}
+        {(isSignedOut || status === 'guest') && signInScreens}
+        {status === 'signedIn' && (
+          <>
+            {bookingScreens}
+            {profileScreens}
+          </>
+        )}
+        {termsScreen}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

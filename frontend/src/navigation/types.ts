@@ -1,0 +1,21 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { AuthRoutes } from './routes/auth';
+import type { BookingRoutes } from './routes/bookings';
+import type { HomeRoutes } from './routes/home';
+import type { ProfileRoutes } from './routes/profiles';
+
+export type RootStackParamList = AuthRoutes & BookingRoutes & HomeRoutes & ProfileRoutes;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+// Gives useNavigation the route names and their parameters.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,15 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+/** Spread into a useInfiniteQuery whose pageParam is the server's offset. */
+export const offsetPagination = {
+  initialPageParam: 0,
+  getNextPageParam: <Page extends { nextOffset: number | null }>(page: Page) => page.nextOffset,
+};
+
+/** Returns the items of all pages. An item that moved between two pages appears once. */
+export function listPageItems<Item extends { id: string }>(
+  data: InfiniteData<{ items: Item[] }> | undefined,
+): Item[] {
+  const items = data?.pages.flatMap((page) => page.items) ?? [];
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}

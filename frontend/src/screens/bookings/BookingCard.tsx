@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import type { BookingSummary } from '../../api/generated';
+import AppText from '../../components/AppText';
+import BookingStatusTag from '../../components/BookingStatusTag';
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import DateBlock from '../../components/DateBlock';
+import IconText from '../../components/IconText';
+import PhotoLabel from '../../components/PhotoLabel';
+import RemotePhoto from '../../components/RemotePhoto';
+import Row from '../../components/Row';
+import { spacing } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { formatPrice } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import { joinDetails } from '../../utils/text';
+
+interface BookingCardProps {
+  booking: BookingSummary;
+  /** Shows the photo instead of the date block. */
+  isFeatured?: boolean;
+}
+
+export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
+  const { t } = useTranslation();
+  const { formatLocation, formatPeriod, formatRelativeDay, formatTimeDistance, formatTimeRange } =
+    useFormatters();
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const replyDeadline =
+    booking.status === 'requested' && booking.requestExpiresAt
+      ? Date.parse(booking.requestExpiresAt)
+      : 0;
+
+  return (
+    <Card
+      padding={0}
+      gap={0}
+      onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+    >
+      {isFeatured && (
+        <>
+          <RemotePhoto photo={booking.photo} isLarge style={styles.photo} />
+          <PhotoLabel isLight label={formatRelativeDay(booking.start)} />
+        </>
+      )}
+      <Column gap={spacing.small} style={styles.details}>
+        <Row gap={spacing.compact} stacksOnLargeText>
+          {!isFeatured && <DateBlock date={booking.start} />}
+          <Column grows gap={2}>
+            <Row align="flex-start" stacksOnLargeText>
+              <AppText variant={isFeatured ? 'heading' : 'bodyStrong'} grows>
+                {booking.title}
+              </AppText>
+              <AppText variant="bodyStrong">{formatPrice(booking.priceHKD)}</AppText>
+            </Row>
+            <AppText variant="caption" color="contentSecondary">
+              {joinDetails(booking.provider.name, formatLocation(booking))}
+            </AppText>
+            <Row gap={spacing.tiny} justify="space-between" wraps>
+              <IconText icon="time-outline">
+                {isFeatured ? formatPeriod(booking) : formatTimeRange(booking)}
+              </IconText>
+              <BookingStatusTag status={booking.status} />
+            </Row>
+          </Column>
+        </Row>
+        {now < replyDeadline && (
+          <>
+            <Divider />
+            <AppText variant="caption" color="contentSecondary">
+              {t('bookings.awaitingReply', {
+                name: booking.provider.name,
+                duration: formatTimeDistance(now, replyDeadline),
+              })}
+            </AppText>
+          </>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: 132 },
+  details: { padding: spacing.compact },
+});

@@ -1,0 +1,168 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { hasErrorCode, isOutcomeUnknown } from '../../api/errors';
+import type { HoldResponse } from '../../api/generated';
+import ActionBar from '../../components/ActionBar';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import FormField from '../../components/FormField';
+import Notice from '../../components/Notice';
+import HoldCountdown from '../../components/payment/HoldCountdown';
+import PaymentErrorNotice from '../../components/payment/PaymentErrorNotice';
+import PaymentMethodPicker from '../../components/payment/PaymentMethodPicker';
+import { usePaymentChoice } from '../../components/payment/usePaymentChoice';
+import RefundTimeline from '../../components/RefundTimeline';
+import ScrollContent from '../../components/ScrollContent';
+import { showToast } from '../../components/ToastHost';
+import { spacing } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatPrice } from '../../i18n/formatters';
+import type { RootScreenProps } from '../../navigation/types';
+import { useConfirmBookingMutation } from '../../queries/checkout';
+import { useServices } from '../../services/context';
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../utils/validation';
+import ChargeNote from './ChargeNote';
+import CheckoutSummary from './CheckoutSummary';
+import HoldExpiredSheet from './HoldExpiredSheet';
+import SlotTakenSheet, { isSlotLost } from './SlotTakenSheet';
+
+interface CheckoutFormProps {
+  hold: HoldResponse;
+  form: UseFormReturn<{ note: string; clientAddress: string }>;
+  /** Epoch milliseconds on the phone's clock. */
+  expiresAt: number;
+  onHoldAgain: () => void;
+}
+
+export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: CheckoutFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootScreenProps<'Checkout'>['navigation']>();
+  const { haptics } = useServices();
+  const isOnline = useIsOnline();
+  const remainingSec = Math.max(0, (expiresAt - useCurrentTime(1000)) / 1000);
+  const paymentChoice = usePaymentChoice();
+  const {
+    mutate: confirmBooking,
+    isPending,
+    isSuccess,
+    error,
+  } = useConfirmBookingMutation(hold.id);
+
+  usePreventRemove(isPending, () => showToast('info', t('payment.inProgress')));
+  useEffect(() => {
+    if (isSuccess) {
+      haptics.playSuccess();
+      navigation.replace('BookingResult', { bookingId: hold.id });
+    }
+  }, [haptics, hold.id, isSuccess, navigation]);
+
+  function submitBooking() {
+    const details = form.getValues();
+    if (hold.locationType === 'client' && !details.clientAddress.trim()) {
+      form.setError(
+        'clientAddress',
+        { message: t('errors.address_required') },
+        { shouldFocus: true },
+      );
+      return;
+    }
+    form.clearErrors();
+    paymentChoice.requestPaymentMethod(hold.priceHKD, (paymentMethod) =>
+      confirmBooking({ ...details, paymentMethod }, { onError: haptics.playError }),
+    );
+  }
+
+  // While the booking may exist, the countdown must not claim that nothing was charged.
+  const mayBeBooked = isPending || isSuccess || isOutcomeUnknown(error);
+  const isExpired = hasErrorCode(error, 'hold_expired') || (remainingSec === 0 && !mayBeBooked);
+
+  if (isSlotLost(error) || isExpired) {
+    return (
+      <ScrollContent>
+        <CheckoutSummary purchase={hold} />
+        {isSlotLost(error) ? (
+          <SlotTakenSheet error={error} />
+        ) : (
+          <HoldExpiredSheet onHoldAgain={onHoldAgain} />
+        )}
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <ScrollContent contentContainerStyle={styles.content}>
+        <HoldCountdown
+          label={t('checkout.holding')}
+          remainingSec={remainingSec}
+          durationSec={hold.holdDurationSec}
+        />
+        <CheckoutSummary purchase={hold} />
+        {hold.locationType === 'client' && (
+          <Card>
+            <FormField
+              control={form.control}
+              name="clientAddress"
+              label={t('checkout.address')}
+              hint={t('checkout.addressHint')}
+              requestError={error}
+              autoComplete="street-address"
+              maxLength={MAX_SHORT_TEXT_LENGTH}
+            />
+          </Card>
+        )}
+        <Card>
+          <AppText role="heading" variant="bodyStrong">
+            {t('checkout.ifYouCancel')}
+          </AppText>
+          <RefundTimeline tiers={hold.refundTiers} />
+          <AppText variant="caption" color="contentSecondary">
+            {t('checkout.policy', { name: hold.provider.name })}
+          </AppText>
+        </Card>
+        <PaymentMethodPicker choice={paymentChoice} />
+        <Card>
+          <FormField
+            control={form.control}
+            name="note"
+            label={t('checkout.note')}
+            placeholder={t('checkout.notePlaceholder')}
+            requestError={error}
+            maxLength={MAX_LONG_TEXT_LENGTH}
+            multiline
+          />
+        </Card>
+      </ScrollContent>
+      <ActionBar>
+        <PaymentErrorNotice error={paymentChoice.walletError ?? error} onRetry={submitBooking} />
+        {isOnline ? (
+          <ChargeNote hold={hold} />
+        ) : (
+          <Notice
+            tone="warning"
+            icon="cloud-offline-outline"
+            message={t('payment.offlineReason')}
+          />
+        )}
+        <ActionButton
+          icon="lock-closed"
+          label={t(hold.instantBooking ? 'checkout.confirm' : 'checkout.sendRequest', {
+            price: formatPrice(hold.priceHKD),
+          })}
+          disabled={!isOnline}
+          isLoading={isPending || paymentChoice.isBusy}
+          onPress={submitBooking}
+        />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingBottom: spacing.medium },
+});

@@ -1,0 +1,74 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '../../api/errors';
+import ActionButton from '../../components/ActionButton';
+import BottomSheet from '../../components/BottomSheet';
+import SlotGrid from '../../components/slots/SlotGrid';
+import StateView from '../../components/StateView';
+import { formatTime } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
+import type { RootScreenProps } from '../../navigation/types';
+import { useSlotsQuery } from '../../queries/providers';
+import { getLocalDate } from '../../utils/dates';
+
+const MAX_ALTERNATIVES = 4;
+
+export function isSlotLost(error: unknown): boolean {
+  return hasErrorCode(error, 'slot_taken', 'slot_not_offered');
+}
+
+/** Offers the nearest free times on the date of Checkout's slot. */
+export default function SlotTakenSheet({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const { formatDate, formatError } = useFormatters();
+  const navigation = useNavigation<RootScreenProps<'Checkout'>['navigation']>();
+  const { providerId, offering, start } = useRoute<RootScreenProps<'Checkout'>['route']>().params;
+  const slotsQuery = useSlotsQuery(providerId, { ...offering, date: getLocalDate(start) });
+  const [pickedStart, setPickedStart] = useState<string>();
+
+  const getDistance = (slot: { start: string }) =>
+    Math.abs(Date.parse(slot.start) - Date.parse(start));
+  const freeSlots = slotsQuery.data?.days[0]?.slots.filter((slot) => getDistance(slot) > 0) ?? [];
+  const nearestSlots = [...freeSlots]
+    .sort((first, second) => getDistance(first) - getDistance(second))
+    .slice(0, MAX_ALTERNATIVES);
+  const selectedStart = pickedStart ?? nearestSlots[0]?.start;
+
+  return (
+    <BottomSheet onClose={navigation.goBack}>
+      <StateView
+        isCompact
+        icon="time-outline"
+        tone="warning"
+        title={formatError(error)}
+        message={
+          selectedStart
+            ? t('checkout.otherTimes', { date: formatDate(start) })
+            : t('checkout.notCharged')
+        }
+      />
+      {selectedStart !== undefined && (
+        <>
+          <SlotGrid
+            slots={freeSlots.filter((slot) => nearestSlots.includes(slot))}
+            selectedStart={selectedStart}
+            onSelect={setPickedStart}
+            backgroundColor="backgroundRaised"
+          />
+          <ActionButton
+            label={t('checkout.continueWith', { time: formatTime(selectedStart) })}
+            onPress={() => navigation.setParams({ start: selectedStart })}
+          />
+        </>
+      )}
+      <ActionButton
+        variant="text"
+        isCompact
+        label={t('checkout.chooseAnotherDay')}
+        onPress={navigation.goBack}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import AppBar from '../../components/AppBar';
+import { QueryPlaceholder } from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import { BlocksSkeleton } from '../../components/Skeleton';
+import type { RootScreenProps } from '../../navigation/types';
+import { useProviderQuery } from '../../queries/providers';
+import MusicianProfile from './MusicianProfile';
+import ProfileLayout from './ProfileLayout';
+import VenueProfile from './VenueProfile';
+
+export default function ProviderProfileScreen({ route }: RootScreenProps<'ProviderProfile'>) {
+  const { providerId, serviceId, date } = route.params;
+  const providerQuery = useProviderQuery(providerId);
+  const provider = providerQuery.data;
+
+  if (!provider) {
+    return (
+      <Screen>
+        <AppBar />
+        <QueryPlaceholder
+          query={providerQuery}
+          skeleton={<BlocksSkeleton heights={[220, 44, 60, 60, 160]} />}
+        />
+      </Screen>
+    );
+  }
+  if (provider.rooms.length > 0) {
+    return <VenueProfile provider={provider} initialDate={date} />;
+  }
+  const service = provider.services.find(({ id }) => id === serviceId) ?? provider.services[0];
+  return service ? (
+    <MusicianProfile provider={provider} initialService={service} initialDate={date} />
+  ) : (
+    <ProfileLayout provider={provider} />
+  );
+}

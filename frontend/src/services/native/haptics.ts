@@ -1,0 +1,9 @@
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+
+import type { Haptics } from '../types';
+
+export const haptics: Haptics = {
+  playSelection: () => void selectionAsync(),
+  playSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+  playError: () => void notificationAsync(NotificationFeedbackType.Error),
+};

@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+import { getLocales } from 'expo-localization';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import type { DeviceServices } from '../types';
+import { haptics } from './haptics';
+
+// The default reachability check polls a third-party host. Only the link status is needed.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const deviceServices: DeviceServices = {
+  secureStorage: { getItem: getItemAsync, setItem: setItemAsync },
+  haptics,
+  getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+  // isConnected is null while unknown, which must not disable the app.
+  subscribeToConnectivity: (listener) =>
+    NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+};
