@@ -8,6 +8,7 @@ import type { Locale, SessionResponse } from '../../frontend/src/api/generated';
 import type { Client } from '../../frontend/src/api/generated/client';
 import i18n from '../../frontend/src/i18n';
 import { resolveDeviceLocale } from '../../frontend/src/i18n/locales';
+import { setPageTime } from './pageClock';
 
 /** Operates the browser preview of the app as a user would. */
 export class AppDriver {
@@ -26,7 +27,7 @@ export class AppDriver {
   async openApp(now: string): Promise<void> {
     const devTools = await this.page.context().newCDPSession(this.page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
-    await this.page.clock.setSystemTime(now);
+    await setPageTime(this.page, now);
     await this.page.goto('/');
   }
 
@@ -87,7 +88,7 @@ export class AppDriver {
   /** Moves the clocks of the app and the server, and runs every background job once. */
   async setTime(now: string): Promise<void> {
     await this.page.request.post('/e2e/clock', { params: { now }, failOnStatusCode: true });
-    await this.page.clock.setSystemTime(now);
+    await setPageTime(this.page, now);
   }
 
   /** Saves e2e/output/screenshots/LOCALE/NAME.png, after the data has loaded unless isLoading. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { SlotDay } from '../../api/generated';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -7,6 +7,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
 
+const MIN_CELL_WIDTH = 36;
 const APPEARANCES = {
   selected: { background: 'accent', weekday: 'onAccent', day: 'onAccent', dot: 'onAccent' },
   free: {
@@ -32,6 +33,7 @@ interface DateStripProps {
 export default function DateStrip({ days, selectedDate, onSelect }: DateStripProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <ScrollView
@@ -50,7 +52,7 @@ export default function DateStrip({ days, selectedDate, onSelect }: DateStripPro
             aria-checked={isSelected}
             aria-label={t('slots.dayLabel', { date: formatDate(date), count: slots.length })}
             onPress={() => onSelect(date)}
-            style={[styles.cell, { backgroundColor: colors[appearance.background] }]}
+            style={[styles.cell, { minWidth, backgroundColor: colors[appearance.background] }]}
           >
             <AppText variant="label" color={appearance.weekday}>
               {formatDate(date, 'weekday')}
@@ -71,12 +73,11 @@ export default function DateStrip({ days, selectedDate, onSelect }: DateStripPro
 const styles = StyleSheet.create({
   strip: { flexGrow: 1, gap: 6 },
   cell: {
-    flexGrow: 1,
-    minWidth: 36,
+    flex: 1,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.tiny,
+    paddingVertical: spacing.tiny,
     borderRadius: radii.button,
   },
   dot: { width: 5, height: 5, marginTop: 3, borderRadius: radii.full },
