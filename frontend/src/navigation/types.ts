@@ -3,9 +3,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AuthRoutes } from './routes/auth';
 import type { BookingRoutes } from './routes/bookings';
 import type { HomeRoutes } from './routes/home';
+import type { PlayerRoutes } from './routes/player';
 import type { ProfileRoutes } from './routes/profiles';
 
-export type RootStackParamList = AuthRoutes & BookingRoutes & HomeRoutes & ProfileRoutes;
+export type RootStackParamList = AuthRoutes &
+  BookingRoutes &
+  HomeRoutes &
+  PlayerRoutes &
+  ProfileRoutes;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

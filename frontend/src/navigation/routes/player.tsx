@@ -1,0 +1,4 @@
+export type PlayerRoutes = {
+  Player: { trackId: string; startsPlaying?: boolean };
+  Tuner: undefined;
+};
