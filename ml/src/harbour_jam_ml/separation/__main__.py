@@ -28,7 +28,7 @@ def run_training(
     drum_kit: Annotated[
         list[Path] | None, typer.Option(exists=True, help="A single-kit soundfont. Repeatable.")
     ] = None,
-    minutes: Annotated[float, typer.Option(min=0, help="Total duration, across resumes.")] = 96,
+    minutes: Annotated[float, typer.Option(min=0, help="Total duration, across resumes.")] = 100,
     worker_count: Annotated[int, typer.Option(min=1)] = 2,
 ) -> None:
     """Train the network, resuming from the checkpoint in RUN_DIRECTORY if there is one."""

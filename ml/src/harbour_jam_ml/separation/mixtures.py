@@ -34,6 +34,8 @@ MIXING_RULES = {
 }
 ACCOMPANIMENT_RULE = MixingRule(3, mute_probability=0, replace_probability=0, pan_deviation=0.02)
 SONG_PROBABILITY = 0.2
+# A song labels only its vocals. Their error counts twice, because it is also the accompaniment's.
+SONG_LOSS_WEIGHTS = torch.tensor([2.0, 0.0, 0.0, 0.0])
 MONO_PROBABILITY = 0.12
 GAIN_DEVIATION_DB = 3.5
 EQUALIZER_DEVIATION_DB = 3.5
@@ -51,8 +53,7 @@ class Example(NamedTuple):
     cross_covariance: Tensor
     """Between each stem and the mixture: shape (stem, 3, frame, band)."""
     stem_power: Tensor
-    is_labelled: Tensor
-    """Per stem. A song labels only its vocals."""
+    loss_weights: Tensor
 
 
 def _crop_clip(clip: Spectrum, frame_count: int, rng: Random) -> list[Spectrum]:
@@ -132,7 +133,7 @@ def mix_example(sources: list[Spectrum]) -> Example:
         high_covariance=high_covariance.sum(0),
         cross_covariance=functional.pad(cross_covariance, (0, 0, 0, 0, 0, 0, 0, missing_count)),
         stem_power=functional.pad(stem_power, (0, 0, 0, 0, 0, missing_count)),
-        is_labelled=torch.tensor([name == "vocals" or not missing_count for name in STEM_NAMES]),
+        loss_weights=SONG_LOSS_WEIGHTS if missing_count else torch.ones(len(STEM_NAMES)),
     )
 
 

@@ -124,7 +124,8 @@ class SeparationNetwork(nn.Module):
         side. The four matrices add up to the identity, so the stems add up to the mixture.
         """
         features = features.contiguous(memory_format=torch.channels_last)
-        fine = (self.input_layer(features) + self.band_embedding.T[:, None]).relu_()
+        embedded = self.input_layer(features).permute(0, 2, 3, 1) + self.band_embedding
+        fine = embedded.relu_().permute(0, 3, 1, 2)
         medium = self.medium_encoder(self.fine_to_medium(fine))
         coarse = self.core(self.medium_to_coarse(medium).permute(0, 2, 3, 1)).permute(0, 3, 1, 2)
         medium = self.medium_decoder(medium + self.coarse_to_medium(coarse))
