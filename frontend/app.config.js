@@ -28,6 +28,7 @@ module.exports = {
     adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BACKGROUND_COLOR },
   },
   plugins: [
+    require.resolve('./plugins/withoutPracticeBackup'),
     ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

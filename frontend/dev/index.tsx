@@ -1,17 +1,19 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
 import App from '../src/App';
 import type { AppServices, DeviceServices } from '../src/services/types';
 import { fakePaymentTokenizer } from './fakes/paymentTokenizer';
+import DemoSongButton from './practice/DemoSongButton';
 import TestLogins from './TestLogins';
 
 // Native modules run code on import, so only the current platform's adapters may be loaded.
 /* eslint-disable @typescript-eslint/no-require-imports */
-const deviceServices: DeviceServices =
+const deviceServices: DeviceServices | Promise<DeviceServices> =
   Platform.OS === 'web'
-    ? require('./browser').browserServices
+    ? require('./browser').loadBrowserServices()
     : require('../src/services/native').deviceServices;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
@@ -22,11 +24,24 @@ function getApiUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? port}`;
 }
 
-const services: AppServices = {
-  ...deviceServices,
-  apiUrl: getApiUrl(),
-  paymentTokenizer: fakePaymentTokenizer,
-  SignInFooter: TestLogins,
-};
+async function loadServices(): Promise<AppServices> {
+  return {
+    ...(await deviceServices),
+    apiUrl: getApiUrl(),
+    paymentTokenizer: fakePaymentTokenizer,
+    SignInFooter: TestLogins,
+    LibraryFooter: DemoSongButton,
+  };
+}
 
-registerRootComponent(() => <App services={services} />);
+const servicesPromise = loadServices();
+
+function DevelopmentApp() {
+  return <App services={use(servicesPromise)} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <DevelopmentApp />
+  </Suspense>
+));

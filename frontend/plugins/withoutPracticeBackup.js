@@ -10,13 +10,8 @@ const EXCLUDE_DIRECTORY_SWIFT = `\
     try? FileManager.default.createDirectory(at: practiceDirectory, withIntermediateDirectories: true)
     try? practiceDirectory.setResourceValues(practiceValues)`;
 
-/**
- * Keeps imported audio out of iCloud and Google backups. Android backups are turned off
- * altogether, because everything else worth restoring is on the server.
- */
+/** Keeps imported audio out of iCloud backups. On Android, app.config.js turns backups off. */
 module.exports = function withoutPracticeBackup(config) {
-  config.android = { ...config.android, allowBackup: false };
-
   return withAppDelegate(config, (appDelegateConfig) => {
     appDelegateConfig.modResults.contents = CodeGenerator.mergeContents({
       tag: 'practice-backup-exclusion',

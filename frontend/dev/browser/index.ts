@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '../../src/services/types';
 import { silentHaptics } from '../fakes/haptics';
+import { restoreBrowserFiles } from '../practice/browserFiles';
+import { browserPracticeServices } from '../practice/browserPractice';
 
 /** Stand-ins that let the app run in a browser, for previews and end-to-end tests. */
-export const browserServices: DeviceServices = {
+const browserServices: DeviceServices = {
   secureStorage: AsyncStorage,
   haptics: silentHaptics,
+  practice: browserPracticeServices,
   getLanguageTags: () => [...navigator.languages],
   subscribeToConnectivity(listener) {
     const reportStatus = () => listener(navigator.onLine);
@@ -17,3 +20,8 @@ export const browserServices: DeviceServices = {
     return () => subscription.abort();
   },
 };
+
+export async function loadBrowserServices(): Promise<DeviceServices> {
+  await restoreBrowserFiles();
+  return browserServices;
+}

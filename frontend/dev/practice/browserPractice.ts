@@ -5,42 +5,35 @@ import { pickAudioFile } from '../../src/services/native/audioPicker';
 import { MODEL_ASSETS } from '../../src/services/native/modelAssets';
 import type { PracticeServices } from '../../src/services/practice';
 import { createModelSession } from '../../src/services/practiceAdapters';
-import { loadBrowserFiles } from './browserFiles';
+import { browserFiles as files } from './browserFiles';
 import { createWebAudioDecoder } from './webAudioDecoder';
 
-export async function createBrowserPracticeServices(): Promise<PracticeServices> {
-  const files = await loadBrowserFiles();
-
-  return {
-    files,
-    decoder: createWebAudioDecoder(files, OfflineAudioContext),
-    async loadModel(name) {
-      const onnxRuntime = await import('onnxruntime-web/wasm');
-      onnxRuntime.env.wasm.wasmPaths = { wasm: Asset.fromModule(wasmAsset).uri };
-      onnxRuntime.env.wasm.numThreads = 1;
-      const session = await createModelSession(
-        onnxRuntime,
-        Asset.fromModule(MODEL_ASSETS[name]).uri,
-      );
-      return {
-        ...session,
-        // WebAssembly runs on the page's thread, which must render and take input between chunks.
-        run: (feeds) =>
-          new Promise((resolve) => setTimeout(resolve, 20)).then(() => session.run(feeds)),
-      };
-    },
-    pickAudioFile,
-    playPreview(path, onEnd) {
-      const url = URL.createObjectURL(new Blob([files.readBytes(path, 0, Infinity)]));
-      const audio = new Audio(url);
-      audio.onended = onEnd;
-      audio.autoplay = true;
-      return () => {
-        audio.pause();
-        URL.revokeObjectURL(url);
-      };
-    },
-    // Only Chromium reports deviceMemory, in gigabytes.
-    totalMemoryBytes: ((navigator as { deviceMemory?: number }).deviceMemory ?? Infinity) * 1e9,
-  };
-}
+export const browserPracticeServices: PracticeServices = {
+  files,
+  decoder: createWebAudioDecoder(files, OfflineAudioContext),
+  async loadModel(name) {
+    const onnxRuntime = await import('onnxruntime-web/wasm');
+    onnxRuntime.env.wasm.wasmPaths = { wasm: Asset.fromModule(wasmAsset).uri };
+    onnxRuntime.env.wasm.numThreads = 1;
+    const session = await createModelSession(onnxRuntime, Asset.fromModule(MODEL_ASSETS[name]).uri);
+    return {
+      ...session,
+      // WebAssembly runs on the page's thread, which must render and take input between chunks.
+      run: (feeds) =>
+        new Promise((resolve) => setTimeout(resolve, 20)).then(() => session.run(feeds)),
+    };
+  },
+  pickAudioFile,
+  playPreview(path, onEnd) {
+    const url = URL.createObjectURL(new Blob([files.readBytes(path, 0, Infinity)]));
+    const audio = new Audio(url);
+    audio.onended = onEnd;
+    audio.autoplay = true;
+    return () => {
+      audio.pause();
+      URL.revokeObjectURL(url);
+    };
+  },
+  // Only Chromium reports deviceMemory, in gigabytes.
+  totalMemoryBytes: ((navigator as { deviceMemory?: number }).deviceMemory ?? Infinity) * 1e9,
+};

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { PracticeServices } from './practice';
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -29,6 +31,7 @@ export interface PaymentTokenizer {
 export interface DeviceServices {
   secureStorage: SecureStorage;
   haptics: Haptics;
+  practice: PracticeServices;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
   /** Reports the current status and every change. Returns the function that unsubscribes. */
@@ -42,4 +45,6 @@ export interface AppServices extends DeviceServices {
   paymentTokenizer: PaymentTokenizer | null;
   /** Rendered below the sign-in form. */
   SignInFooter?: ComponentType;
+  /** Rendered below the practice library. */
+  LibraryFooter?: ComponentType;
 }

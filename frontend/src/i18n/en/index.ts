@@ -5,6 +5,7 @@ import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
 import discover from './discover';
+import library from './library';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
 import slots, { slotsErrors } from './slots';
@@ -17,6 +18,7 @@ export default {
   codes,
   common,
   discover,
+  library,
   payment,
   profile,
   slots,

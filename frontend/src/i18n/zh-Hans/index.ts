@@ -6,6 +6,7 @@ import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
 import discover from './discover';
+import library from './library';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
 import slots, { slotsErrors } from './slots';
@@ -18,6 +19,7 @@ export default {
   codes,
   common,
   discover,
+  library,
   payment,
   profile,
   slots,

@@ -147,19 +147,19 @@ test('a disk too full to save the track is reported as needing storage', async (
   expect((await analyzeTrack(id)).stages.music).toBe('needsStorage');
 });
 
-test.each([['a one-second clip', mixture.subarray(0, PCM_SAMPLE_RATE)]])(
-  '%s finishes with no tempo or chords',
-  async (_, samples) => {
-    const { id, analyzeTrack } = await importSamples(samples);
+test.each([
+  ['silence', new Float32Array(5 * PCM_SAMPLE_RATE)],
+  ['a one-second clip', mixture.subarray(0, PCM_SAMPLE_RATE)],
+])('%s finishes with no tempo or chords', async (_, samples) => {
+  const { id, analyzeTrack } = await importSamples(samples);
 
-    expect(await analyzeTrack(id)).toMatchObject({
-      stages: { music: 'done', stems: 'done' },
-      bpm: null,
-      beats: [],
-      chords: [],
-    });
-  },
-);
+  expect(await analyzeTrack(id)).toMatchObject({
+    stages: { music: 'done', stems: 'done' },
+    bpm: null,
+    beats: [],
+    chords: [],
+  });
+});
 
 test('stems of a steady tone have no step where chunks join', async () => {
   const radiansPerSample = 0.015;

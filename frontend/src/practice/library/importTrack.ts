@@ -47,7 +47,7 @@ export async function importTrack(
       sizeBytes: files.getSizeBytes(id),
       importedAt,
       practisedAt: null,
-      resumePoint: { positionSec: 0, loopBars: null },
+      resumePoint: { positionSec: 0, loopBars: null, bpm: null },
       stages: { music: 'none', stems: 'none' },
       bpm: null,
       beatsPerBar: null,

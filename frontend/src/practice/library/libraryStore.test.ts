@@ -38,7 +38,7 @@ test('a blank title keeps the old one', async () => {
 
 test('the resume point survives a restart', async () => {
   const { track, actions, reopenLibrary } = await createLibraryWithTrack();
-  const resumePoint = { positionSec: 14, loopBars: { first: 5, last: 8 } };
+  const resumePoint = { positionSec: 14, loopBars: { first: 5, last: 8 }, bpm: 96 };
 
   actions.saveResumePoint(track.id, resumePoint);
 

@@ -22,6 +22,8 @@ const resumePointSchema = z.object({
   positionSec: z.number(),
   /** Both bar numbers are inclusive. */
   loopBars: z.object({ first: z.number(), last: z.number() }).nullable(),
+  /** The tempo after the user's corrections. */
+  bpm: z.number().nullable(),
 });
 export type ResumePoint = z.infer<typeof resumePointSchema>;
 
