@@ -6,6 +6,7 @@ from harbour_jam.bookings.router import router as bookings_router
 from harbour_jam.discovery.router import router as discovery_router
 from harbour_jam.media.router import router as media_router
 from harbour_jam.payments.router import router as payments_router
+from harbour_jam.payouts.router import router as payouts_router
 from harbour_jam.reviews.router import router as reviews_router
 
 ROUTERS = (
@@ -17,5 +18,6 @@ ROUTERS = (
     discovery_router,
     media_router,
     payments_router,
+    payouts_router,
     reviews_router,
 )

@@ -51,7 +51,9 @@ class Reservation(Entity):
 
     __tablename__ = "reservations"
     __table_args__ = (
-        ExcludeConstraint(("resource_id", "="), ("period", "&&"), name="ex_reservations_overlap"),
+        ExcludeConstraint(
+            ("resource_id", "="), ("period", "&&"), ("layer", "="), name="ex_reservations_overlap"
+        ),
         CheckConstraint("starts_at < ends_at", name="positive_duration"),
         Index(None, "resource_id", "expires_at", postgresql_where=text("expires_at IS NOT NULL")),
     )
@@ -64,6 +66,10 @@ class Reservation(Entity):
     period: Mapped[Range[dt.datetime]] = mapped_column(
         TSTZRANGE, Computed("tstzrange(starts_at, ends_at)", persisted=True), deferred=True
     )
+    # 1 for a time block that covers existing bookings, so that it outlasts their cancellation.
+    layer: Mapped[int] = mapped_column(server_default="0")
+    # The label of a time block or an event in the provider's own schedule.
+    note: Mapped[str] = mapped_column(server_default="")
     # None for a time block or an event, which a booking may touch whatever its own buffer.
     buffer_min: Mapped[int | None]
     # holder_id and expires_at are set only on a hold.

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.core.database import Entity
 from harbour_jam.providers.codes import District, LocationType, ProviderKind, RoomType
+from harbour_jam.users.models import User
 
 
 class Provider(Entity):
@@ -41,6 +42,7 @@ class Provider(Entity):
     search_text: Mapped[str] = mapped_column(default="", deferred=True)
     search_concepts: Mapped[list[str]] = mapped_column(default=list, deferred=True)
 
+    user: Mapped[User] = relationship()
     offerings: Mapped[list["Offering"]] = relationship(
         back_populates="provider", order_by="Offering.created_at, Offering.name"
     )
@@ -68,6 +70,8 @@ class Offering(Entity):
     instant_booking: Mapped[bool] = mapped_column(default=True)
     buffer_min: Mapped[int] = mapped_column(default=0)
     active: Mapped[bool] = mapped_column(default=True)
+    # Removed by the provider, but kept for its bookings. An archived offering is never active.
+    is_archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 
     provider: Mapped[Provider] = relationship(back_populates="offerings")

@@ -14,6 +14,17 @@ _BOOKABLE_OFFERING_QUERY = (
 )
 
 
+def find_user_provider(session: Session, *, user_id: UUID) -> Provider | None:
+    return session.scalar(select(Provider).where(Provider.user_id == user_id))
+
+
+def lock_provider(session: Session, *, provider_id: UUID) -> Provider:
+    """Serialise edits to a profile and its offerings. New bookings do not wait for this lock."""
+    return session.get_one(
+        Provider, provider_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 def get_listed_provider(session: Session, *, provider_id: UUID) -> Provider:
     provider = session.get(Provider, provider_id)
     if provider is None or not provider.is_listed:

@@ -7,11 +7,13 @@ from harbour_jam.auth.jobs import delete_expired_credentials
 from harbour_jam.bookings.jobs import release_expired_holds
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.payments.jobs import settle_due_payments
+from harbour_jam.payouts.jobs import create_weekly_payouts
 
 Job = Callable[[sessionmaker[Session], Gateways, datetime], None]
 
 # Each job is idempotent and finds its work in deadline columns, so a lost run is only a delay.
 JOB_INTERVALS: dict[Job, timedelta] = {
+    create_weekly_payouts: timedelta(hours=1),
     delete_expired_credentials: timedelta(minutes=10),
     release_expired_holds: timedelta(minutes=1),
     settle_due_payments: timedelta(seconds=30),

@@ -5,6 +5,7 @@ import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
 import discover from './discover';
+import earnings, { earningsErrors } from './earnings';
 import library from './library';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
@@ -18,6 +19,7 @@ export default {
   codes,
   common,
   discover,
+  earnings,
   library,
   payment,
   profile,
@@ -27,6 +29,7 @@ export default {
     ...authErrors,
     ...checkoutErrors,
     ...commonErrors,
+    ...earningsErrors,
     ...paymentErrors,
     ...slotsErrors,
   } satisfies Record<ErrorCode, string>,

@@ -6,6 +6,7 @@ import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
 import discover from './discover';
+import earnings, { earningsErrors } from './earnings';
 import library from './library';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
@@ -19,6 +20,7 @@ export default {
   codes,
   common,
   discover,
+  earnings,
   library,
   payment,
   profile,
@@ -28,6 +30,7 @@ export default {
     ...authErrors,
     ...checkoutErrors,
     ...commonErrors,
+    ...earningsErrors,
     ...paymentErrors,
     ...slotsErrors,
   },

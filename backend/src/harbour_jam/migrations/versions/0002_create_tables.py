@@ -201,12 +201,15 @@ def upgrade() -> None:
             sa.Computed("tstzrange(starts_at, ends_at)", persisted=True),
             nullable=False,
         ),
+        sa.Column("layer", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("note", sa.Text(), server_default="", nullable=False),
         sa.Column("buffer_min", sa.Integer(), nullable=True),
         sa.Column("holder_id", sa.Uuid(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("resource_id"), "="),
             (sa.column("period"), "&&"),
+            (sa.column("layer"), "="),
             using="gist",
             name="ex_reservations_overlap",
         ),
@@ -301,6 +304,7 @@ def upgrade() -> None:
         sa.Column("instant_booking", sa.Boolean(), nullable=False),
         sa.Column("buffer_min", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("duration_min", sa.Integer(), nullable=True),
         sa.Column(
@@ -328,6 +332,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offerings")),
     )
     op.create_index(op.f("ix_offerings_provider_id"), "offerings", ["provider_id"], unique=False)
+    op.create_table(
+        "payout_accounts",
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("bank_code", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_payout_accounts_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("provider_id", name=op.f("pk_payout_accounts")),
+    )
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("payout_date", sa.Date(), nullable=False),
+        sa.Column("amount_hkd", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "paid", "failed", name="payoutstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("failure_reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("bank_code", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.CheckConstraint("amount_hkd > 0", name=op.f("ck_payouts_positive_amount")),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_payouts_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint(
+            "provider_id", "payout_date", name=op.f("uq_payouts_provider_id_payout_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payouts_state_payout_date"), "payouts", ["state", "payout_date"], unique=False
+    )
     op.create_table(
         "availability_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -584,6 +628,8 @@ def downgrade() -> None:
     op.drop_table("bookings")
     op.drop_table("blackouts")
     op.drop_table("availability_rules")
+    op.drop_table("payouts")
+    op.drop_table("payout_accounts")
     op.drop_table("offerings")
     op.drop_table("authorizations")
     op.drop_table("saved_cards")

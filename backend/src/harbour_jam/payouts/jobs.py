@@ -1,0 +1,44 @@
+from datetime import datetime
+
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session, sessionmaker
+
+from harbour_jam.core.database import acquire_advisory_lock
+from harbour_jam.core.hong_kong_time import combine_local_time
+from harbour_jam.gateways.container import Gateways
+from harbour_jam.payouts.balances import build_payable_column
+from harbour_jam.payouts.models import Payout, PayoutAccount
+from harbour_jam.payouts.policy import get_week_start
+from harbour_jam.providers.models import Provider
+from harbour_jam.users.models import User, UserStatus
+
+
+def create_weekly_payouts(
+    session_factory: sessionmaker[Session], gateways: Gateways, now: datetime
+) -> None:
+    """Give each eligible provider one payout a week, of what was payable on Monday at 00:00."""
+    payout_date = get_week_start(now)
+    has_payout = exists().where(
+        Payout.provider_id == Provider.id, Payout.payout_date >= payout_date
+    )
+    query = (
+        select(PayoutAccount, build_payable_column(cutoff=combine_local_time(payout_date)))
+        .join(Provider, Provider.id == PayoutAccount.provider_id)
+        .join(Provider.user)
+        .where(Provider.verified, User.status == UserStatus.ACTIVE, ~has_payout)
+    )
+    with session_factory.begin() as session:
+        acquire_advisory_lock(session, key="weekly_payouts")
+        session.add_all(
+            Payout(
+                provider_id=account.provider_id,
+                payout_date=payout_date,
+                amount_hkd=payable_hkd,
+                holder_name=account.holder_name,
+                bank_code=account.bank_code,
+                account_number=account.account_number,
+                created_at=now,
+            )
+            for account, payable_hkd in session.execute(query).all()
+            if payable_hkd > 0
+        )

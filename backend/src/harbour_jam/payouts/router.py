@@ -1,0 +1,60 @@
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from harbour_jam.core.dependencies import SessionFactory
+from harbour_jam.core.hong_kong_time import combine_local_time
+from harbour_jam.core.pagination import Page, Pagination
+from harbour_jam.gateways.dependencies import RequestTime
+from harbour_jam.payouts import service
+from harbour_jam.payouts.balances import build_balance_column, build_payable_column
+from harbour_jam.payouts.models import PayoutAccount
+from harbour_jam.payouts.policy import ONE_WEEK, get_week_start
+from harbour_jam.payouts.schemas import (
+    BalanceResponse,
+    PayoutAccountRequest,
+    PayoutAccountResponse,
+    PayoutResponse,
+)
+from harbour_jam.providers.dependencies import AuthenticatedProvider
+from harbour_jam.providers.models import Provider
+from harbour_jam.providers.service import lock_provider
+
+router = APIRouter(prefix="/business", tags=["payouts"])
+
+
+@router.get("/balance")
+def get_balance(
+    provider: AuthenticatedProvider, session_factory: SessionFactory, now: RequestTime
+) -> BalanceResponse:
+    next_payout_date = get_week_start(now) + ONE_WEEK
+    payable_column = build_payable_column(cutoff=combine_local_time(next_payout_date))
+    with session_factory.begin() as session:
+        balance_hkd, payable_hkd = session.execute(
+            select(build_balance_column(), payable_column)
+            .select_from(Provider)
+            .where(Provider.id == provider.id)
+        ).one()
+    return BalanceResponse(
+        balance_hkd=balance_hkd,
+        next_payout_hkd=max(payable_hkd, 0),
+        next_payout_date=next_payout_date,
+    )
+
+
+@router.get("/payouts")
+def list_payouts(
+    provider: AuthenticatedProvider, page: Pagination, session_factory: SessionFactory
+) -> Page[PayoutResponse]:
+    with session_factory.begin() as session:
+        payouts = service.list_provider_payouts(session, provider_id=provider.id, page=page)
+        return page.build_page([PayoutResponse.model_validate(payout) for payout in payouts])
+
+
+@router.put("/payout-account")
+def save_payout_account(
+    body: PayoutAccountRequest, provider: AuthenticatedProvider, session_factory: SessionFactory
+) -> PayoutAccountResponse:
+    with session_factory.begin() as session:
+        lock_provider(session, provider_id=provider.id)
+        account = session.merge(PayoutAccount(provider_id=provider.id, **dict(body)))
+        return PayoutAccountResponse.model_validate(account)
