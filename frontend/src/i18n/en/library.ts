@@ -8,6 +8,7 @@ export default {
   emptyTitle: 'Import a track to start.',
   emptyMessage: 'Mute your own part, follow the chords and loop the tricky bars with a click.',
   continuePractising: 'Continue practising',
+  resume: 'Resume playback',
   loopBars: 'Loop bars {{first}}–{{last}}',
   loopBar: 'Loop bar {{first}}',
   yourTracks: 'Your tracks',

@@ -11,6 +11,7 @@ export default {
   emptyTitle: '导入歌曲即可开始。',
   emptyMessage: '把自己的声部静音，看着和弦，跟着节拍器循环练习难弹的小节。',
   continuePractising: '继续练习',
+  resume: '继续播放',
   loopBars: '循环第 {{first}}–{{last}} 小节',
   loopBar: '循环第 {{first}} 小节',
   yourTracks: '你的歌曲',

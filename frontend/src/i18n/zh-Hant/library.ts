@@ -11,6 +11,7 @@ export default {
   emptyTitle: '匯入歌曲即可開始。',
   emptyMessage: '將自己的聲部靜音，看着和弦，跟拍子機循環練習難彈的小節。',
   continuePractising: '繼續練習',
+  resume: '繼續播放',
   loopBars: '循環第 {{first}}–{{last}} 小節',
   loopBar: '循環第 {{first}} 小節',
   yourTracks: '你的歌曲',

@@ -7,15 +7,9 @@ export type StemName = (typeof STEM_NAMES)[number];
 export const ANALYSIS_STAGES = ['music', 'stems'] as const;
 export type AnalysisStage = (typeof ANALYSIS_STAGES)[number];
 
-const stageStateSchema = z.enum([
-  'none',
-  'running',
-  'done',
-  'interrupted',
-  'needsMemory',
-  'needsStorage',
-  'failed',
-]);
+const ANALYSIS_PROBLEMS = ['failed', 'needsStorage', 'interrupted', 'needsMemory'] as const;
+
+const stageStateSchema = z.enum(['none', 'running', 'done', ...ANALYSIS_PROBLEMS]);
 export type StageState = z.infer<typeof stageStateSchema>;
 
 const resumePointSchema = z.object({
@@ -51,6 +45,10 @@ export const trackSchema = z.object({
   chords: z.array(z.object({ t: z.number(), name: z.string() })),
 });
 export type Track = z.infer<typeof trackSchema>;
+
+export function findAnalysisProblem(track: Track): (typeof ANALYSIS_PROBLEMS)[number] | undefined {
+  return ANALYSIS_PROBLEMS.find((problem) => Object.values(track.stages).includes(problem));
+}
 
 export const MAX_TITLE_LENGTH = 100;
 

@@ -1,0 +1,46 @@
+import { expect } from '@playwright/test';
+
+import { encodeWav } from '../../frontend/dev/practice/encodeWav';
+import { generateSong } from '../../frontend/dev/practice/generatedSong';
+import type { AppDriver } from './AppDriver';
+
+/** The browser runs the models on one WebAssembly thread. */
+const ANALYSIS_TIMEOUT_MS = 200_000;
+
+/** Returns a song at 120 BPM, two seconds a bar. */
+export function createSongWav(barCount: number): Buffer {
+  return encodeWav([generateSong(barCount).mixture]);
+}
+
+/** From the library, picks a file and waits until it is imported or refused. */
+export async function importFile(app: AppDriver, name: string, buffer: Buffer): Promise<void> {
+  const importButton = app.page.getByRole('button', { name: app.t('library.import') });
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), importButton.click()]);
+  await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  await expect(importButton).toBeEnabled();
+}
+
+/** From the library, imports "Star Ferry Nights". */
+export async function addDemoSong(app: AppDriver): Promise<void> {
+  await app.pressButton('Add the demo song');
+  await expect(app.findText('Star Ferry Nights')).toBeVisible();
+}
+
+/** From the library, starts analysing the first track that needs it. */
+export async function startAnalysis(app: AppDriver): Promise<void> {
+  await app.pressButton(new RegExp(`^(${app.t('library.analyse')}|${app.t('library.restart')})$`));
+}
+
+export async function analyzeTrack(app: AppDriver): Promise<void> {
+  await startAnalysis(app);
+  const cancelButton = app.page.getByRole('button', { name: app.t('library.cancelAnalysis') });
+  await expect(cancelButton).toHaveCount(0, { timeout: ANALYSIS_TIMEOUT_MS });
+}
+
+/** Restarts the app on a phone with 1 GB of memory. */
+export async function restartWithLowMemory(app: AppDriver): Promise<void> {
+  await app.page.addInitScript(() =>
+    Object.defineProperty(navigator, 'deviceMemory', { value: 1 }),
+  );
+  await app.page.reload();
+}

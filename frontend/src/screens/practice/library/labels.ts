@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+
+import { formatMinutesAndSeconds } from '../../../i18n/formatters';
+import type { Track } from '../../../practice/library/track';
+import { joinDetails } from '../../../utils/text';
+
+/** Uses decimal units, as the storage settings of iOS and Android do. */
+export function formatSize(sizeBytes: number): string {
+  const megabytes = Math.ceil(sizeBytes / 1e6);
+  return megabytes < 1000 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
+}
+
+function formatTempo(t: TFunction, track: Track): string | null {
+  const bpm = track.resumePoint.bpm ?? track.bpm;
+  return bpm === null ? null : t('library.bpm', { bpm: Math.round(bpm) });
+}
+
+export function describeTrack(t: TFunction, track: Track): string {
+  return joinDetails(
+    formatMinutesAndSeconds(track.durationSec),
+    track.stages.music === 'none' && t('library.notAnalysed'),
+    formatTempo(t, track),
+    track.chords.length > 0 && t('library.chords'),
+    track.stages.stems === 'done' && t('library.stems'),
+  );
+}
+
+export function describeResumePoint(t: TFunction, track: Track): string {
+  const { loopBars, positionSec } = track.resumePoint;
+  const position = loopBars
+    ? t(loopBars.first === loopBars.last ? 'library.loopBar' : 'library.loopBars', loopBars)
+    : [positionSec, track.durationSec].map(formatMinutesAndSeconds).join(' / ');
+  return joinDetails(formatTempo(t, track), position);
+}
