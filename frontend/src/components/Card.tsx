@@ -19,7 +19,7 @@ export default function Card({
   onPress,
   style,
 }: CardProps) {
-  const cardStyle = [styles.card, { padding, gap }, style];
+  const cardStyle = StyleSheet.flatten([styles.card, { padding, gap }, style]);
 
   return onPress ? (
     <Touchable onPress={() => onPress()} style={cardStyle}>

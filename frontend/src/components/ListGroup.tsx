@@ -20,5 +20,5 @@ export default function ListGroup({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  group: { paddingLeft: spacing.medium, paddingRight: spacing.medium },
+  group: { paddingHorizontal: spacing.medium },
 });

@@ -75,5 +75,5 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingVertical: spacing.small },
+  row: { minHeight: 52, paddingVertical: 10 },
 });

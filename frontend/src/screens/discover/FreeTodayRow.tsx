@@ -17,12 +17,16 @@ import { useProviderSearchQuery } from '../../queries/providers';
 import { type SearchFilters, updateFilters } from '../../store/filterStore';
 import { getLocalDate } from '../../utils/dates';
 
+const MAX_TILE_COUNT = 10;
+const MAX_FULL_NAME_LENGTH = 10;
+
 export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = getLocalDate(useCurrentTime());
   const searchQuery = useProviderSearchQuery({ ...filters, date: today });
   const tiles = (searchQuery.data?.pages[0]?.items ?? [])
+    .slice(0, MAX_TILE_COUNT)
     .flatMap((provider) => provider.nextStarts.slice(0, 1).map((start) => ({ provider, start })))
     .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
 
@@ -41,6 +45,7 @@ export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
         {tiles.map(({ provider, start }) => (
           <Touchable
             key={provider.id}
+            aria-label={`${provider.name}, ${formatTime(start)}`}
             onPress={() =>
               navigation.navigate('ProviderProfile', { providerId: provider.id, date: today })
             }
@@ -50,7 +55,7 @@ export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
               <RemotePhoto photo={provider.photo} style={styles.photo} />
             </View>
             <AppText variant="label" align="center" numberOfLines={1}>
-              {provider.name}
+              {shortenName(provider.name)}
             </AppText>
             <AppText variant="micro" color="statusSuccess" align="center" isTabular>
               {formatTime(start)}
@@ -60,6 +65,10 @@ export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
       </HorizontalList>
     </Column>
   );
+}
+
+function shortenName(name: string): string {
+  return name.length > MAX_FULL_NAME_LENGTH ? name.replace(/\s.*/, '') : name;
 }
 
 const styles = StyleSheet.create({
