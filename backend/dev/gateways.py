@@ -1,8 +1,8 @@
-from harbour_jam.adapters.onnx_moderator import OnnxModerator
-
 from dev.payment_gateway import SharedFakePaymentGateway
 from dev.settings import STATE_DIRECTORY, DevSettings
 from harbour_jam.adapters.fsspec_storage import FsspecStorage
+from harbour_jam.adapters.onnx_moderator import OnnxModerator
+from harbour_jam.adapters.redis_realtime import RedisRealtime
 from harbour_jam.adapters.smtp_mailer import SmtpMailer, SmtpSettings
 from harbour_jam.adapters.system_clock import get_system_time
 from harbour_jam.gateways.container import Gateways
@@ -17,6 +17,7 @@ def create_dev_gateways(settings: DevSettings) -> Gateways:
         get_current_time=get_system_time,
         mailer=SmtpMailer(smtp_settings),
         moderator=OnnxModerator(),
+        realtime=RedisRealtime(settings),
         storage=FsspecStorage(str(STATE_DIRECTORY / "media")),
         payments=SharedFakePaymentGateway(get_system_time),
     )

@@ -1,15 +1,21 @@
+from dataclasses import replace
+
 import pytest
 from fastapi.testclient import TestClient
 
 from dev.databases import open_temporary_database
 from dev.settings import DevSettings
+from harbour_jam.adapters.redis_realtime import RedisRealtime
 from harbour_jam.api.factory import create_api
 from harbour_jam.auth.sessions import issue_token
+from harbour_jam.gateways.commit_events import bind_realtime
 from harbour_jam.worker.schedule import JOB_INTERVALS
 from tests.fakes.clock import FakeClock
 from tests.support.database import delete_all_rows
 from tests.support.factory import Factory
 from tests.support.gateways import create_fake_gateways
+from tests.support.live_server import serve_app
+from tests.support.sockets import SocketClient
 from tests.support.times import parse_time
 
 
@@ -27,7 +33,8 @@ def shared_api(settings, tmp_path_factory):
 
 
 @pytest.fixture
-def session_factory(shared_api):
+def session_factory(shared_api, gateways):
+    bind_realtime(shared_api.state.session_factory, gateways.realtime)
     delete_all_rows(shared_api.state.session_factory)
     return shared_api.state.session_factory
 
@@ -98,3 +105,26 @@ def run_jobs(session_factory, gateways, clock):
             job(session_factory, gateways, clock.now)
 
     return run_all_jobs
+
+
+@pytest.fixture(scope="session")
+def live_server_url(shared_api):
+    with serve_app(shared_api) as url:
+        yield url
+
+
+@pytest.fixture
+def connect_socket(api, live_server_url, session_factory, settings, request):
+    """Return a function that connects a real socket with a token.
+
+    The API then emits through Redis, so `gateways.realtime` records nothing.
+    """
+    api.state.gateways = replace(api.state.gateways, realtime=RedisRealtime(settings))
+    bind_realtime(session_factory, api.state.gateways.realtime)
+
+    def open_socket(token):
+        socket = SocketClient(live_server_url, token)
+        request.addfinalizer(socket.close)
+        return socket
+
+    return open_socket

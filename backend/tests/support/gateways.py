@@ -3,6 +3,7 @@ from harbour_jam.gateways.container import Gateways
 from tests.fakes.mailer import FakeMailer
 from tests.fakes.moderator import FakeModerator
 from tests.fakes.payment_gateway import FakePaymentGateway
+from tests.fakes.realtime import FakeRealtime
 
 
 def create_fake_gateways(clock, media_directory):
@@ -10,6 +11,7 @@ def create_fake_gateways(clock, media_directory):
         get_current_time=clock.get_current_time,
         mailer=FakeMailer(),
         moderator=FakeModerator(),
+        realtime=FakeRealtime(),
         storage=FsspecStorage(str(media_directory)),
         payments=FakePaymentGateway(clock.get_current_time),
     )

@@ -3,7 +3,7 @@ import axios, { HttpStatusCode } from 'axios';
 import { convertAxiosError } from './errors';
 import { type Client, createClient } from './generated/client';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiClientOptions {
   apiUrl: string;

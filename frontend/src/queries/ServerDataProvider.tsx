@@ -7,6 +7,7 @@ import { ApiClientContext } from '../api/context';
 import { useServices } from '../services/context';
 import { endSession, useSessionStore } from '../store/sessionStore';
 import { createPersistOptions } from './offlineCache';
+import SocketProvider from './SocketProvider';
 
 interface ServerDataProviderProps {
   accountId: string | null;
@@ -29,7 +30,7 @@ export default function ServerDataProvider({ accountId, children }: ServerDataPr
   return (
     <ApiClientContext value={apiClient}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-        {children}
+        <SocketProvider>{children}</SocketProvider>
       </PersistQueryClientProvider>
     </ApiClientContext>
   );

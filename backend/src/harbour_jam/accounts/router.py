@@ -2,6 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
+import harbour_jam.moderation.flags  # noqa: F401
 from harbour_jam.accounts.schemas import CreateAccountRequest, UpdateAccountRequest
 from harbour_jam.auth.dependencies import AuthenticatedCaller, AuthenticatedUser
 from harbour_jam.core.dependencies import SessionFactory

@@ -1,5 +1,6 @@
 """Gives every failure one JSON shape."""
 
+from collections.abc import Sequence
 from typing import Annotated
 
 from fastapi import FastAPI, Request
@@ -35,13 +36,23 @@ def add_error_handlers(api: FastAPI) -> None:
     ) -> JSONResponse:
         # The default handler echoes the input, which can be large or impossible to encode.
         first_error = error.errors()[0]
-        location, *path = first_error["loc"]
-        field = ".".join(str(segment) for segment in path) or location
-        return _build_error_response(InvalidInputError(field=field, problem=first_error["msg"]))
+        return _build_error_response(
+            convert_validation_error(location=first_error["loc"], problem=first_error["msg"])
+        )
 
 
-def _build_error_response(error: DomainError) -> JSONResponse:
+def convert_validation_error(*, location: Sequence[str | int], problem: str) -> InvalidInputError:
+    """location starts with the part of the request, such as "body", and ends with the field."""
+    request_part, *path = (str(segment) for segment in location)
+    return InvalidInputError(field=".".join(path) or request_part, problem=problem)
+
+
+def build_error_body(error: DomainError) -> dict[str, object]:
     body = ErrorResponse(
         code=error.code, title=error.title, detail=str(error), context=error.context
     )
-    return JSONResponse(body.model_dump(), status_code=error.status_code)
+    return body.model_dump()
+
+
+def _build_error_response(error: DomainError) -> JSONResponse:
+    return JSONResponse(build_error_body(error), status_code=error.status_code)

@@ -6,8 +6,11 @@ from starlette.middleware.cors import CORSMiddleware
 
 from harbour_jam.api.errors import ErrorResponse, add_error_handlers
 from harbour_jam.api.routers import ROUTERS
+from harbour_jam.api.socket_schemas import publish_socket_schemas
+from harbour_jam.api.socket_server import SocketServer
 from harbour_jam.core.database import create_session_factory
 from harbour_jam.core.settings import Settings
+from harbour_jam.gateways.commit_events import bind_realtime
 from harbour_jam.gateways.container import Gateways
 
 MAX_BODY_BYTES = 256 * 1024
@@ -26,6 +29,7 @@ def create_routed_app() -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    publish_socket_schemas(api)
     return api
 
 
@@ -34,6 +38,8 @@ def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
     api.state.settings = settings
     api.state.gateways = gateways
     api.state.session_factory = create_session_factory(settings.database_url)
+    bind_realtime(api.state.session_factory, gateways.realtime)
+    api.mount("/socket.io", SocketServer(api).asgi_app)
     add_error_handlers(api)
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     api.add_middleware(

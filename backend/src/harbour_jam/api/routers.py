@@ -5,6 +5,7 @@ from harbour_jam.availability.router import router as availability_router
 from harbour_jam.bookings.router import router as bookings_router
 from harbour_jam.discovery.router import router as discovery_router
 from harbour_jam.media.router import router as media_router
+from harbour_jam.notifications.router import router as notifications_router
 from harbour_jam.payments.router import router as payments_router
 from harbour_jam.payouts.router import router as payouts_router
 from harbour_jam.reviews.router import router as reviews_router
@@ -17,6 +18,7 @@ ROUTERS = (
     configuration_router,
     discovery_router,
     media_router,
+    notifications_router,
     payments_router,
     payouts_router,
     reviews_router,

@@ -46,6 +46,9 @@ def verify_code(
 
 
 @router.post("/auth/sign-out", status_code=HTTPStatus.NO_CONTENT)
-def revoke_token(caller: AuthenticatedCaller, session_factory: SessionFactory) -> None:
+def revoke_token(
+    caller: AuthenticatedCaller, session_factory: SessionFactory, gateways: AppGateways
+) -> None:
     with session_factory.begin() as session:
         sessions.revoke_session(session, session_id=caller.session_id)
+    gateways.realtime.close_session_sockets(session_id=caller.session_id)

@@ -4,4 +4,5 @@ from harbour_jam.api.factory import create_api
 from harbour_jam.core.settings import Settings
 from harbour_jam.entrypoints.gateways import create_release_gateways
 
-app = create_api(Settings(), create_release_gateways())
+settings = Settings()
+app = create_api(settings, create_release_gateways(settings))

@@ -4,4 +4,5 @@ from harbour_jam.core.settings import Settings
 from harbour_jam.entrypoints.gateways import create_release_gateways
 from harbour_jam.worker.factory import create_worker
 
-app = create_worker(Settings(), create_release_gateways())
+settings = Settings()
+app = create_worker(settings, create_release_gateways(settings))

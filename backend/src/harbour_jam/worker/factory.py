@@ -2,6 +2,7 @@ from celery import Celery
 
 from harbour_jam.core.database import create_session_factory
 from harbour_jam.core.settings import Settings
+from harbour_jam.gateways.commit_events import bind_realtime
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.worker.schedule import JOB_INTERVALS
 
@@ -10,6 +11,7 @@ RUN_JOB_TASK_NAME = "run_job"
 
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     session_factory = create_session_factory(settings.database_url)
+    bind_realtime(session_factory, gateways.realtime)
     jobs_by_name = {job.__name__: job for job in JOB_INTERVALS}
     worker = Celery("harbour_jam", broker=settings.redis_url)
     worker.conf.update(

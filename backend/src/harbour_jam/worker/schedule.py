@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from harbour_jam.auth.jobs import delete_expired_credentials
 from harbour_jam.bookings.jobs import release_expired_holds
 from harbour_jam.gateways.container import Gateways
+from harbour_jam.notifications.jobs import send_notification_emails
 from harbour_jam.payments.jobs import settle_due_payments
 from harbour_jam.payouts.jobs import create_weekly_payouts
 
@@ -17,4 +18,5 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(minutes=10),
     release_expired_holds: timedelta(minutes=1),
     settle_due_payments: timedelta(seconds=30),
+    send_notification_emails: timedelta(seconds=15),
 }

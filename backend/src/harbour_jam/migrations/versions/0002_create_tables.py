@@ -74,6 +74,73 @@ def upgrade() -> None:
         sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
     )
     op.create_table(
+        "flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "message",
+                "image",
+                "profile",
+                "review",
+                "booking",
+                name="flagtarget",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "contact_details",
+                "off_platform_payment",
+                "harassment",
+                "threat",
+                "scam",
+                "nudity",
+                "qr_code",
+                "repeated_blocks",
+                "review_requested",
+                "spam",
+                "impersonation",
+                "other",
+                "capture_failed",
+                name="flagreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("severity", sa.Integer(), nullable=False),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "resolved", name="flagstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_flags_reporter_id")),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"], ["users.id"], name=op.f("fk_flags_subject_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flags")),
+    )
+    op.create_index(op.f("ix_flags_reporter_id"), "flags", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_flags_severity_created_at"),
+        "flags",
+        ["severity", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(op.f("ix_flags_subject_user_id"), "flags", ["subject_user_id"], unique=False)
+    op.create_index(op.f("ix_flags_target_id"), "flags", ["target_id"], unique=False)
+    op.create_table(
         "media_images",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -82,6 +149,119 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_images")),
     )
     op.create_index(op.f("ix_media_images_owner_id"), "media_images", ["owner_id"], unique=False)
+    op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "bookings",
+                "reminders",
+                "messages",
+                "tickets",
+                "payments",
+                "account",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_email_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_push_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notification_preferences_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_notification_preferences")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("named_user_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "bookings",
+                "reminders",
+                "messages",
+                "tickets",
+                "payments",
+                "account",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "tone",
+            sa.Enum(
+                "info",
+                "success",
+                "warning",
+                "error",
+                name="notificationtone",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "booking",
+                "ticket",
+                "event",
+                "thread",
+                "tickets",
+                "earnings",
+                "verification",
+                "account",
+                name="subjecttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["named_user_id"], ["users.id"], name=op.f("fk_notifications_named_user_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_named_user_id"), "notifications", ["named_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_sequence_number"),
+        "notifications",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
     op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -636,7 +816,10 @@ def downgrade() -> None:
     op.drop_table("reservations")
     op.drop_table("providers")
     op.drop_table("payments")
+    op.drop_table("notifications")
+    op.drop_table("notification_preferences")
     op.drop_table("media_images")
+    op.drop_table("flags")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("auth_sessions")

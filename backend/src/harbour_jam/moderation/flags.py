@@ -1,0 +1,53 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from harbour_jam.core.database import acquire_advisory_lock
+from harbour_jam.moderation.models import Flag, FlagReason, FlagSeverity, FlagState, FlagTarget
+
+SEVERITY_BY_REASON = {
+    FlagReason.NUDITY: FlagSeverity.HIGH,
+    FlagReason.SCAM: FlagSeverity.HIGH,
+    FlagReason.THREAT: FlagSeverity.HIGH,
+    FlagReason.CAPTURE_FAILED: FlagSeverity.MEDIUM,
+    FlagReason.HARASSMENT: FlagSeverity.MEDIUM,
+    FlagReason.IMPERSONATION: FlagSeverity.MEDIUM,
+    FlagReason.OFF_PLATFORM_PAYMENT: FlagSeverity.MEDIUM,
+    FlagReason.REPEATED_BLOCKS: FlagSeverity.MEDIUM,
+}
+
+
+def open_flag(
+    session: Session,
+    *,
+    target_type: FlagTarget,
+    target_id: UUID,
+    reason: FlagReason,
+    subject_user_id: UUID,
+    now: datetime,
+    reporter_id: UUID | None = None,
+    note: str = "",
+) -> Flag:
+    """Open a flag, or return the open one with the same target, reason and reporter."""
+    acquire_advisory_lock(session, key=f"flag:{target_id}")
+    identity = {
+        "target_type": target_type,
+        "target_id": target_id,
+        "reason": reason,
+        "reporter_id": reporter_id,
+        "state": FlagState.OPEN,
+    }
+    if existing_flag := session.scalar(select(Flag).filter_by(**identity)):
+        return existing_flag
+    flag = Flag(
+        **identity,
+        severity=SEVERITY_BY_REASON.get(reason, FlagSeverity.LOW).value,
+        subject_user_id=subject_user_id,
+        note=note,
+        created_at=now,
+    )
+    session.add(flag)
+    session.flush()
+    return flag

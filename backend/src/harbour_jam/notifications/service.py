@@ -1,0 +1,74 @@
+from collections.abc import Mapping
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from harbour_jam.core.formatting import format_date_time, format_price
+from harbour_jam.core.locale import Locale, LocalizedText
+from harbour_jam.gateways.commit_events import emit_after_commit
+from harbour_jam.gateways.realtime import ServerEvent
+from harbour_jam.notifications.kinds import NotificationKind
+from harbour_jam.notifications.models import Notification
+from harbour_jam.notifications.preferences import is_email_enabled
+from harbour_jam.notifications.schemas import NotificationResponse
+
+NOTIFICATION_EVENT = ServerEvent(name="notification:new", payload_model=NotificationResponse)
+
+TemplateValue = str | int | datetime | LocalizedText
+
+
+def notify_user(
+    session: Session,
+    kind: NotificationKind,
+    *,
+    user_id: UUID,
+    named_user_id: UUID | None,
+    now: datetime,
+    subject_id: UUID | None = None,
+    values: Mapping[str, TemplateValue] | None = None,
+) -> Notification:
+    """Write the inbox row. The socket event follows the commit, and a job sends the e-mail.
+
+    values fills the templates of kind. A datetime is written as a Hong Kong date and time, and an
+    int whose name ends in `_hkd` as a price. named_user_id is the other user whose name or words
+    values contains, if any.
+    """
+    title, body = {}, {}
+    for locale in Locale:
+        texts = {name: _format_value(name, value, locale) for name, value in (values or {}).items()}
+        title[locale.value] = kind.title.format_text(locale, **texts)
+        body[locale.value] = kind.body.format_text(locale, **texts)
+    sends_email = kind.sends_email and is_email_enabled(
+        session, user_id=user_id, category=kind.category
+    )
+    notification = Notification(
+        user_id=user_id,
+        named_user_id=named_user_id,
+        kind=kind.code,
+        category=kind.category,
+        tone=kind.tone,
+        subject_type=kind.subject_type,
+        subject_id=subject_id,
+        title=title,
+        body=body,
+        created_at=now,
+        email_due_at=now if sends_email else None,
+    )
+    session.add(notification)
+    session.flush()
+    payload = NotificationResponse.model_validate(notification)
+    emit_after_commit(session, NOTIFICATION_EVENT, payload, user_id=user_id)
+    return notification
+
+
+def _format_value(name: str, value: TemplateValue, locale: Locale) -> str | int:
+    match value:
+        case datetime():
+            return format_date_time(value, locale)
+        case LocalizedText():
+            return value.format_text(locale)
+        case int() if name.endswith("_hkd"):
+            return format_price(value)
+        case _:
+            return value
