@@ -13,6 +13,7 @@ module.exports = defineConfig([
     '**/.venv',
     'e2e/output',
     'frontend/android',
+    'frontend/dev/public',
     'frontend/ios',
     'frontend/src/api/generated',
   ]),

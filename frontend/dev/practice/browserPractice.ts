@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import wasmAsset from 'onnxruntime-web/ort-wasm-simd-threaded.wasm';
+import type * as OnnxRuntime from 'onnxruntime-web';
 
 import { pickAudioFile } from '../../src/services/native/audioPicker';
 import { MODEL_ASSETS } from '../../src/services/native/modelAssets';
@@ -8,13 +8,24 @@ import { createModelSession } from '../../src/services/practiceAdapters';
 import { browserFiles as files } from './browserFiles';
 import { createWebAudioDecoder } from './webAudioDecoder';
 
+declare const ort: typeof OnnxRuntime | undefined;
+
+/** metro.config.js serves these files. */
+async function loadOnnxRuntime(): Promise<typeof OnnxRuntime> {
+  if (typeof ort === 'undefined') {
+    await new Promise((onload, onerror) => {
+      const attributes = { src: '/onnxruntime/ort.wasm.min.js', onload, onerror };
+      document.head.append(Object.assign(document.createElement('script'), attributes));
+    });
+  }
+  return ort!;
+}
+
 export const browserPracticeServices: PracticeServices = {
   files,
   decoder: createWebAudioDecoder(files, OfflineAudioContext),
   async loadModel(name) {
-    const onnxRuntime = await import('onnxruntime-web/wasm');
-    onnxRuntime.env.wasm.wasmPaths = { wasm: Asset.fromModule(wasmAsset).uri };
-    onnxRuntime.env.wasm.numThreads = 1;
+    const onnxRuntime = await loadOnnxRuntime();
     const session = await createModelSession(onnxRuntime, Asset.fromModule(MODEL_ASSETS[name]).uri);
     return {
       ...session,
