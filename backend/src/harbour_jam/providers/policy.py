@@ -22,4 +22,5 @@ def resolve_duration(offering: Offering, *, hours: int | None = None) -> timedel
 def calculate_price_hkd(offering: Offering, *, duration: timedelta) -> int:
     if isinstance(offering, Room):
         return offering.price_hkd * (duration // timedelta(hours=1))
-    return offering.price_hkd
+    # A moved booking keeps its duration even if that of the service has been edited.
+    return offering.price_hkd * duration // resolve_duration(offering)
