@@ -7,6 +7,7 @@ import codes from './codes';
 import common, { commonErrors } from './common';
 import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
+import form from './form';
 import library from './library';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
@@ -21,6 +22,7 @@ export default {
   common,
   discover,
   earnings,
+  form,
   library,
   payment,
   profile,
