@@ -29,6 +29,13 @@ module.exports = {
   },
   plugins: [
     require.resolve('./plugins/withoutPracticeBackup'),
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Harbour Jam uses the photos you choose in messages and profiles.',
+        cameraPermission: 'Harbour Jam uses the camera to take photos and to scan tickets.',
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

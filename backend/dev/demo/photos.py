@@ -1,5 +1,6 @@
 from datetime import datetime
 from functools import cache
+from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from PIL import Image, ImageOps
 from sqlalchemy.orm import Session
 
 from harbour_jam.gateways.storage import FileStorage
-from harbour_jam.media.models import MediaImage
+from harbour_jam.media.models import ImagePurpose, ImageState, MediaImage
 from harbour_jam.media.variants import ImageVariant, encode_variant, get_storage_key
 
 ARTWORK_DIRECTORY = Path(__file__).parents[3] / "frontend" / "assets" / "artwork"
@@ -17,10 +18,20 @@ def add_photo(
     session: Session, storage: FileStorage, *, owner_id: UUID, artwork: str, now: datetime
 ) -> UUID:
     """Store an illustration. artwork is a file stem, or `STEM@DEGREES` for a hue-rotated copy."""
-    image = MediaImage(owner_id=owner_id, created_at=now)
+    variants = _encode_artwork(artwork)
+    width, height = Image.open(BytesIO(variants[ImageVariant.FULL])).size
+    image = MediaImage(
+        owner_id=owner_id,
+        purpose=ImagePurpose.PUBLIC,
+        width=width,
+        height=height,
+        state=ImageState.APPROVED,
+        attachment_count=1,
+        created_at=now,
+    )
     session.add(image)
     session.flush()
-    for variant, content in _encode_artwork(artwork).items():
+    for variant, content in variants.items():
         storage.write_file(get_storage_key(image.id, variant), content)
     return image.id
 

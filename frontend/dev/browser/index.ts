@@ -4,11 +4,13 @@ import type { DeviceServices } from '../../src/services/types';
 import { silentHaptics } from '../fakes/haptics';
 import { restoreBrowserFiles } from '../practice/browserFiles';
 import { browserPracticeServices } from '../practice/browserPractice';
+import { browserImages } from './images';
 
 /** Stand-ins that let the app run in a browser, for previews and end-to-end tests. */
 const browserServices: DeviceServices = {
   secureStorage: AsyncStorage,
   haptics: silentHaptics,
+  images: browserImages,
   practice: browserPracticeServices,
   getLanguageTags: () => [...navigator.languages],
   subscribeToConnectivity(listener) {

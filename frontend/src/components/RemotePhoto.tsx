@@ -1,9 +1,11 @@
 import { Image, type ImageProps } from 'expo-image';
+import { useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../api/generated';
 import { colors } from '../constants/theme';
 import { useServices } from '../services/context';
+import { useSessionStore } from '../store/sessionStore';
 import Icon from './Icon';
 
 interface RemotePhotoProps {
@@ -16,12 +18,22 @@ interface RemotePhotoProps {
 
 export default function RemotePhoto({ photo, style, isLarge, contentFit }: RemotePhotoProps) {
   const { apiUrl } = useServices();
+  const token = useSessionStore((session) => (photo?.isPrivate ? session.token : null));
+  const path = isLarge ? photo?.url : photo?.thumbnailUrl;
+  // A source with headers is loaded again whenever its identity changes.
+  const source = useMemo(
+    () => ({
+      uri: `${apiUrl}${path}`,
+      headers: token ? { Authorization: `Bearer ${token}` } : undefined,
+    }),
+    [apiUrl, path, token],
+  );
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
       {photo ? (
         <Image
-          source={apiUrl + (isLarge ? photo.url : photo.thumbnailUrl)}
+          source={source}
           recyclingKey={photo.id}
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { ImageService } from './images';
 import type { PracticeServices } from './practice';
 
 export interface SecureStorage {
@@ -31,6 +32,7 @@ export interface PaymentTokenizer {
 export interface DeviceServices {
   secureStorage: SecureStorage;
   haptics: Haptics;
+  images: ImageService;
   practice: PracticeServices;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];

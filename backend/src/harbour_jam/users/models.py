@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from harbour_jam.core.database import Entity
+from harbour_jam.core.database import Base, Entity
 from harbour_jam.core.locale import Locale
 
 
@@ -32,4 +33,12 @@ class User(Entity):
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
     # Also the time at which the user accepted the terms, which registration requires.
+    created_at: Mapped[datetime]
+
+
+class UserBlock(Base):
+    __tablename__ = "user_blocks"
+
+    blocker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    blocked_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, index=True)
     created_at: Mapped[datetime]

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from harbour_jam.auth.jobs import delete_expired_credentials
 from harbour_jam.bookings.jobs import release_expired_holds
 from harbour_jam.gateways.container import Gateways
+from harbour_jam.media.jobs import delete_unattached_images, screen_pending_images
 from harbour_jam.notifications.jobs import send_notification_emails
 from harbour_jam.payments.jobs import settle_due_payments
 from harbour_jam.payouts.jobs import create_weekly_payouts
@@ -16,6 +17,8 @@ Job = Callable[[sessionmaker[Session], Gateways, datetime], None]
 JOB_INTERVALS: dict[Job, timedelta] = {
     create_weekly_payouts: timedelta(hours=1),
     delete_expired_credentials: timedelta(minutes=10),
+    delete_unattached_images: timedelta(hours=1),
+    screen_pending_images: timedelta(seconds=5),
     release_expired_holds: timedelta(minutes=1),
     settle_due_payments: timedelta(seconds=30),
     send_notification_emails: timedelta(seconds=15),

@@ -9,8 +9,10 @@ import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
 import form from './form';
 import library from './library';
+import media, { mediaErrors } from './media';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
+import safety, { safetyErrors } from './safety';
 import slots, { slotsErrors } from './slots';
 import terms from './terms';
 
@@ -24,8 +26,10 @@ export default {
   earnings,
   form,
   library,
+  media,
   payment,
   profile,
+  safety,
   slots,
   terms,
   errors: {
@@ -33,7 +37,9 @@ export default {
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,
+    ...mediaErrors,
     ...paymentErrors,
+    ...safetyErrors,
     ...slotsErrors,
   },
 } satisfies Translation<typeof en>;

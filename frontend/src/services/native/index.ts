@@ -4,6 +4,7 @@ import { getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import type { DeviceServices } from '../types';
 import { haptics } from './haptics';
+import { images } from './images';
 import { practiceServices } from './practice';
 
 // The default reachability check polls a third-party host. Only the link status is needed.
@@ -12,6 +13,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const deviceServices: DeviceServices = {
   secureStorage: { getItem: getItemAsync, setItem: setItemAsync },
   haptics,
+  images,
   practice: practiceServices,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   // isConnected is null while unknown, which must not disable the app.

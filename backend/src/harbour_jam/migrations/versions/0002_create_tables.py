@@ -144,11 +144,51 @@ def upgrade() -> None:
         "media_images",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum("public", "chat", name="imagepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "approved", "refused", name="imagestate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "contact_details",
+                "off_platform_payment",
+                "harassment",
+                "threat",
+                "scam",
+                "nudity",
+                "qr_code",
+                name="blockreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("screening_failure_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attachment_count", sa.Integer(), nullable=False),
+        sa.Column("delete_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_images_owner_id")),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_media_images_recipient_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media_images")),
     )
+    op.create_index(op.f("ix_media_images_delete_at"), "media_images", ["delete_at"], unique=False)
     op.create_index(op.f("ix_media_images_owner_id"), "media_images", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_media_images_retry_at"), "media_images", ["retry_at"], unique=False)
     op.create_table(
         "notification_preferences",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -420,6 +460,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("processor_card_id", name=op.f("uq_saved_cards_processor_card_id")),
     )
     op.create_index(op.f("ix_saved_cards_user_id"), "saved_cards", ["user_id"], unique=False)
+    op.create_table(
+        "user_blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id")
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_user_blocks")),
+    )
+    op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
     op.create_table(
         "authorizations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -812,6 +866,7 @@ def downgrade() -> None:
     op.drop_table("payout_accounts")
     op.drop_table("offerings")
     op.drop_table("authorizations")
+    op.drop_table("user_blocks")
     op.drop_table("saved_cards")
     op.drop_table("reservations")
     op.drop_table("providers")
