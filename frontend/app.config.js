@@ -30,6 +30,14 @@ module.exports = {
   plugins: [
     require.resolve('./plugins/withoutPracticeBackup'),
     [
+      'expo-audio',
+      {
+        microphonePermission:
+          'The tuner listens to your instrument. The sound stays on this phone.',
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
       'expo-image-picker',
       {
         photosPermission: 'Harbour Jam uses the photos you choose in messages and profiles.',

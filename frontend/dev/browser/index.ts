@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DeviceServices } from '../../src/services/types';
 import { silentHaptics } from '../fakes/haptics';
 import { restoreBrowserFiles } from '../practice/browserFiles';
+import { browserPlayerServices } from '../practice/browserPlayer';
 import { browserPracticeServices } from '../practice/browserPractice';
 import { browserImages } from './images';
 
@@ -12,6 +13,7 @@ const browserServices: DeviceServices = {
   haptics: silentHaptics,
   images: browserImages,
   practice: browserPracticeServices,
+  player: browserPlayerServices,
   getLanguageTags: () => [...navigator.languages],
   subscribeToConnectivity(listener) {
     const reportStatus = () => listener(navigator.onLine);

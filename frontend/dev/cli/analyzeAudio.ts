@@ -5,6 +5,8 @@ import { basename, join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
+import { createChart } from '../../src/practice/chords/chart';
+import { createMusicXml } from '../../src/practice/export/musicXml';
 import { createLibraryStore } from '../../src/practice/library/libraryStore';
 import { ANALYSIS_STAGES } from '../../src/practice/library/track';
 import { exportStems } from './exportStems';
@@ -44,6 +46,13 @@ async function analyzeAudio(libraryDirectory: string): Promise<void> {
   const analysis = { durationSec, bpm, beatsPerBar, key, beats, downbeats, chords };
   mkdirSync(outputDirectory, { recursive: true });
   writeFileSync(join(outputDirectory, 'analysis.json'), `${JSON.stringify(analysis, null, 2)}\n`);
+  const musicXml = createMusicXml({
+    title: track.title,
+    chart: createChart(track),
+    instrument: 'guitar',
+    instrumentName: 'Guitar',
+  });
+  writeFileSync(join(outputDirectory, 'chart.musicxml'), musicXml);
   await exportStems(libraryDirectory, id, outputDirectory);
 }
 

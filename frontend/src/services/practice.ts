@@ -55,7 +55,7 @@ export interface DecodedAudio {
   readChannel(channelIndex: number, startFrame: number, frameCount: number): Float32Array;
 }
 
-export type ModelName = 'pcm' | 'music' | 'separation';
+export type ModelName = 'pcm' | 'music' | 'separation' | 'stretch';
 
 export type TensorData = Float32Array | Int16Array;
 

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { ImageService } from './images';
+import type { PlayerServices } from './player';
 import type { PracticeServices } from './practice';
 
 export interface SecureStorage {
@@ -34,6 +35,7 @@ export interface DeviceServices {
   haptics: Haptics;
   images: ImageService;
   practice: PracticeServices;
+  player: PlayerServices;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
   /** Reports the current status and every change. Returns the function that unsubscribes. */

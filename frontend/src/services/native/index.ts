@@ -5,6 +5,7 @@ import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { DeviceServices } from '../types';
 import { haptics } from './haptics';
 import { images } from './images';
+import { playerServices } from './player';
 import { practiceServices } from './practice';
 
 // The default reachability check polls a third-party host. Only the link status is needed.
@@ -15,6 +16,7 @@ export const deviceServices: DeviceServices = {
   haptics,
   images,
   practice: practiceServices,
+  player: playerServices,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   // isConnected is null while unknown, which must not disable the app.
   subscribeToConnectivity: (listener) =>

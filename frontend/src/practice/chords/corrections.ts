@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import type { Track } from '../library/track';
+import { findNearestIndex } from './search';
+
+export const NO_CHORD = 'N';
+export const TEMPO_FACTORS = [0.5, 1, 2] as const;
+export const MIN_BEATS_PER_BAR = 2;
+export const MAX_BEATS_PER_BAR = 7;
+const DEFAULT_BEATS_PER_BAR = 4;
+
+/** Corrections refer to times, never to beat or bar numbers, so that each survives the others. */
+export const correctionsSchema = z.object({
+  tempoFactor: z.literal(TEMPO_FACTORS),
+  /** The time of any one downbeat. */
+  downbeatSec: z.number().nullable(),
+  beatsPerBar: z.int().min(MIN_BEATS_PER_BAR).max(MAX_BEATS_PER_BAR).nullable(),
+  /** Applied in order. */
+  chordEdits: z.array(z.object({ startSec: z.number(), endSec: z.number(), name: z.string() })),
+});
+export type Corrections = z.infer<typeof correctionsSchema>;
+export type ChordEdit = Corrections['chordEdits'][number];
+
+export const NO_CORRECTIONS: Corrections = {
+  tempoFactor: 1,
+  downbeatSec: null,
+  beatsPerBar: null,
+  chordEdits: [],
+};
+
+export type Analysis = Pick<
+  Track,
+  'durationSec' | 'bpm' | 'beatsPerBar' | 'beats' | 'downbeats' | 'key' | 'chords'
+>;
+
+export function applyCorrections(
+  analysis: Analysis,
+  corrections: Corrections,
+): Analysis & { beatsPerBar: number } {
+  const { tempoFactor, downbeatSec, chordEdits } = corrections;
+  const beatsPerBar = corrections.beatsPerBar ?? analysis.beatsPerBar ?? DEFAULT_BEATS_PER_BAR;
+  const anchorSec = downbeatSec ?? analysis.downbeats[0] ?? 0;
+  const beats = scaleTempo(analysis.beats, tempoFactor, anchorSec);
+  // Detected downbeats allow for short bars, so they are kept until a correction contradicts them.
+  const keepsDownbeats =
+    tempoFactor === 1 && downbeatSec === null && beatsPerBar === analysis.beatsPerBar;
+
+  return {
+    durationSec: analysis.durationSec,
+    key: analysis.key,
+    bpm: analysis.bpm && analysis.bpm * tempoFactor,
+    beatsPerBar,
+    beats,
+    downbeats: keepsDownbeats ? analysis.downbeats : selectEveryNth(beats, beatsPerBar, anchorSec),
+    chords: chordEdits.reduce(applyChordEdit, analysis.chords),
+  };
+}
+
+function selectEveryNth(beats: number[], step: number, anchorSec: number): number[] {
+  const anchorIndex = findNearestIndex(beats, anchorSec);
+  return beats.filter((_, index) => (index - anchorIndex) % step === 0);
+}
+
+function scaleTempo(beats: number[], tempoFactor: number, anchorSec: number): number[] {
+  if (tempoFactor === 1) return beats;
+  if (tempoFactor < 1) return selectEveryNth(beats, 2, anchorSec);
+  return beats.flatMap((beat, index) =>
+    index === 0 ? [beat] : [(beats[index - 1]! + beat) / 2, beat],
+  );
+}
+
+function applyChordEdit(chords: Track['chords'], edit: ChordEdit): Track['chords'] {
+  const nameAtEnd = chords.filter(({ t }) => t <= edit.endSec).at(-1)?.name ?? NO_CHORD;
+  return [
+    ...chords.filter(({ t }) => t < edit.startSec),
+    { t: edit.startSec, name: edit.name },
+    { t: edit.endSec, name: nameAtEnd },
+    ...chords.filter(({ t }) => t > edit.endSec),
+  ];
+}

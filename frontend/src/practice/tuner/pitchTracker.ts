@@ -1,0 +1,85 @@
+import { PitchDetector } from 'pitchy';
+
+// The search runs on decimated samples, because its FFT is slow without a JIT. At about 12 kHz,
+// SEARCH_LENGTH samples hold more than two periods of the lowest frequency.
+const SEARCH_SAMPLE_RATE = 12_000;
+const SEARCH_LENGTH = 1024;
+const MIN_FREQUENCY_HZ = 28;
+const MAX_FREQUENCY_HZ = 2200;
+const MIN_CLARITY = 0.88;
+/** RMS, about -66 dBFS. */
+const MIN_VOLUME = 0.0005;
+/** Refinement measures whole periods over about this lag, which divides its error by their count. */
+const REFINEMENT_LAG_SEC = 0.01;
+const MAX_REFINEMENT_STEPS = 8;
+
+/** Takes consecutive buffers of any length, and returns the current frequency in Hz or null. */
+export type PitchTracker = (samples: Float32Array, sampleRate: number) => number | null;
+
+export function createPitchTracker(): PitchTracker {
+  const detector = PitchDetector.forFloat32Array(SEARCH_LENGTH);
+  detector.minVolumeAbsolute = MIN_VOLUME;
+  let recent = new Float32Array(0);
+
+  return (samples, sampleRate) => {
+    const factor = Math.ceil(sampleRate / SEARCH_SAMPLE_RATE);
+    if (recent.length !== factor * SEARCH_LENGTH) recent = new Float32Array(factor * SEARCH_LENGTH);
+    const added = samples.subarray(-recent.length);
+    recent.set(recent.subarray(added.length));
+    recent.set(added, recent.length - added.length);
+
+    const [roughHz, clarity] = detector.findPitch(
+      decimateSamples(recent, factor),
+      sampleRate / factor,
+    );
+    if (!(clarity >= MIN_CLARITY && roughHz >= MIN_FREQUENCY_HZ && roughHz <= MAX_FREQUENCY_HZ)) {
+      return null;
+    }
+    const period = refineLag(recent, sampleRate / roughHz);
+    const periodCount = Math.ceil(REFINEMENT_LAG_SEC * roughHz);
+    const lag = periodCount === 1 ? period : refineLag(recent, periodCount * period);
+    return (periodCount * sampleRate) / lag;
+  };
+}
+
+/** Averages each group of factor samples, and removes the microphone's constant offset. */
+function decimateSamples(samples: Float32Array, factor: number): Float32Array {
+  const output = new Float32Array(SEARCH_LENGTH);
+  let total = 0;
+  for (let index = 0; index < SEARCH_LENGTH; index++) {
+    let sum = 0;
+    for (let offset = 0; offset < factor; offset++) sum += samples[index * factor + offset]!;
+    output[index] = sum / factor;
+    total += sum;
+  }
+  return output.map((sample) => sample - total / samples.length);
+}
+
+function measureDifference(samples: Float32Array, lag: number, length: number): number {
+  let sum = 0;
+  for (let index = 0; index < length; index++) {
+    const difference = samples[index]! - samples[index + lag]!;
+    sum += difference * difference;
+  }
+  return sum;
+}
+
+/** Returns the lag near estimatedLag at which the samples repeat best, to a fraction of a sample. */
+function refineLag(samples: Float32Array, estimatedLag: number): number {
+  let lag = Math.round(estimatedLag);
+  const length = samples.length - lag - MAX_REFINEMENT_STEPS - 1;
+  const measureAt = (offset: number) => measureDifference(samples, lag + offset, length);
+  let [before, centre, after] = [measureAt(-1), measureAt(0), measureAt(1)];
+
+  for (let step = 0; step < MAX_REFINEMENT_STEPS; step++) {
+    if (centre < before && centre <= after) {
+      return lag + (before - after) / (2 * (before - 2 * centre + after));
+    }
+    const isRising = before < after;
+    lag += isRising ? -1 : 1;
+    [before, centre, after] = isRising
+      ? [measureAt(-1), before, centre]
+      : [centre, after, measureAt(1)];
+  }
+  return estimatedLag;
+}

@@ -1,0 +1,1 @@
+"""The graph that changes playback speed and keeps the pitch. It has no trained weights."""
