@@ -26,7 +26,11 @@ export const browserPracticeServices: PracticeServices = {
   decoder: createWebAudioDecoder(files, OfflineAudioContext),
   async loadModel(name) {
     const onnxRuntime = await loadOnnxRuntime();
-    const session = await createModelSession(onnxRuntime, Asset.fromModule(MODEL_ASSETS[name]).uri);
+    const session = await createModelSession(
+      onnxRuntime,
+      name,
+      Asset.fromModule(MODEL_ASSETS[name]).uri,
+    );
     return {
       ...session,
       // WebAssembly runs on the page's thread, which must render and take input between chunks.

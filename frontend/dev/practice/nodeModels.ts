@@ -6,5 +6,9 @@ import type { ModelName, ModelSession } from '../../src/services/practice';
 import { createModelSession } from '../../src/services/practiceAdapters';
 
 export function loadNodeModel(name: ModelName): Promise<ModelSession> {
-  return createModelSession(onnxRuntime, join(__dirname, '../../assets/models', `${name}.onnx`));
+  return createModelSession(
+    onnxRuntime,
+    name,
+    join(__dirname, '../../assets/models', `${name}.onnx`),
+  );
 }

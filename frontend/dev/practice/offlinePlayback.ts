@@ -1,4 +1,6 @@
 /** Renders the app's scheduler with node-web-audio-api, so that tests can measure its samples. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { OfflineAudioContext } from 'node-web-audio-api';
 
 import { PCM_SAMPLE_RATE } from '../../src/practice/library/pcm';
@@ -8,6 +10,9 @@ import { Scheduler, START_LEAD_FRAME_COUNT } from '../../src/practice/playback/S
 import { convertToFrame } from '../../src/practice/playback/stream';
 import type { PracticeFiles } from '../../src/services/practice';
 import { loadNodeModel } from './nodeModels';
+
+/** node-web-audio-api registers suspensions on another thread, and does not report completion. */
+const REGISTRATION_DELAY_MS = 300;
 
 interface RenderOptions {
   files: PracticeFiles;
@@ -44,6 +49,7 @@ export async function renderPlayback(options: RenderOptions) {
       }
     },
   );
+  await sleep(REGISTRATION_DELAY_MS + steps.length);
   const [buffer] = await Promise.all([context.startRendering(), ...steps]);
   await model.release();
 

@@ -41,6 +41,8 @@ export interface PlaybackNode {
 export interface PlaybackGain extends PlaybackNode {
   readonly gain: {
     value: number;
+    setValueAtTime(value: number, timeSec: number): unknown;
+    linearRampToValueAtTime(value: number, endSec: number): unknown;
     setTargetAtTime(target: number, startSec: number, timeConstantSec: number): unknown;
   };
 }

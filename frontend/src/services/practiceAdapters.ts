@@ -1,6 +1,6 @@
 import type { InferenceSession, Tensor } from 'onnxruntime-react-native';
 
-import type { DecodedAudio, ModelSession } from './practice';
+import type { DecodedAudio, ModelName, ModelSession } from './practice';
 
 /** The API that the React Native, Node and web builds of ONNX Runtime have in common. */
 interface OnnxRuntime {
@@ -8,15 +8,19 @@ interface OnnxRuntime {
   Tensor: typeof Tensor;
 }
 
-/** Phones have as few as two fast cores, and a slow core would hold back every operator. */
-const THREAD_COUNT = 2;
+/**
+ * Phones have as few as two fast cores, and a slow core would hold back every operator. The stretch
+ * graph runs briefly throughout playback, so a second thread would mostly spin.
+ */
+const THREAD_COUNTS: Record<ModelName, number> = { pcm: 2, music: 2, separation: 2, stretch: 1 };
 
 export async function createModelSession(
   runtime: OnnxRuntime,
+  modelName: ModelName,
   modelUri: string,
 ): Promise<ModelSession> {
   const session = await runtime.InferenceSession.create(modelUri, {
-    intraOpNumThreads: THREAD_COUNT,
+    intraOpNumThreads: THREAD_COUNTS[modelName],
   });
 
   return {

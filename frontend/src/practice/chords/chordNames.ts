@@ -1,4 +1,4 @@
-import { Chord, ChordType, Interval, Key, Note } from 'tonal';
+import { Chord, ChordType, Interval, Note } from 'tonal';
 
 import { CHORD_SYMBOLS } from '../analysis/music/chordVocabulary';
 import { NO_CHORD } from './corrections';
@@ -55,8 +55,8 @@ export function formatSymbol(name: string): string {
 
 export function parseKey(key: string): KeyParts {
   const [tonic, mode] = key.split(' ') as [string, KeyParts['mode']];
-  const { alteration } = mode === 'major' ? Key.majorKey(tonic) : Key.minorKey(tonic);
-  return { tonic, mode, fifths: alteration };
+  const [fifthsFromC = 0] = Note.get(tonic).coord;
+  return { tonic, mode, fifths: mode === 'major' ? fifthsFromC : fifthsFromC - 3 };
 }
 
 /** Of two enharmonic keys, returns the one with fewer accidentals. */

@@ -12,7 +12,7 @@ import { type Click, type ClickSound, createClickBuffer } from './clicks';
 export const MUSIC_GAIN = 0.6;
 /** A level change is 99% complete after 5 time constants. */
 const SMOOTHING_TIME_CONSTANT_SEC = 0.004;
-const FADE_OUT_SEC = 10 * SMOOTHING_TIME_CONSTANT_SEC;
+const FADE_OUT_SEC = 0.005;
 /** react-native-audio-api truncates a time to a frame, so a quotient must not round down. */
 const FRAME_EPSILON = 1e-5;
 
@@ -85,9 +85,8 @@ export class AudioGraph {
   /** Fades the music out at clockFrame, and cancels the clicks from streamFrame on. */
   stopSources(clockFrame: number, streamFrame: number): void {
     const timeSec = clockFrame / PCM_SAMPLE_RATE;
-    for (const name of this.sources) {
-      this.gains.get(name)!.gain.setTargetAtTime(0, timeSec, SMOOTHING_TIME_CONSTANT_SEC);
-    }
+    this.music.gain.setValueAtTime(MUSIC_GAIN / PCM_FULL_SCALE, timeSec);
+    this.music.gain.linearRampToValueAtTime(0, timeSec + FADE_OUT_SEC);
     for (const { source } of this.chunks) source.stop(timeSec + FADE_OUT_SEC);
     for (const { source, frame } of this.clicks) {
       if (frame >= streamFrame) source.stop(this.context.currentTime);

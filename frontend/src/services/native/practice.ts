@@ -26,7 +26,7 @@ export const practiceServices: PracticeServices = {
   async loadModel(name) {
     // In a release build this resolves to the bundled file and uses no network.
     const { localUri } = await Asset.fromModule(MODEL_ASSETS[name]).downloadAsync();
-    return createModelSession(onnxRuntime, decodeURI(localUri!));
+    return createModelSession(onnxRuntime, name, decodeURI(localUri!));
   },
 
   pickAudioFile,
