@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import App from './src/App';
 import { deviceServices } from './src/services/native';
+import { createLocalPushGateway } from './src/services/native/push';
 import type { AppServices } from './src/services/types';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -11,6 +12,11 @@ if (!apiUrl) {
 }
 
 // A deployment sets paymentTokenizer to an adapter for its card processor's SDK.
-const services: AppServices = { ...deviceServices, apiUrl, paymentTokenizer: null };
+const services: AppServices = {
+  ...deviceServices,
+  apiUrl,
+  push: createLocalPushGateway(),
+  paymentTokenizer: null,
+};
 
 registerRootComponent(() => createElement(App, { services }));

@@ -7,6 +7,7 @@ import App from '../src/App';
 import type { AppServices, DeviceServices } from '../src/services/types';
 import { fakePaymentTokenizer } from './fakes/paymentTokenizer';
 import DemoSongButton from './practice/DemoSongButton';
+import { FakePushGateway } from './fakes/push';
 import TestLogins from './TestLogins';
 
 // Native modules run code on import, so only the current platform's adapters may be loaded.
@@ -28,6 +29,7 @@ async function loadServices(): Promise<AppServices> {
   return {
     ...(await deviceServices),
     apiUrl: getApiUrl(),
+    push: new FakePushGateway(),
     paymentTokenizer: fakePaymentTokenizer,
     SignInFooter: TestLogins,
     LibraryFooter: DemoSongButton,

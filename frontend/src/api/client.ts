@@ -9,10 +9,16 @@ interface ApiClientOptions {
   apiUrl: string;
   getToken: () => string | null;
   onUnauthorized: () => void;
+  onSuspended?: () => void;
 }
 
 /** Returns a client whose calls reject with an ApiError. */
-export function createApiClient({ apiUrl, getToken, onUnauthorized }: ApiClientOptions): Client {
+export function createApiClient({
+  apiUrl,
+  getToken,
+  onUnauthorized,
+  onSuspended,
+}: ApiClientOptions): Client {
   const client = createClient({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -30,7 +36,11 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized }: ApiClientO
     if (error.status === HttpStatusCode.Unauthorized && usedCurrentToken) {
       onUnauthorized();
     }
-    throw convertAxiosError(error);
+    const apiError = convertAxiosError(error);
+    if (apiError.code === 'account_suspended' && usedCurrentToken) {
+      onSuspended?.();
+    }
+    throw apiError;
   });
   return client;
 }

@@ -2,8 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { navigationTheme } from '../constants/libraryThemes';
 import { useAccountLocaleSync } from '../queries/account';
+import NotificationListener from '../screens/notifications/NotificationListener';
 import { useSessionStore } from '../store/sessionStore';
 import RootStack from './RootStack';
+import { accountScreens } from './routes/account';
 import { profileSetupScreen, signInScreens, termsScreen, welcomeScreen } from './routes/auth';
 import { bookingScreens } from './routes/bookings';
 import { homeScreen } from './routes/home';
@@ -20,16 +22,18 @@ export default function RootNavigator() {
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedOut && welcomeScreen}
         {status === 'needsProfile' && profileSetupScreen}
-        {(status === 'guest' || status === 'signedIn') && homeScreen}
+        {(status === 'guest' || status === 'signedIn' || status === 'suspended') && homeScreen}
         {(isSignedOut || status === 'guest') && signInScreens}
         {status === 'signedIn' && (
           <>
+            {accountScreens}
             {bookingScreens}
             {profileScreens}
           </>
         )}
         {termsScreen}
       </RootStack.Navigator>
+      {status === 'signedIn' && <NotificationListener />}
     </NavigationContainer>
   );
 }

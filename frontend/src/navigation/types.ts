@@ -1,12 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { AccountRoutes } from './routes/account';
 import type { AuthRoutes } from './routes/auth';
 import type { BookingRoutes } from './routes/bookings';
 import type { HomeRoutes } from './routes/home';
 import type { PlayerRoutes } from './routes/player';
 import type { ProfileRoutes } from './routes/profiles';
 
-export type RootStackParamList = AuthRoutes &
+export type RootStackParamList = AccountRoutes &
+  AuthRoutes &
   BookingRoutes &
   HomeRoutes &
   PlayerRoutes &

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { createApiClient } from '../api/client';
 import { ApiClientContext } from '../api/context';
 import { useServices } from '../services/context';
-import { endSession, useSessionStore } from '../store/sessionStore';
+import { endSession, setSessionSuspended, useSessionStore } from '../store/sessionStore';
 import { createPersistOptions } from './offlineCache';
 import SocketProvider from './SocketProvider';
 
@@ -22,6 +22,7 @@ export default function ServerDataProvider({ accountId, children }: ServerDataPr
       apiUrl,
       getToken: () => useSessionStore.getState().token,
       onUnauthorized: () => endSession('expired'),
+      onSuspended: () => setSessionSuspended(true),
     }),
   );
   const [queryClient] = useState(createQueryClient);

@@ -4,7 +4,12 @@ import { createSocket } from '../api/socket';
 import { SocketContext } from '../api/socketContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../services/context';
-import { endSession, useIsSignedIn, useSessionStore } from '../store/sessionStore';
+import {
+  endSession,
+  setSessionSuspended,
+  useIsSignedIn,
+  useSessionStore,
+} from '../store/sessionStore';
 
 /** Provides one socket, which is open while the user is signed in and the phone is online. */
 export default function SocketProvider({ children }: { children: ReactNode }) {
@@ -15,7 +20,8 @@ export default function SocketProvider({ children }: { children: ReactNode }) {
     createSocket({
       apiUrl,
       getToken: () => useSessionStore.getState().token,
-      onRefused: (error) => error.code === 'unauthenticated' && endSession('expired'),
+      onRefused: (error) =>
+        error.code === 'account_suspended' ? setSessionSuspended(true) : endSession('expired'),
     }),
   );
 

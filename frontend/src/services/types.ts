@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { ImageService } from './images';
 import type { PlayerServices } from './player';
 import type { PracticeServices } from './practice';
+import type { PushGateway } from './push';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -45,6 +46,7 @@ export interface DeviceServices {
 /** Everything that an entry point passes to the app. */
 export interface AppServices extends DeviceServices {
   apiUrl: string;
+  push: PushGateway;
   /** Null in a build without a card processor. */
   paymentTokenizer: PaymentTokenizer | null;
   /** Rendered below the sign-in form. */

@@ -6,7 +6,7 @@ import type { SecureStorage } from '../services/types';
 const STORAGE_KEY = 'session';
 
 interface SessionState {
-  status: 'signedOut' | 'expired' | 'guest' | 'needsProfile' | 'signedIn';
+  status: 'signedOut' | 'expired' | 'guest' | 'needsProfile' | 'signedIn' | 'suspended';
   token: string | null;
   accountId: string | null;
 }
@@ -40,6 +40,13 @@ export function completeRegistration(accountId: string): void {
 
 export function startGuestSession(): void {
   useSessionStore.setState({ status: 'guest' });
+}
+
+/** A suspended session keeps its token, so that it resumes when the suspension is lifted. */
+export function setSessionSuspended(isSuspended: boolean): void {
+  if (useSessionStore.getState().accountId) {
+    useSessionStore.setState({ status: isSuspended ? 'suspended' : 'signedIn' });
+  }
 }
 
 export function endSession(status: 'signedOut' | 'expired'): void {

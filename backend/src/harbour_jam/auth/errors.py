@@ -27,8 +27,8 @@ class AccountSuspendedError(DomainError):
     status_code = HTTPStatus.FORBIDDEN
     title = "Account suspended"
 
-    def __init__(self, *, user_id: UUID) -> None:
-        super().__init__(f"user_id={user_id} is suspended")
+    def __init__(self, *, user_id: UUID, reason: str) -> None:
+        super().__init__(f"user_id={user_id} is suspended", context={"reason": reason})
 
 
 class RateLimitedError(DomainError):

@@ -40,7 +40,7 @@ class Caller:
         if self.user is None:
             raise ProfileRequiredError(auth_id=self.auth_id)
         if self.user.status is not UserStatus.ACTIVE:
-            raise AccountSuspendedError(user_id=self.user.id)
+            raise AccountSuspendedError(user_id=self.user.id, reason=self.user.suspension_reason)
         return self.user
 
 

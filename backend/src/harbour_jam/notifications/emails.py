@@ -3,9 +3,9 @@ from harbour_jam.gateways.mailer import Email
 from harbour_jam.notifications.models import Notification
 
 FOOTER = LocalizedText(
-    en="Open Harbour Jam for the details. Choose which emails you get under Me > Notifications.",
-    zh_hant="詳情請開啟 Harbour Jam 查看。你可在「我的」>「通知」選擇接收哪些電郵。",
-    zh_hans="详情请打开 Harbour Jam 查看。你可以在“我的”>“通知”中选择接收哪些邮件。",
+    en="Open Harbour Jam for details. Choose your emails in Me > Notification settings.",
+    zh_hant="詳情請開啟 Harbour Jam 查看。你可在「我的」>「通知設定」選擇接收哪些電郵。",
+    zh_hans="详情请打开 Harbour Jam 查看。你可以在“我的”>“通知设置”中选择接收哪些邮件。",
 )
 
 

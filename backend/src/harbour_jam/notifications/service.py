@@ -12,6 +12,7 @@ from harbour_jam.notifications.kinds import NotificationKind
 from harbour_jam.notifications.models import Notification
 from harbour_jam.notifications.preferences import is_email_enabled
 from harbour_jam.notifications.schemas import NotificationResponse
+from harbour_jam.users.models import User, UserStatus
 
 NOTIFICATION_EVENT = ServerEvent(name="notification:new", payload_model=NotificationResponse)
 
@@ -27,13 +28,15 @@ def notify_user(
     now: datetime,
     subject_id: UUID | None = None,
     values: Mapping[str, TemplateValue] | None = None,
-) -> Notification:
+) -> None:
     """Write the inbox row. The socket event follows the commit, and a job sends the e-mail.
 
     values fills the templates of kind. A datetime is written as a Hong Kong date and time, and an
     int whose name ends in `_hkd` as a price. named_user_id is the other user whose name or words
     values contains, if any.
     """
+    if session.get_one(User, user_id).status is UserStatus.DELETED:
+        return
     title, body = {}, {}
     for locale in Locale:
         texts = {name: _format_value(name, value, locale) for name, value in (values or {}).items()}
@@ -59,7 +62,6 @@ def notify_user(
     session.flush()
     payload = NotificationResponse.model_validate(notification)
     emit_after_commit(session, NOTIFICATION_EVENT, payload, user_id=user_id)
-    return notification
 
 
 def _format_value(name: str, value: TemplateValue, locale: Locale) -> str | int:

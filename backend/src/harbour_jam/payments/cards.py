@@ -3,7 +3,7 @@ from datetime import datetime
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from harbour_jam.core.database import acquire_advisory_lock
@@ -34,7 +34,7 @@ def add_card(
     session: Session, *, user_id: UUID, processor_card: ProcessorCard, now: datetime
 ) -> SavedCard:
     """Store processor_card once. A user's first card becomes the default."""
-    acquire_advisory_lock(session, key=f"cards:{user_id}")
+    _lock_cards(session, user_id=user_id)
     existing_cards = session.scalars(select(SavedCard).where(SavedCard.user_id == user_id)).all()
     for card in existing_cards:
         if card.processor_card_id == processor_card.id:
@@ -67,3 +67,25 @@ def list_cards(session: Session, *, user_id: UUID, page: PageRequest) -> Sequenc
         .offset(page.offset)
         .limit(page.fetch_limit)
     ).all()
+
+
+def set_default_card(session: Session, *, card_id: UUID, user_id: UUID) -> None:
+    _lock_cards(session, user_id=user_id)
+    card = get_card(session, card_id=card_id, user_id=user_id)
+    session.execute(
+        update(SavedCard).filter_by(user_id=user_id).values(is_default=SavedCard.id == card.id)
+    )
+
+
+def delete_card(session: Session, *, card_id: UUID, user_id: UUID) -> SavedCard:
+    """If the card was the default, the oldest remaining card becomes the default."""
+    _lock_cards(session, user_id=user_id)
+    card = get_card(session, card_id=card_id, user_id=user_id)
+    session.delete(card)
+    if remaining_cards := list_cards(session, user_id=user_id, page=PageRequest(limit=1)):
+        remaining_cards[0].is_default = True
+    return card
+
+
+def _lock_cards(session: Session, *, user_id: UUID) -> None:
+    acquire_advisory_lock(session, key=f"cards:{user_id}")

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import APIRouter
 
@@ -34,3 +35,11 @@ def save_card(
     with session_factory.begin() as session:
         card = cards.add_card(session, user_id=user.id, processor_card=processor_card, now=now)
         return CardResponse.model_validate(card)
+
+
+@router.post("/cards/{card_id}/default", status_code=HTTPStatus.NO_CONTENT)
+def set_default_card(
+    card_id: UUID, user: AuthenticatedUser, session_factory: SessionFactory
+) -> None:
+    with session_factory.begin() as session:
+        cards.set_default_card(session, card_id=card_id, user_id=user.id)

@@ -19,6 +19,8 @@ class UserRole(StrEnum):
 class UserStatus(StrEnum):
     ACTIVE = "active"
     SUSPENDED = "suspended"
+    # The row remains, with nothing personal in it, because financial rows refer to it.
+    DELETED = "deleted"
 
 
 class User(Entity):
@@ -31,6 +33,8 @@ class User(Entity):
     display_name: Mapped[str]
     role: Mapped[UserRole] = mapped_column(default=UserRole.CLIENT)
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    # Written by an admin for the user to read. Empty unless status is SUSPENDED.
+    suspension_reason: Mapped[str] = mapped_column(default="")
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
     # Also the time at which the user accepted the terms, which registration requires.
     created_at: Mapped[datetime]

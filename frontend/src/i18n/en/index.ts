@@ -8,7 +8,9 @@ import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
 import form from './form';
 import library from './library';
+import me from './me';
 import media, { mediaErrors } from './media';
+import notifications from './notifications';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
 import safety, { safetyErrors } from './safety';
@@ -25,7 +27,9 @@ export default {
   earnings,
   form,
   library,
+  me,
   media,
+  notifications,
   payment,
   profile,
   safety,

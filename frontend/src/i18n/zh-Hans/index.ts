@@ -9,7 +9,9 @@ import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
 import form from './form';
 import library from './library';
+import me from './me';
 import media, { mediaErrors } from './media';
+import notifications from './notifications';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
 import safety, { safetyErrors } from './safety';
@@ -26,7 +28,9 @@ export default {
   earnings,
   form,
   library,
+  me,
   media,
+  notifications,
   payment,
   profile,
   safety,

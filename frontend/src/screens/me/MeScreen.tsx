@@ -1,72 +1,117 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import packageJson from '../../../package.json';
 import { Locale } from '../../api/generated';
+import AccountRequiredView from '../../components/AccountRequiredView';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
 import HomeAppBar from '../../components/HomeAppBar';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import OptionSheet from '../../components/OptionSheet';
-import RingAvatar from '../../components/RingAvatar';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import SupportSheet from '../../components/SupportSheet';
+import { spacing } from '../../constants/theme';
 import { LOCALE_NAMES } from '../../i18n/locales';
-import { useAccountQuery } from '../../queries/account';
 import { useSignOutMutation } from '../../queries/auth';
 import { selectLocale, useLocale } from '../../store/localeStore';
-import { useIsSignedIn } from '../../store/sessionStore';
+import { useIsSignedIn, useSessionStore } from '../../store/sessionStore';
+import AccountHeader from './AccountHeader';
 
 export default function MeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const locale = useLocale();
   const isSignedIn = useIsSignedIn();
-  const account = useAccountQuery().data;
+  const hasAccount = useSessionStore((session) => session.accountId !== null);
   const signOutMutation = useSignOutMutation();
-  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'language' | 'support' | null>(null);
 
   return (
     <Screen>
       <HomeAppBar />
       <ScrollContent>
-        {account && (
-          <ListRow
-            title={account.displayName}
-            subtitle={`@${account.handle}`}
-            leading={<RingAvatar name={account.displayName} ringColor="accent" />}
-          />
+        {isSignedIn ? <AccountHeader /> : <AccountRequiredView isCompact />}
+        {isSignedIn && (
+          <MenuSection title={t('me.paymentsSection')}>
+            <ListRow
+              icon="card-outline"
+              title={t('me.cards.title')}
+              onPress={() => navigation.navigate('Cards')}
+            />
+            <ListRow
+              icon="receipt-outline"
+              title={t('me.history.title')}
+              onPress={() => navigation.navigate('PaymentHistory')}
+            />
+          </MenuSection>
         )}
-        <ListGroup>
+        <MenuSection title={t('me.settingsSection')}>
           <ListRow
             icon="language-outline"
             title={t('common.language')}
             value={LOCALE_NAMES[locale]}
-            onPress={() => setIsLanguageSheetOpen(true)}
+            onPress={() => setOpenSheet('language')}
           />
-          {isSignedIn ? (
+          {isSignedIn && (
+            <ListRow
+              icon="notifications-outline"
+              title={t('notifications.settingsTitle')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
+          )}
+        </MenuSection>
+        <MenuSection title={t('me.helpSection')}>
+          <ListRow
+            icon="help-buoy-outline"
+            title={t('me.contactSupport')}
+            onPress={() => setOpenSheet('support')}
+          />
+          <ListRow
+            icon="document-text-outline"
+            title={t('terms.title')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+        </MenuSection>
+        {hasAccount && (
+          <ListGroup>
             <ListRow
               icon="log-out-outline"
               title={t('auth.signOut')}
+              trailing={null}
+              disabled={signOutMutation.isPending}
               onPress={signOutMutation.mutate}
             />
-          ) : (
-            <ListRow
-              icon="log-in-outline"
-              title={t('auth.signIn')}
-              onPress={() => navigation.navigate('SignIn')}
-            />
-          )}
-        </ListGroup>
+          </ListGroup>
+        )}
+        <AppText variant="label" color="contentTertiary" align="center">
+          {t('me.version', { version: packageJson.version })}
+        </AppText>
       </ScrollContent>
-      {isLanguageSheetOpen && (
+      {openSheet === 'language' && (
         <OptionSheet
           title={t('common.language')}
           options={Object.values(Locale).map((value) => ({ value, label: LOCALE_NAMES[value] }))}
           value={locale}
           onChange={selectLocale}
-          onClose={() => setIsLanguageSheetOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
+      {openSheet === 'support' && <SupportSheet onClose={() => setOpenSheet(null)} />}
     </Screen>
+  );
+}
+
+function MenuSection({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Column gap={spacing.small}>
+      <AppText role="heading" variant="captionStrong" color="contentSecondary">
+        {title}
+      </AppText>
+      <ListGroup>{children}</ListGroup>
+    </Column>
   );
 }

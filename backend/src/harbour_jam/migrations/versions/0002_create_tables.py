@@ -59,9 +59,12 @@ def upgrade() -> None:
         ),
         sa.Column(
             "status",
-            sa.Enum("active", "suspended", name="userstatus", native_enum=False, length=40),
+            sa.Enum(
+                "active", "suspended", "deleted", name="userstatus", native_enum=False, length=40
+            ),
             nullable=False,
         ),
+        sa.Column("suspension_reason", sa.Text(), nullable=False),
         sa.Column(
             "locale",
             sa.Enum("en", "zh-Hant", "zh-Hans", name="locale", native_enum=False, length=40),

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { QueryKey } from '@tanstack/react-query';
+
+import type { SubjectType } from '../../api/generated';
+import { accountKeys } from '../../queries/account';
+import { bookingKeys } from '../../queries/bookings';
+import { paymentKeys } from '../../queries/payments';
+import type { NotificationSubject } from '../../services/push';
+
+/** The queries that a notification about each subject makes stale. */
+export const QUERY_KEYS_BY_SUBJECT: Record<SubjectType, QueryKey[]> = {
+  booking: [bookingKeys.all, paymentKeys.all],
+  ticket: [],
+  tickets: [paymentKeys.all],
+  event: [paymentKeys.all],
+  thread: [],
+  earnings: [],
+  verification: [],
+  account: [accountKeys.all],
+};
+
+export function useOpenSubject(): (subject: NotificationSubject) => void {
+  const navigation = useNavigation();
+
+  return ({ subjectType, subjectId }) => {
+    if (subjectType === 'booking' && subjectId) {
+      navigation.navigate('BookingDetail', { bookingId: subjectId });
+    } else {
+      navigation.navigate('Home', { screen: 'Me' }, { pop: true });
+    }
+  };
+}
