@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and stays usable in every state. */
   header?: ReactElement;
   gap?: number;
+  /** Replaces the refetch on pull to refresh, for a header that has queries of its own. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list of a paginated query, with every state and pull to refresh. */
@@ -29,9 +31,10 @@ export default function PagedList<Item extends { id: string }>({
   empty,
   header,
   gap = spacing.small,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>) {
   const items = listPageItems(query.data);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.small;
 
   function loadNextPage() {

@@ -2,14 +2,9 @@ import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, radii, spacing, typography } from '../constants/theme';
-import AppText from './AppText';
-import Column from './Column';
-import FieldError from './FieldError';
+import FieldGroup, { type FieldGroupProps } from './form/FieldGroup';
 
-export interface TextFieldProps extends TextInputProps {
-  label: string;
-  hint?: string;
-  error?: string;
+export interface TextFieldProps extends TextInputProps, FieldGroupProps {
   ref?: Ref<TextInput>;
 }
 
@@ -24,10 +19,7 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Column gap={6}>
-      <AppText variant="captionStrong" color="contentSecondary">
-        {label}
-      </AppText>
+    <FieldGroup label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.contentTertiary}
@@ -46,13 +38,7 @@ export default function TextField({
           style,
         ]}
       />
-      <FieldError message={error} />
-      {hint && !error ? (
-        <AppText variant="caption" color="contentTertiary">
-          {hint}
-        </AppText>
-      ) : null}
-    </Column>
+    </FieldGroup>
   );
 }
 

@@ -68,6 +68,7 @@ export default {
     monthAndYear: 'MMMM y',
     month: 'MMM',
     weekday: 'EEE',
+    fullWeekday: 'EEEE',
     day: 'd',
   },
 };

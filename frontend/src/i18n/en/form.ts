@@ -10,4 +10,18 @@ export default {
   hour: 'Hour',
   minute: 'Minute',
   endsNextDay: 'Ends the next day',
+  upload: {
+    uploading: 'Uploading',
+    pending: 'Being checked',
+    refused: 'Refused',
+    failed: 'Not uploaded',
+  },
+  photoNumber: 'Photo {{number}}',
+  removePhoto: 'Remove photo',
+  moveFirst: 'Make it the first photo',
+  moveEarlier: 'Move earlier',
+  moveLater: 'Move later',
+  reorderHint: 'Tap a photo to move or remove it.',
+  screeningHint: 'Photos pass a safety check before they appear.',
+  uploadingHint: 'You can save once every photo has been checked or removed.',
 };

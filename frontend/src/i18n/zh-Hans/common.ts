@@ -66,6 +66,7 @@ export default {
     monthAndYear: 'y年M月',
     month: 'M月',
     weekday: 'EEE',
+    fullWeekday: 'EEE',
     day: 'd',
   },
 } satisfies Translation<typeof english.default>;

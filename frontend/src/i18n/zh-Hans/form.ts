@@ -13,4 +13,18 @@ export default {
   hour: '时',
   minute: '分',
   endsNextDay: '次日结束',
+  upload: {
+    uploading: '上传中',
+    pending: '审核中',
+    refused: '未通过',
+    failed: '上传失败',
+  },
+  photoNumber: '第 {{number}} 张照片',
+  removePhoto: '移除照片',
+  moveFirst: '设为第一张',
+  moveEarlier: '前移一位',
+  moveLater: '后移一位',
+  reorderHint: '点击照片可调整顺序或移除。',
+  screeningHint: '照片通过安全审核后才会展示。',
+  uploadingHint: '所有照片审核完成或移除后，即可保存。',
 } satisfies Translation<typeof english.default>;

@@ -13,4 +13,18 @@ export default {
   hour: '時',
   minute: '分',
   endsNextDay: '於翌日結束',
+  upload: {
+    uploading: '上載中',
+    pending: '檢查中',
+    refused: '未獲接納',
+    failed: '未能上載',
+  },
+  photoNumber: '第 {{number}} 張相片',
+  removePhoto: '移除相片',
+  moveFirst: '設為第一張',
+  moveEarlier: '移前一格',
+  moveLater: '移後一格',
+  reorderHint: '點按相片即可移動或移除。',
+  screeningHint: '相片須先通過安全檢查才會顯示。',
+  uploadingHint: '所有相片完成檢查或移除後，即可儲存。',
 } satisfies Translation<typeof english.default>;

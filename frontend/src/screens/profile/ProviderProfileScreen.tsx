@@ -9,9 +9,9 @@ import ProfileLayout from './ProfileLayout';
 import VenueProfile from './VenueProfile';
 
 export default function ProviderProfileScreen({ route }: RootScreenProps<'ProviderProfile'>) {
-  const { providerId, serviceId, date } = route.params;
+  const { providerId, serviceId, date, draft } = route.params;
   const providerQuery = useProviderQuery(providerId);
-  const provider = providerQuery.data;
+  const provider = providerQuery.data && { ...providerQuery.data, ...draft };
 
   if (!provider) {
     return (

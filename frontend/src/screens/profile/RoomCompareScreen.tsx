@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import AppBar from '../../components/AppBar';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import DateButton from '../../components/DateButton';
 import ProviderName from '../../components/ProviderName';
 import QueryView from '../../components/QueryView';
 import Row from '../../components/Row';
@@ -16,7 +17,6 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useProviderQuery } from '../../queries/providers';
 import { joinDetails } from '../../utils/text';
 import ComparisonTable from './ComparisonTable';
-import DateButton from './DateButton';
 
 export default function RoomCompareScreen({ navigation, route }: RootScreenProps<'RoomCompare'>) {
   const { providerId, roomIds } = route.params;

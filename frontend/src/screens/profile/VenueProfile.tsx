@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProviderProfile } from '../../api/generated';
+import DateButton from '../../components/DateButton';
 import SectionHeader from '../../components/SectionHeader';
 import SummaryActionBar from '../../components/SummaryActionBar';
 import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../services/context';
 import { getLocalDate } from '../../utils/dates';
 import { toggleItem } from '../../utils/lists';
-import DateButton from './DateButton';
 import ProfileLayout from './ProfileLayout';
 import RoomCard from './RoomCard';
 

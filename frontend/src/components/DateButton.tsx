@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../components/AppText';
-import DateSheet from '../../components/DateSheet';
-import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
-import { useFormatters } from '../../i18n/useFormatters';
+import AppText from './AppText';
+import DateSheet from './DateSheet';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import { colors, radii, spacing } from '../constants/theme';
+import { useFormatters } from '../i18n/useFormatters';
 
 interface DateButtonProps {
   date: string;

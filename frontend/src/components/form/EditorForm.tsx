@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type FieldValues, FormProvider, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import ScrollContent from '../ScrollContent';
+import { showToast } from '../ToastHost';
+import UnsavedChangesGuard from '../UnsavedChangesGuard';
+import SaveBar from './SaveBar';
+import type { PhotoField } from './usePhotoField';
+
+interface EditorFormProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  mutation: { isPending: boolean; isSuccess: boolean; error: unknown };
+  onSubmit: (values: Output) => void;
+  /** Leaves the screen once mutation has succeeded. The default goes back. */
+  onSaved?: () => void;
+  saveLabel?: string;
+  fieldLabels?: Record<string, string>;
+  photoField?: PhotoField;
+  children: ReactNode;
+}
+
+/** The body of an editor screen: scrolling fields, a SaveBar, and a question before discarding. */
+export default function EditorForm<Values extends FieldValues, Output>({
+  form,
+  mutation,
+  onSubmit,
+  onSaved,
+  saveLabel,
+  fieldLabels,
+  photoField,
+  children,
+}: EditorFormProps<Values, Output>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const leaveScreen = useEffectEvent(() => {
+    showToast('success', t('form.saved'));
+    (onSaved ?? navigation.goBack)();
+  });
+
+  // An effect runs after the render that turns the guard off; a mutation callback would not.
+  useEffect(() => {
+    if (mutation.isSuccess) {
+      leaveScreen();
+    }
+  }, [mutation.isSuccess]);
+
+  return (
+    <FormProvider {...form}>
+      <ScrollContent contentContainerStyle={styles.fields}>{children}</ScrollContent>
+      <SaveBar
+        label={saveLabel}
+        mutation={mutation}
+        fieldLabels={fieldLabels}
+        hasFieldErrors={Object.keys(errors).length > 0}
+        disabled={photoField?.isUploading}
+        onPress={form.handleSubmit((values) => onSubmit(values))}
+      />
+      <UnsavedChangesGuard
+        hasChanges={(isDirty || Boolean(photoField?.hasChanges)) && !mutation.isSuccess}
+      />
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.large, paddingTop: spacing.tiny },
+});
