@@ -16,11 +16,6 @@ START = "01-11 10:00"
 
 
 @pytest.fixture
-def service(factory):
-    return factory.create_service()
-
-
-@pytest.fixture
 def hold(client, service):
     return hold_slot(client, service, START)
 

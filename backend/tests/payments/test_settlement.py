@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from sqlalchemy.exc import ProgrammingError
 
 from harbour_jam.payments.models import LedgerEntry
@@ -12,6 +12,7 @@ from harbour_jam.payments.service import (
 from harbour_jam.payments.settlement import settle_payment
 from harbour_jam.payments.sources import PaymentSource
 from tests.fakes.payment_gateway import Fault
+from tests.support.bookings import sum_ledger
 
 
 @pytest.fixture
@@ -35,12 +36,6 @@ def settle_to_target(session_factory, gateways, factory, clock):
         settle_payment(session_factory, gateways.payments, payment_id=payment.id, now=clock.now)
 
     return apply_target
-
-
-def sum_ledger(session_factory):
-    columns = (LedgerEntry.gross_hkd, LedgerEntry.fee_hkd, LedgerEntry.net_hkd)
-    with session_factory.begin() as session:
-        return session.execute(select(*map(func.sum, columns))).one()
 
 
 def test_zero_target_voids_the_authorisation(gateways, settle_to_target):

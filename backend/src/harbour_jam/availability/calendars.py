@@ -38,7 +38,7 @@ _RESERVATIONS_QUERY = select(
     Reservation.expires_at.is_(None)
     | (
         (Reservation.expires_at > bindparam("now"))
-        & (Reservation.holder_id != bindparam("viewer_id"))
+        & Reservation.holder_id.is_distinct_from(bindparam("viewer_id"))
     ),
 )
 

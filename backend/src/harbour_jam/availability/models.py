@@ -72,6 +72,7 @@ class Reservation(Entity):
     note: Mapped[str] = mapped_column(server_default="")
     # None for a time block or an event, which a booking may touch whatever its own buffer.
     buffer_min: Mapped[int | None]
-    # holder_id and expires_at are set only on a hold.
+    # The user in checkout, who still sees the slot as free.
     holder_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Set on a hold and on an unanswered request. From then on the period counts as free.
     expires_at: Mapped[dt.datetime | None]

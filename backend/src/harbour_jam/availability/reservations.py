@@ -77,10 +77,10 @@ def hold_slot(
     return reservation
 
 
-def convert_hold_to_booking(reservation: Reservation) -> None:
+def convert_hold_to_booking(reservation: Reservation, *, expires_at: datetime | None) -> None:
     reservation.kind = ReservationKind.BOOKING
     reservation.holder_id = None
-    reservation.expires_at = None
+    reservation.expires_at = expires_at
 
 
 def delete_replaceable_holds(

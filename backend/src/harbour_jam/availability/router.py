@@ -9,6 +9,7 @@ from harbour_jam.availability.schemas import SlotsQuery, SlotsResponse
 from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.gateways.dependencies import RequestTime
+from harbour_jam.providers.policy import resolve_duration
 from harbour_jam.providers.service import get_bookable_offering
 
 router = APIRouter(tags=["availability"])
@@ -26,4 +27,11 @@ def list_slots(
         offering = get_bookable_offering(session, offering_id=query.offering_id)
         if offering.provider_id != provider_id:
             raise NotFoundError(entity_name="offering", entity_id=offering.id)
-        return slots.list_slots(session, offering=offering, query=query, viewer_id=user.id, now=now)
+        return slots.list_slots(
+            session,
+            offering=offering,
+            duration=resolve_duration(offering, hours=query.hours),
+            query=query,
+            viewer_id=user.id,
+            now=now,
+        )

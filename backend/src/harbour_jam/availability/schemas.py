@@ -10,9 +10,13 @@ from harbour_jam.providers.schemas import OfferingSelection
 MAX_LISTED_DAYS = 62
 
 
-class SlotsQuery(OfferingSelection):
+class DateRangeQuery(ApiModel):
     date: CalendarDate
     days: Annotated[int, Field(ge=1, le=MAX_LISTED_DAYS)] = 1
+
+
+class SlotsQuery(OfferingSelection, DateRangeQuery):
+    pass
 
 
 class Slot(ApiModel):

@@ -9,10 +9,12 @@ from sqlalchemy.orm import Session, sessionmaker
 from harbour_jam.availability.periods import Period
 from harbour_jam.availability.reservations import convert_hold_to_booking, require_free_slot
 from harbour_jam.bookings import holds
-from harbour_jam.bookings.charges import estimate_charge_plan, schedule_charge
+from harbour_jam.bookings.charges import estimate_charge_plan
 from harbour_jam.bookings.errors import AddressRequiredError, HoldExpiredError
 from harbour_jam.bookings.models import Booking, BookingStatus, Hold
+from harbour_jam.bookings.notifications import notify_new_booking
 from harbour_jam.bookings.policy import calculate_request_deadline
+from harbour_jam.bookings.scheduling import schedule_booking
 from harbour_jam.bookings.schemas import ConfirmRequest
 from harbour_jam.core.random_codes import generate_readable_code
 from harbour_jam.gateways.payments import PaymentGateway
@@ -117,7 +119,6 @@ def _save_booking(
     session: Session, *, hold: Hold, payment: Payment, request: ConfirmRequest, now: datetime
 ) -> None:
     assert hold.reservation is not None
-    convert_hold_to_booking(hold.reservation)
     offering = hold.offering
     is_at_client = offering.location_type is LocationType.CLIENT
     booking = Booking(
@@ -139,13 +140,16 @@ def _save_booking(
         created_at=now,
     )
     if booking.status is BookingStatus.CONFIRMED:
-        schedule_charge(booking, now=now)
+        schedule_booking(booking, now=now)
     else:
         booking.request_expires_at = calculate_request_deadline(
             starts_at=booking.starts_at, requested_at=now
         )
+    convert_hold_to_booking(hold.reservation, expires_at=booking.request_expires_at)
     session.add(booking)
     session.delete(hold)
+    session.flush()
+    notify_new_booking(session, booking, now=now)
 
 
 def _raise_lost_hold_error(

@@ -3,9 +3,11 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload, sessionmaker
 
+from harbour_jam.bookings.deadlines import apply_due_deadlines
 from harbour_jam.bookings.holds import release_hold
 from harbour_jam.bookings.models import Hold
 from harbour_jam.gateways.container import Gateways
+from harbour_jam.payments.jobs import settle_due_payments
 
 
 def release_expired_holds(
@@ -18,3 +20,13 @@ def release_expired_holds(
     for hold in expired_holds:
         with session_factory.begin() as session:
             release_hold(session, hold=hold, now=now)
+
+
+def apply_booking_deadlines(
+    session_factory: sessionmaker[Session], gateways: Gateways, now: datetime
+) -> None:
+    """Expire requests, renew authorisations, capture, remind and complete."""
+    apply_due_deadlines(session_factory, now=now)
+    settle_due_payments(session_factory, gateways, now)
+    # Reports the renewals and captures that were just declined.
+    apply_due_deadlines(session_factory, now=now)

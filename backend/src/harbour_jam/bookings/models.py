@@ -2,12 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.availability.models import Reservation
 from harbour_jam.core.database import Entity
-from harbour_jam.payments.models import Payment
+from harbour_jam.payments.models import Authorization, Payment
 from harbour_jam.providers.codes import LocationType
 from harbour_jam.providers.models import Offering, Provider
 from harbour_jam.users.models import User
@@ -48,11 +48,44 @@ class BookingStatus(StrEnum):
 OPEN_STATUSES = (BookingStatus.REQUESTED, BookingStatus.CONFIRMED)
 
 
+class BookingEvent(StrEnum):
+    """A cause of a status change. transitions.TRANSITIONS gives the effect of each."""
+
+    ACCEPTED = "accepted"
+    DECLINED = "declined"
+    EXPIRED = "expired"
+    CANCELLED_BY_CLIENT = "cancelled_by_client"
+    CANCELLED_BY_PROVIDER = "cancelled_by_provider"
+    CANCELLED_BY_ADMIN = "cancelled_by_admin"
+    CANCELLED_UNPAID = "cancelled_unpaid"
+    COMPLETED = "completed"
+    PROBLEM_UPHELD = "problem_upheld"
+
+
+DEADLINE_COLUMNS = (
+    "request_expires_at",
+    "reschedule_hold_expires_at",
+    "renew_authorization_at",
+    "check_payment_at",
+    "payment_due_at",
+    "capture_at",
+    "remind_at",
+    "complete_at",
+)
+
+
 class Booking(Entity):
     __tablename__ = "bookings"
     __table_args__ = (
         Index(None, "client_id", "starts_at"),
         Index(None, "provider_id", "starts_at"),
+        Index(
+            None,
+            "provider_id",
+            "request_expires_at",
+            postgresql_where=text("request_expires_at IS NOT NULL"),
+        ),
+        Index(None, "next_deadline_at", postgresql_where=text("next_deadline_at IS NOT NULL")),
     )
 
     # A short code that people quote to each other and to support.
@@ -66,6 +99,8 @@ class Booking(Entity):
     )
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), unique=True)
     status: Mapped[BookingStatus]
+    # What caused status. None while the booking has the status that checkout gave it.
+    last_event: Mapped[BookingEvent | None]
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     # title, price_hkd and location_type are copies, so that editing the offering changes nothing.
@@ -74,13 +109,86 @@ class Booking(Entity):
     location_type: Mapped[LocationType]
     note: Mapped[str] = mapped_column(default="")
     client_address: Mapped[str] = mapped_column(default="")
-    request_expires_at: Mapped[datetime | None]
-    renew_authorization_at: Mapped[datetime | None]
-    capture_at: Mapped[datetime | None]
+    reschedule_count: Mapped[int] = mapped_column(default=0)
+    reviewed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    # Deadlines. Each is None unless its work is still to be done; deadlines.py does that work.
+    # The provider must answer the request, or the pending reschedule, before request_expires_at.
+    request_expires_at: Mapped[datetime | None]
+    reschedule_hold_expires_at: Mapped[datetime | None]
+    renew_authorization_at: Mapped[datetime | None]
+    # Set while the outcome of a renewal or a capture is awaited.
+    check_payment_at: Mapped[datetime | None]
+    # The client must replace a declined payment method before payment_due_at.
+    payment_due_at: Mapped[datetime | None]
+    capture_at: Mapped[datetime | None]
+    remind_at: Mapped[datetime | None]
+    complete_at: Mapped[datetime | None]
+    next_deadline_at: Mapped[datetime | None] = mapped_column(
+        Computed(f"LEAST({', '.join(DEADLINE_COLUMNS)})", persisted=True)
+    )
 
     client: Mapped[User] = relationship()
     provider: Mapped[Provider] = relationship()
     offering: Mapped[Offering] = relationship()
     reservation: Mapped[Reservation | None] = relationship()
     payment: Mapped[Payment] = relationship()
+    reschedule: Mapped["Reschedule | None"] = relationship(cascade="all, delete-orphan")
+    problem_report: Mapped["ProblemReport | None"] = relationship(back_populates="booking")
+
+    @property
+    def pending_reschedule(self) -> "Reschedule | None":
+        """The reschedule that awaits the provider's answer."""
+        is_awaited = self.status is BookingStatus.CONFIRMED and self.request_expires_at is not None
+        return self.reschedule if is_awaited else None
+
+
+class Reschedule(Entity):
+    """A move that awaits the card processor or the provider. The old time stands meanwhile."""
+
+    __tablename__ = "reschedules"
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), unique=True)
+    # Covers the part of the new time that the booking's own reservation does not.
+    reservation_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("reservations.id", ondelete="SET NULL"), unique=True
+    )
+    # A standby authorisation. None if the payment already covers price_hkd.
+    authorization_id: Mapped[UUID | None] = mapped_column(ForeignKey("authorizations.id"))
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    price_hkd: Mapped[int]
+
+    reservation: Mapped[Reservation | None] = relationship(cascade="save-update, delete")
+    authorization: Mapped[Authorization | None] = relationship()
+
+
+class ProblemReason(StrEnum):
+    NO_SHOW = "no_show"
+    CUT_SHORT = "cut_short"
+    NOT_AS_DESCRIBED = "not_as_described"
+    UNSAFE = "unsafe"
+    OTHER = "other"
+
+
+class ProblemState(StrEnum):
+    OPEN = "open"
+    UPHELD = "upheld"
+    DISMISSED = "dismissed"
+
+
+class ProblemReport(Entity):
+    __tablename__ = "problem_reports"
+    __table_args__ = (Index(None, "state", "created_at"),)
+
+    booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), unique=True)
+    reason: Mapped[ProblemReason]
+    # Only the client and admins read it.
+    text: Mapped[str]
+    state: Mapped[ProblemState] = mapped_column(default=ProblemState.OPEN)
+    refund_hkd: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[datetime]
+    decided_at: Mapped[datetime | None]
+
+    booking: Mapped[Booking] = relationship(back_populates="problem_report")

@@ -1,21 +1,28 @@
 """Builds what the app displays, so that the app repeats no rule."""
 
 import math
-from datetime import datetime, timedelta
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.orm import Session, sessionmaker
 
 from harbour_jam.bookings import policy
+from harbour_jam.bookings.actions import find_reschedule_refusal, list_allowed_actions
+from harbour_jam.bookings.charges import get_total_hkd
+from harbour_jam.bookings.deadlines import get_current_booking
 from harbour_jam.bookings.models import Booking, BookingStatus, Hold
+from harbour_jam.bookings.refunds import build_refund_tiers, is_exempt_from_tiers, quote_refund_hkd
 from harbour_jam.bookings.schemas import (
     AccessInstructions,
+    BookingEarning,
     BookingResponse,
     BookingSummary,
     HoldResponse,
-    PaymentStep,
-    PaymentStepKind,
-    RefundLevel,
-    RefundTier,
+    RefundQuote,
 )
+from harbour_jam.bookings.timeline import build_payment_steps, get_payment_state
 from harbour_jam.media.schemas import build_first_photo
+from harbour_jam.payments.policy import calculate_fee_hkd
 from harbour_jam.providers.codes import LocationType, ProviderKind
 from harbour_jam.providers.models import Room
 from harbour_jam.providers.schemas import build_provider_summary
@@ -35,7 +42,7 @@ def build_hold_response(hold: Hold, *, plan: policy.ChargePlan, now: datetime) -
         price_hkd=hold.price_hkd,
         location_type=offering.location_type,
         instant_booking=offering.instant_booking,
-        refund_tiers=_build_refund_tiers(
+        refund_tiers=build_refund_tiers(
             price_hkd=hold.price_hkd, starts_at=hold.starts_at, now=now
         ),
         charge_at=plan.capture_at if plan.capture_at > now else None,
@@ -60,45 +67,71 @@ def build_booking_summary(booking: Booking) -> BookingSummary:
         ends_at=booking.ends_at,
         price_hkd=booking.price_hkd,
         request_expires_at=booking.request_expires_at,
+        pending_reschedule=booking.pending_reschedule,
     )
 
 
-def build_booking_response(booking: Booking, *, now: datetime) -> BookingResponse:
-    authorization = booking.payment.latest_authorization
+def load_booking_response(
+    session_factory: sessionmaker[Session], *, booking_id: UUID, viewer_id: UUID, now: datetime
+) -> BookingResponse:
+    with session_factory.begin() as session:
+        booking = get_current_booking(session, booking_id=booking_id, viewer_id=viewer_id, now=now)
+        return _build_booking_response(booking, viewer_id=viewer_id, now=now)
+
+
+def build_refund_quote(booking: Booking, *, viewer_id: UUID, now: datetime) -> RefundQuote:
+    refund_hkd = quote_refund_hkd(booking, user_id=viewer_id, now=now)
+    tiers = build_refund_tiers(price_hkd=booking.price_hkd, starts_at=booking.starts_at, now=now)
+    return RefundQuote(
+        refund_hkd=refund_hkd,
+        retained_hkd=booking.price_hkd - refund_hkd,
+        is_charged=booking.payment.retained_hkd > 0,
+        refund_tiers=[] if is_exempt_from_tiers(booking, user_id=viewer_id) else tiers,
+    )
+
+
+def _build_booking_response(booking: Booking, *, viewer_id: UUID, now: datetime) -> BookingResponse:
+    payment = booking.payment
+    is_client = viewer_id == booking.client_id
     return BookingResponse(
         **dict(build_booking_summary(booking)),
+        is_provider_view=not is_client,
+        allowed_actions=list_allowed_actions(booking, user_id=viewer_id, now=now),
+        last_event=booking.last_event,
         reference=booking.reference,
         note=booking.note,
         address=_get_visible_address(booking),
-        access_instructions=_build_access_instructions(booking, now=now),
-        card_brand=authorization.card_brand,
-        card_last4=authorization.card_last4,
-        payment_steps=_build_payment_steps(booking),
-        refund_tiers=_build_refund_tiers(
+        access_instructions=_build_access_instructions(booking, now=now) if is_client else None,
+        card_brand=payment.card_brand if is_client else None,
+        card_last4=payment.card_last4 if is_client else None,
+        total_hkd=get_total_hkd(booking),
+        auth_state=get_payment_state(booking),
+        has_payment_failed=payment.has_failed,
+        payment_due_at=booking.payment_due_at if payment.has_failed else None,
+        payment_steps=build_payment_steps(booking),
+        earning=None if is_client else _build_earning(booking),
+        refund_tiers=build_refund_tiers(
             price_hkd=booking.price_hkd, starts_at=booking.starts_at, now=now
         ),
+        reschedule_count=booking.reschedule_count,
+        remaining_reschedule_count=policy.MAX_RESCHEDULE_COUNT - booking.reschedule_count,
+        reschedule_refusal=find_reschedule_refusal(booking, now=now),
+        complete_at=booking.complete_at,
+        reviewed_at=booking.reviewed_at,
+        problem=booking.problem_report,
         created_at=booking.created_at,
     )
 
 
-def _build_refund_tiers(*, price_hkd: int, starts_at: datetime, now: datetime) -> list[RefundTier]:
-    thresholds = {
-        RefundLevel.FULL: policy.FULL_REFUND_THRESHOLD,
-        RefundLevel.HALF: policy.HALF_REFUND_THRESHOLD,
-        RefundLevel.NONE: timedelta.min,
-    }
-    current_level = next(
-        level for level, threshold in thresholds.items() if starts_at - now >= threshold
+def _build_earning(booking: Booking) -> BookingEarning:
+    gross_hkd = get_total_hkd(booking)
+    fee_hkd = calculate_fee_hkd(retained_hkd=gross_hkd)
+    return BookingEarning(
+        gross_hkd=gross_hkd,
+        fee_hkd=fee_hkd,
+        net_hkd=gross_hkd - fee_hkd,
+        payable_at=booking.payment.payable_at,
     )
-    return [
-        RefundTier(
-            level=level,
-            refund_hkd=policy.calculate_refund_hkd(price_hkd=price_hkd, time_until_start=threshold),
-            deadline=None if level is RefundLevel.NONE else starts_at - threshold,
-            is_current=level is current_level,
-        )
-        for level, threshold in thresholds.items()
-    ]
 
 
 def _get_visible_address(booking: Booking) -> str | None:
@@ -123,16 +156,3 @@ def _build_access_instructions(booking: Booking, *, now: datetime) -> AccessInst
     visible_from = booking.starts_at - policy.ACCESS_INSTRUCTIONS_LEAD_TIME
     # Strictly later: at visible_from itself, cancelling still refunds half.
     return AccessInstructions(text=text if now > visible_from else None, visible_from=visible_from)
-
-
-def _build_payment_steps(booking: Booking) -> list[PaymentStep]:
-    steps = [
-        (PaymentStepKind.AUTHORIZE, booking.payment.latest_authorization.created_at, True),
-        (PaymentStepKind.RENEW, booking.renew_authorization_at, False),
-        (PaymentStepKind.CAPTURE, booking.capture_at, booking.payment.retained_hkd > 0),
-    ]
-    return [
-        PaymentStep(kind=kind, amount_hkd=booking.price_hkd, at=timestamp, is_done=is_done)
-        for kind, timestamp, is_done in steps
-        if timestamp is not None
-    ]

@@ -2,7 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from harbour_jam.bookings.models import BookingStatus
+from harbour_jam.availability.schemas import Slot
+from harbour_jam.bookings.actions import BookingAction, RescheduleRefusal
+from harbour_jam.bookings.models import BookingEvent, BookingStatus, ProblemReason, ProblemState
 from harbour_jam.core.schemas import ApiModel
 from harbour_jam.core.types import LongText, ShortText, Timestamp
 from harbour_jam.media.schemas import Photo
@@ -27,6 +29,35 @@ class ConfirmRequest(ApiModel):
     client_address: ShortText = ""
 
 
+class AnswerRequest(ApiModel):
+    """start is the requested time that the provider saw."""
+
+    starts_at: Timestamp
+
+
+class CancelRequest(ApiModel):
+    """refundHKD is the refund that the user saw."""
+
+    refund_hkd: int
+
+
+class RescheduleRequest(ApiModel):
+    """priceHKD is the price that the client saw. paymentMethod defaults to the booking's."""
+
+    starts_at: Timestamp
+    price_hkd: int
+    payment_method: PaymentMethod | None = None
+
+
+class PaymentMethodRequest(ApiModel):
+    payment_method: PaymentMethod
+
+
+class ProblemRequest(ApiModel):
+    reason: ProblemReason
+    text: LongText = ""
+
+
 class RefundLevel(StrEnum):
     FULL = "full"
     HALF = "half"
@@ -40,6 +71,30 @@ class RefundTier(ApiModel):
     refund_hkd: int
     deadline: datetime | None
     is_current: bool
+
+
+class RefundQuote(ApiModel):
+    """The result of cancelling now. Unless isCharged, the refund releases an authorisation."""
+
+    refund_hkd: int
+    retained_hkd: int
+    is_charged: bool
+    # Empty when the time of the cancellation does not affect its refund.
+    refund_tiers: list[RefundTier]
+
+
+class RescheduleQuote(ApiModel):
+    starts_at: datetime
+    ends_at: datetime
+    price_hkd: int
+    difference_hkd: int
+    # What is authorised when the client confirms.
+    authorization_hkd: int
+    is_charged: bool
+    needs_payment_method: bool
+    needs_renewal: bool
+    needs_approval: bool
+    refund_tiers: list[RefundTier]
 
 
 class HoldResponse(ApiModel):
@@ -81,18 +136,28 @@ class BookingSummary(ApiModel):
     ends_at: datetime
     price_hkd: int
     request_expires_at: datetime | None
+    pending_reschedule: Slot | None
 
 
 class PaymentStepKind(StrEnum):
     AUTHORIZE = "authorize"
-    RENEW = "renew"
     CAPTURE = "capture"
+    RELEASE = "release"
+    REFUND = "refund"
+
+
+class BookingPaymentState(StrEnum):
+    AUTHORIZED = "authorized"
+    CAPTURED = "captured"
+    VOIDED = "voided"
+    REFUNDED = "refunded"
 
 
 class PaymentStep(ApiModel):
     kind: PaymentStepKind
     amount_hkd: int
-    at: datetime
+    # None for a step that waits for the provider or the card processor.
+    at: datetime | None
     is_done: bool
 
 
@@ -103,13 +168,42 @@ class AccessInstructions(ApiModel):
     visible_from: datetime
 
 
+class BookingEarning(ApiModel):
+    gross_hkd: int
+    fee_hkd: int
+    net_hkd: int
+    payable_at: datetime | None
+
+
+class BookingProblem(ApiModel):
+    reason: ProblemReason
+    state: ProblemState
+
+
 class BookingResponse(BookingSummary):
+    is_provider_view: bool
+    allowed_actions: list[BookingAction]
+    last_event: BookingEvent | None
     reference: str
     note: str
     address: str | None
     access_instructions: AccessInstructions | None
+    # The card fields are null for a wallet, and in the provider's view.
     card_brand: str | None
     card_last4: str | None
+    # The price less any refund.
+    total_hkd: int
+    auth_state: BookingPaymentState
+    has_payment_failed: bool
+    payment_due_at: datetime | None
     payment_steps: list[PaymentStep]
+    # Only in the provider's view.
+    earning: BookingEarning | None
     refund_tiers: list[RefundTier]
+    reschedule_count: int
+    remaining_reschedule_count: int
+    reschedule_refusal: RescheduleRefusal | None
+    complete_at: datetime | None
+    reviewed_at: datetime | None
+    problem: BookingProblem | None
     created_at: datetime

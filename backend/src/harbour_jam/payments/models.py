@@ -17,6 +17,15 @@ class AuthorizationState(StrEnum):
     VOIDED = "voided"
 
 
+class AuthorizationRole(StrEnum):
+    # Settlement captures from it. Once authorised, it supersedes the other active ones.
+    ACTIVE = "active"
+    # Secures a change that is not agreed yet. Settlement leaves it alone.
+    STANDBY = "standby"
+    # Settlement voids it.
+    SUPERSEDED = "superseded"
+
+
 class OperationKind(StrEnum):
     AUTHORIZE = "authorize"
     CAPTURE = "capture"
@@ -59,6 +68,12 @@ class Payment(Entity):
     settle_at: Mapped[datetime | None]
     # Consecutive settlement attempts that failed, which sets the retry delay.
     failure_count: Mapped[int] = mapped_column(default=0)
+    # The payment method in force. source_reference is None unless it can be authorised again.
+    source_reference: Mapped[str | None]
+    card_brand: Mapped[str | None]
+    card_last4: Mapped[str | None]
+    # Whether the last authorisation or capture was declined, or had no payment method to use.
+    is_declined: Mapped[bool] = mapped_column(default=False)
     # When the payee's share may be paid out. None while it is not earned or is frozen.
     payable_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
@@ -66,14 +81,38 @@ class Payment(Entity):
     authorizations: Mapped[list["Authorization"]] = relationship(
         back_populates="payment", order_by="Authorization.sequence_number"
     )
+    operations: Mapped[list["GatewayOperation"]] = relationship(
+        order_by="GatewayOperation.sequence_number", viewonly=True
+    )
 
     @property
     def retained_hkd(self) -> int:
         return sum(authorization.retained_hkd for authorization in self.authorizations)
 
     @property
+    def shortfall_hkd(self) -> int:
+        """What is still to be captured. It is negative while a refund is due."""
+        return 0 if self.target_hkd is None else self.target_hkd - self.retained_hkd
+
+    @property
+    def has_failed(self) -> bool:
+        """Whether money that is still needed could not be authorised or captured."""
+        return self.is_declined and (self.target_hkd is None or self.shortfall_hkd > 0)
+
+    @property
     def latest_authorization(self) -> "Authorization":
         return self.authorizations[-1]
+
+    def find_active_authorization(self, state: AuthorizationState) -> "Authorization | None":
+        for authorization in self.authorizations:
+            if authorization.role is AuthorizationRole.ACTIVE and authorization.state is state:
+                return authorization
+        return None
+
+    def find_live_authorization(self, now: datetime) -> "Authorization | None":
+        """Return the authorisation that can be captured at now."""
+        authorization = self.find_active_authorization(AuthorizationState.AUTHORIZED)
+        return authorization if authorization and not authorization.is_expired(now) else None
 
 
 class Authorization(Entity):
@@ -88,6 +127,7 @@ class Authorization(Entity):
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     state: Mapped[AuthorizationState]
+    role: Mapped[AuthorizationRole] = mapped_column(default=AuthorizationRole.ACTIVE)
     amount_hkd: Mapped[int]
     captured_hkd: Mapped[int] = mapped_column(default=0)
     refunded_hkd: Mapped[int] = mapped_column(default=0)
@@ -105,6 +145,9 @@ class Authorization(Entity):
     @property
     def retained_hkd(self) -> int:
         return self.captured_hkd - self.refunded_hkd
+
+    def is_expired(self, now: datetime) -> bool:
+        return self.expires_at is not None and self.expires_at <= now
 
 
 class GatewayOperation(Entity):

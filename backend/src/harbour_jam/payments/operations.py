@@ -13,6 +13,7 @@ from harbour_jam.gateways.payments import (
 )
 from harbour_jam.payments.models import (
     Authorization,
+    AuthorizationRole,
     AuthorizationState,
     GatewayOperation,
     LedgerEntry,
@@ -68,8 +69,7 @@ def record_result(
     operation.finished_at = now
     authorization = operation.authorization
     if result.state is OperationState.DECLINED:
-        if operation.kind is OperationKind.AUTHORIZE:
-            authorization.state = AuthorizationState.DECLINED
+        _record_decline(operation)
         return
     match operation.kind:
         case OperationKind.AUTHORIZE:
@@ -77,15 +77,47 @@ def record_result(
             authorization.state = AuthorizationState.AUTHORIZED
             authorization.processor_id = result.processor_authorization.id
             authorization.expires_at = result.processor_authorization.expires_at
+            if authorization.role is AuthorizationRole.ACTIVE:
+                activate_authorization(authorization, now=now)
         case OperationKind.VOID:
             authorization.state = AuthorizationState.VOIDED
         case OperationKind.CAPTURE:
             authorization.state = AuthorizationState.CAPTURED
             authorization.captured_hkd = operation.amount_hkd
+            authorization.payment.is_declined = False
             _add_ledger_entry(session, operation, gross_hkd=operation.amount_hkd, now=now)
         case OperationKind.REFUND:
             authorization.refunded_hkd += operation.amount_hkd
             _add_ledger_entry(session, operation, gross_hkd=-operation.amount_hkd, now=now)
+
+
+def activate_authorization(authorization: Authorization, *, now: datetime) -> None:
+    """Make a successful authorisation the one to capture, and have its predecessors voided."""
+    payment = authorization.payment
+    for other in payment.authorizations:
+        if other.role is AuthorizationRole.ACTIVE:
+            other.role = AuthorizationRole.SUPERSEDED
+    authorization.role = AuthorizationRole.ACTIVE
+    payment.source_reference = (
+        authorization.source_reference if authorization.is_source_reusable else None
+    )
+    payment.card_brand = authorization.card_brand
+    payment.card_last4 = authorization.card_last4
+    payment.is_declined = False
+    payment.settle_at = now
+
+
+def _record_decline(operation: GatewayOperation) -> None:
+    authorization = operation.authorization
+    payment = authorization.payment
+    if operation.kind is OperationKind.CAPTURE:
+        payment.is_declined = True
+    elif operation.kind is OperationKind.AUTHORIZE:
+        authorization.state = AuthorizationState.DECLINED
+        if authorization.role is AuthorizationRole.ACTIVE:
+            payment.is_declined = True
+            # A declined method is not tried again unless the payer chooses it.
+            payment.source_reference = None
 
 
 def _call_gateway(

@@ -3,10 +3,16 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session, selectinload
 
-from harbour_jam.payments.models import Authorization, AuthorizationState, OperationKind, Payment
+from harbour_jam.payments.models import (
+    Authorization,
+    AuthorizationRole,
+    AuthorizationState,
+    OperationKind,
+    Payment,
+)
 from harbour_jam.payments.operations import add_operation
 from harbour_jam.payments.sources import PaymentSource
 
@@ -37,10 +43,18 @@ def lock_payment(session: Session, *, payment_id: UUID) -> Payment:
 
 
 def request_authorization(
-    session: Session, *, payment: Payment, source: PaymentSource, amount_hkd: int, now: datetime
+    session: Session,
+    *,
+    payment: Payment,
+    source: PaymentSource,
+    amount_hkd: int,
+    now: datetime,
+    role: AuthorizationRole = AuthorizationRole.ACTIVE,
 ) -> Authorization:
     authorization = Authorization(
+        id=uuid4(),
         state=AuthorizationState.PENDING,
+        role=role,
         amount_hkd=amount_hkd,
         captured_hkd=0,
         refunded_hkd=0,
@@ -59,6 +73,51 @@ def request_authorization(
         now=now,
     )
     return authorization
+
+
+def get_reusable_source(payment: Payment) -> PaymentSource | None:
+    if payment.source_reference is None:
+        return None
+    return PaymentSource(
+        reference=payment.source_reference,
+        is_reusable=True,
+        card_brand=payment.card_brand,
+        card_last4=payment.card_last4,
+    )
+
+
+def renew_authorization(
+    session: Session, *, payment: Payment, amount_hkd: int, now: datetime
+) -> None:
+    """Authorise the method in force again. Without a reusable one, the payment is declined."""
+    if source := get_reusable_source(payment):
+        request_authorization(
+            session, payment=payment, source=source, amount_hkd=amount_hkd, now=now
+        )
+    else:
+        payment.is_declined = True
+
+
+def discard_authorization(authorization: Authorization, *, now: datetime) -> None:
+    authorization.role = AuthorizationRole.SUPERSEDED
+    authorization.payment.settle_at = now
+
+
+def forget_source(session: Session, *, payer_id: UUID, source_reference: str) -> None:
+    """Stop authorising source_reference. What is already authorised can still be captured."""
+    is_payers = Payment.payer_id == payer_id
+    session.execute(
+        update(Payment)
+        .where(is_payers, Payment.source_reference == source_reference)
+        .values(source_reference=None)
+    )
+    session.execute(
+        update(Authorization)
+        .where(
+            Authorization.payment.has(is_payers), Authorization.source_reference == source_reference
+        )
+        .values(is_source_reusable=False)
+    )
 
 
 def set_target(payment: Payment, *, target_hkd: int, now: datetime) -> None:

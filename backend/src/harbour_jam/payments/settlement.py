@@ -11,6 +11,7 @@ from harbour_jam.gateways.payments import PaymentGateway
 from harbour_jam.payments.errors import PaymentDeclinedError, PaymentPendingError
 from harbour_jam.payments.models import (
     Authorization,
+    AuthorizationRole,
     AuthorizationState,
     GatewayOperation,
     OperationKind,
@@ -19,7 +20,7 @@ from harbour_jam.payments.models import (
 )
 from harbour_jam.payments.operations import add_operation, record_result, send_operation
 from harbour_jam.payments.policy import calculate_retry_delay
-from harbour_jam.payments.service import lock_payment
+from harbour_jam.payments.service import lock_payment, renew_authorization
 
 
 class PlannedOperation(NamedTuple):
@@ -77,7 +78,17 @@ def _needs_retry(operation: GatewayOperation) -> bool:
 def _prepare_next_operation(
     session: Session, *, payment: Payment, now: datetime
 ) -> GatewayOperation | None:
-    pending_operation = session.scalar(
+    operation = _find_pending_operation(session, payment=payment)
+    if operation is None:
+        _add_next_operation(session, payment=payment, now=now)
+        operation = _find_pending_operation(session, payment=payment)
+    if operation is None:
+        payment.settle_at = None
+    return operation
+
+
+def _find_pending_operation(session: Session, *, payment: Payment) -> GatewayOperation | None:
+    return session.scalar(
         select(GatewayOperation)
         .where(
             GatewayOperation.payment_id == payment.id,
@@ -86,32 +97,38 @@ def _prepare_next_operation(
         .options(joinedload(GatewayOperation.authorization))
         .order_by(GatewayOperation.sequence_number)
     )
-    if pending_operation:
-        return pending_operation
-    plan = _plan_operation(payment)
-    if plan is None:
-        payment.settle_at = None
-        return None
-    return add_operation(
-        session,
-        authorization=plan.authorization,
-        kind=plan.kind,
-        amount_hkd=plan.amount_hkd,
-        now=now,
-    )
 
 
-def _plan_operation(payment: Payment) -> PlannedOperation | None:
-    if payment.target_hkd is None:
-        return None
-    shortfall_hkd = payment.target_hkd - payment.retained_hkd
+def _add_next_operation(session: Session, *, payment: Payment, now: datetime) -> None:
+    if plan := _plan_operation(payment, now=now):
+        add_operation(
+            session,
+            authorization=plan.authorization,
+            kind=plan.kind,
+            amount_hkd=plan.amount_hkd,
+            now=now,
+        )
+    elif payment.shortfall_hkd > 0:
+        renew_authorization(session, payment=payment, amount_hkd=payment.shortfall_hkd, now=now)
+
+
+def _plan_operation(payment: Payment, *, now: datetime) -> PlannedOperation | None:
+    shortfall_hkd = payment.shortfall_hkd
+    live_authorization = payment.find_live_authorization(now)
     for authorization in reversed(payment.authorizations):
-        if authorization.state is AuthorizationState.AUTHORIZED:
-            if shortfall_hkd > 0:
-                capture_hkd = min(shortfall_hkd, authorization.amount_hkd)
-                return PlannedOperation(OperationKind.CAPTURE, authorization, capture_hkd)
-            return PlannedOperation(OperationKind.VOID, authorization, authorization.amount_hkd)
+        if shortfall_hkd > 0 and authorization is live_authorization:
+            capture_hkd = min(shortfall_hkd, authorization.amount_hkd)
+            return PlannedOperation(OperationKind.CAPTURE, authorization, capture_hkd)
         if shortfall_hkd < 0 and authorization.retained_hkd > 0:
             refund_hkd = min(-shortfall_hkd, authorization.retained_hkd)
             return PlannedOperation(OperationKind.REFUND, authorization, refund_hkd)
+        if authorization.state is AuthorizationState.AUTHORIZED and not _is_kept(authorization):
+            return PlannedOperation(OperationKind.VOID, authorization, authorization.amount_hkd)
     return None
+
+
+def _is_kept(authorization: Authorization) -> bool:
+    """Whether an authorisation that is not captured now may be captured later."""
+    if authorization.role is AuthorizationRole.ACTIVE:
+        return authorization.payment.target_hkd is None
+    return authorization.role is AuthorizationRole.STANDBY

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from sqlalchemy.orm import Session, sessionmaker
 
 from harbour_jam.auth.jobs import delete_expired_credentials
-from harbour_jam.bookings.jobs import release_expired_holds
+from harbour_jam.bookings.jobs import apply_booking_deadlines, release_expired_holds
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.media.jobs import delete_unattached_images, screen_pending_images
 from harbour_jam.notifications.jobs import send_notification_emails
@@ -15,6 +15,7 @@ Job = Callable[[sessionmaker[Session], Gateways, datetime], None]
 
 # Each job is idempotent and finds its work in deadline columns, so a lost run is only a delay.
 JOB_INTERVALS: dict[Job, timedelta] = {
+    apply_booking_deadlines: timedelta(minutes=1),
     create_weekly_payouts: timedelta(hours=1),
     delete_expired_credentials: timedelta(minutes=10),
     delete_unattached_images: timedelta(hours=1),

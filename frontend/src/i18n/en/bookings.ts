@@ -1,3 +1,12 @@
+export const bookingsErrors = {
+  booking_action_not_allowed: 'This booking has changed, so that’s no longer possible.',
+  refund_changed: 'The refund has changed, so nothing was cancelled. Check the new amount.',
+  reschedule_price_changed: 'The price has changed, so nothing was moved. Check the new price.',
+  booking_payment_method_required: 'Choose how to pay for the new time.',
+  problem_already_decided: 'This report has already been decided.',
+  already_reviewed: 'You’ve already reviewed this booking.',
+};
+
 export default {
   scope: {
     upcoming: 'Upcoming',
@@ -27,8 +36,9 @@ export default {
   payment: 'Payment',
   step: {
     authorize: 'Amount held',
-    renew: 'Hold renewal',
-    capture: 'Charge',
+    capture: 'Charged',
+    release: 'Hold released',
+    refund: 'Refund sent',
   },
   policy: 'Cancellation policy',
   reference: 'Booking reference {{reference}}',

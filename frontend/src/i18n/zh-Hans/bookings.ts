@@ -1,6 +1,15 @@
 import type * as english from '../en/bookings';
 import type { Translation } from '../types';
 
+export const bookingsErrors = {
+  booking_action_not_allowed: '预约状态已变化，无法再进行此操作。',
+  refund_changed: '退款金额已变化，预约尚未取消。请确认新金额。',
+  reschedule_price_changed: '价格已变化，预约尚未改期。请确认新价格。',
+  booking_payment_method_required: '请为新时段选择支付方式。',
+  problem_already_decided: '该问题反馈已处理。',
+  already_reviewed: '你已评价过该预约。',
+} satisfies Translation<typeof english.bookingsErrors>;
+
 export default {
   scope: {
     upcoming: '待开始',
@@ -30,8 +39,9 @@ export default {
   payment: '支付',
   step: {
     authorize: '已预授权',
-    renew: '重新预授权',
-    capture: '自动扣款',
+    capture: '已扣款',
+    release: '已撤销预授权',
+    refund: '已退回款项',
   },
   policy: '取消规则',
   reference: '预约编号 {{reference}}',

@@ -1,6 +1,15 @@
 import type * as english from '../en/bookings';
 import type { Translation } from '../types';
 
+export const bookingsErrors = {
+  booking_action_not_allowed: '預約狀態已更新，無法再進行此操作。',
+  refund_changed: '退款金額已變更，預約尚未取消。請確認新金額。',
+  reschedule_price_changed: '價錢已變更，預約尚未改期。請確認新價錢。',
+  booking_payment_method_required: '請為新時段選擇付款方式。',
+  problem_already_decided: '此問題回報已有結果。',
+  already_reviewed: '你已評價此預約。',
+} satisfies Translation<typeof english.bookingsErrors>;
+
 export default {
   scope: {
     upcoming: '即將開始',
@@ -30,8 +39,9 @@ export default {
   payment: '付款',
   step: {
     authorize: '已預先授權',
-    renew: '重新授權',
-    capture: '自動扣款',
+    capture: '已扣款',
+    release: '已解除授權',
+    refund: '已退回款項',
   },
   policy: '取消政策',
   reference: '預約編號 {{reference}}',

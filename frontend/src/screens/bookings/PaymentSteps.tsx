@@ -37,7 +37,7 @@ export default function PaymentSteps({ booking }: { booking: BookingResponse }) 
             {t(`bookings.step.${step.kind}`)}
           </AppText>
           <AppText variant="caption" color="contentSecondary">
-            {formatDateTime(step.at)}
+            {step.at && formatDateTime(step.at)}
           </AppText>
         </Row>
       ))}
