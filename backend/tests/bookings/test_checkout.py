@@ -1,6 +1,7 @@
 import pytest
 
 from harbour_jam.providers.codes import LocationType
+from harbour_jam.users.models import UserBlock
 from tests.fakes.payment_gateway import Fault
 from tests.support.checkout import (
     book_slot,
@@ -147,3 +148,15 @@ def test_note_is_screened_before_any_money_moves(client, gateways, hold):
 
     assert response.json()["context"]["field"] == "note"
     assert gateways.payments.list_live_amounts_hkd() == []
+
+
+def test_blocked_client_cannot_hold_a_slot(client, clock, factory, user, owner, service):
+    factory.insert_row(UserBlock(blocker_id=owner.id, blocked_id=user.id, created_at=clock.now))
+
+    assert request_hold(client, service, START).json()["code"] == "user_blocked"
+
+
+def test_block_during_checkout_stops_the_booking(client, clock, factory, user, owner, hold):
+    factory.insert_row(UserBlock(blocker_id=owner.id, blocked_id=user.id, created_at=clock.now))
+
+    assert confirm_hold(client, hold).json()["code"] == "user_blocked"

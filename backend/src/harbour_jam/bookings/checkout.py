@@ -23,6 +23,7 @@ from harbour_jam.payments.service import create_payment, lock_payment, request_a
 from harbour_jam.payments.settlement import require_authorized, settle_payment
 from harbour_jam.payments.sources import PaymentSource, resolve_source
 from harbour_jam.providers.codes import LocationType
+from harbour_jam.users.blocks import require_not_blocked
 
 
 def confirm_hold(
@@ -75,6 +76,9 @@ def _pay_for_hold(
         locked_hold = holds.lock_hold(session, hold=hold)
         if locked_hold is None:
             return
+        require_not_blocked(
+            session, user_id=hold.client_id, other_user_id=hold.offering.provider.user_id
+        )
         payment = _start_payment(session, hold=locked_hold, source=source, now=now)
 
     payment = settle_payment(session_factory, gateway, payment_id=payment.id, now=now)

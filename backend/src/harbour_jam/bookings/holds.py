@@ -14,6 +14,7 @@ from harbour_jam.payments.service import lock_payment, set_target
 from harbour_jam.providers.models import Offering
 from harbour_jam.providers.policy import calculate_price_hkd, resolve_duration
 from harbour_jam.providers.service import get_bookable_offering
+from harbour_jam.users.blocks import require_not_blocked
 
 
 def create_hold(
@@ -29,6 +30,7 @@ def create_hold(
     offering = get_bookable_offering(session, offering_id=offering_id)
     if offering.provider.user_id == client_id:
         raise SelfBookingError(offering_id=offering_id)
+    require_not_blocked(session, user_id=client_id, other_user_id=offering.provider.user_id)
     period = Period(starts_at, starts_at + resolve_duration(offering, hours=hours))
 
     acquire_advisory_lock(session, key=f"holds:{client_id}")

@@ -120,6 +120,20 @@ def forget_source(session: Session, *, payer_id: UUID, source_reference: str) ->
     )
 
 
+def erase_payment_methods(session: Session, *, payer_id: UUID) -> None:
+    is_payers = Payment.payer_id == payer_id
+    session.execute(
+        update(Payment)
+        .where(is_payers)
+        .values(source_reference=None, card_brand=None, card_last4=None)
+    )
+    session.execute(
+        update(Authorization)
+        .where(Authorization.payment.has(is_payers))
+        .values(source_reference="", is_source_reusable=False, card_brand=None, card_last4=None)
+    )
+
+
 def set_target(payment: Payment, *, target_hkd: int, now: datetime) -> None:
     """Have settlement capture, void or refund until the payer has paid exactly target_hkd."""
     payment.target_hkd = target_hkd

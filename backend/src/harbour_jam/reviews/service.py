@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.bookings.actions import BookingAction, require_action
@@ -76,6 +76,13 @@ def remove_review(session: Session, *, review_id: UUID) -> None:
     if review := session.get(Review, review_id, with_for_update=True):
         session.delete(review)
         recompute_rating(session, provider_id=review.provider_id)
+
+
+def erase_user_reviews(session: Session, *, user_id: UUID) -> None:
+    """Erase the text of a user's reviews and replies. The stars still count."""
+    provider_ids = select(Provider.id).where(Provider.user_id == user_id)
+    session.execute(update(Review).where(Review.author_id == user_id).values(text=""))
+    session.execute(update(Review).where(Review.provider_id.in_(provider_ids)).values(reply=None))
 
 
 def recompute_rating(session: Session, *, provider_id: UUID) -> None:

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../../api/errors';
 import auth, { authErrors } from './auth';
-import bookings from './bookings';
+import bookings, { bookingsErrors } from './bookings';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
@@ -37,6 +37,7 @@ export default {
   terms,
   errors: {
     ...authErrors,
+    ...bookingsErrors,
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,

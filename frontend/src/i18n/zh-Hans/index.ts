@@ -1,7 +1,7 @@
 import type en from '../en';
 import type { Translation } from '../types';
 import auth, { authErrors } from './auth';
-import bookings from './bookings';
+import bookings, { bookingsErrors } from './bookings';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
@@ -38,6 +38,7 @@ export default {
   terms,
   errors: {
     ...authErrors,
+    ...bookingsErrors,
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,

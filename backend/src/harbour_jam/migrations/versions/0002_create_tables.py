@@ -314,6 +314,10 @@ def upgrade() -> None:
         sa.Column("target_hkd", sa.Integer(), nullable=True),
         sa.Column("settle_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("source_reference", sa.Text(), nullable=True),
+        sa.Column("card_brand", sa.Text(), nullable=True),
+        sa.Column("card_last4", sa.Text(), nullable=True),
+        sa.Column("is_declined", sa.Boolean(), nullable=False),
         sa.Column("payable_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["payee_id"], ["users.id"], name=op.f("fk_payments_payee_id")),
@@ -496,6 +500,18 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "active",
+                "standby",
+                "superseded",
+                name="authorizationrole",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
         sa.Column("amount_hkd", sa.Integer(), nullable=False),
         sa.Column("captured_hkd", sa.Integer(), nullable=False),
         sa.Column("refunded_hkd", sa.Integer(), nullable=False),
@@ -669,6 +685,24 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "last_event",
+            sa.Enum(
+                "accepted",
+                "declined",
+                "expired",
+                "cancelled_by_client",
+                "cancelled_by_provider",
+                "cancelled_by_admin",
+                "cancelled_unpaid",
+                "completed",
+                "problem_upheld",
+                name="bookingevent",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -682,10 +716,26 @@ def upgrade() -> None:
         ),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("client_address", sa.Text(), nullable=False),
-        sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("renew_authorization_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("capture_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reschedule_count", sa.Integer(), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reschedule_hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renew_authorization_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_payment_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("capture_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("complete_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "next_deadline_at",
+            sa.DateTime(timezone=True),
+            sa.Computed(
+                "LEAST(request_expires_at, reschedule_hold_expires_at, renew_authorization_at, check_payment_at, payment_due_at, capture_at, remind_at, complete_at)",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
         sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_bookings_client_id")),
         sa.ForeignKeyConstraint(
             ["offering_id"], ["offerings.id"], name=op.f("fk_bookings_offering_id")
@@ -712,7 +762,21 @@ def upgrade() -> None:
         ["client_id", "starts_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_bookings_next_deadline_at"),
+        "bookings",
+        ["next_deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("next_deadline_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_bookings_offering_id"), "bookings", ["offering_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_provider_id_request_expires_at"),
+        "bookings",
+        ["provider_id", "request_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("request_expires_at IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_bookings_provider_id_starts_at"),
         "bookings",
@@ -828,6 +892,74 @@ def upgrade() -> None:
         op.f("ix_ledger_entries_payment_id"), "ledger_entries", ["payment_id"], unique=False
     )
     op.create_table(
+        "problem_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "no_show",
+                "cut_short",
+                "not_as_described",
+                "unsafe",
+                "other",
+                name="problemreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "upheld", "dismissed", name="problemstate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("refund_hkd", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_problem_reports_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_problem_reports")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_problem_reports_booking_id")),
+    )
+    op.create_index(
+        op.f("ix_problem_reports_state_created_at"),
+        "problem_reports",
+        ["state", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "reschedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("authorization_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["authorization_id"],
+            ["authorizations.id"],
+            name=op.f("fk_reschedules_authorization_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reschedules_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_reschedules_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reschedules")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_reschedules_booking_id")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_reschedules_reservation_id")),
+    )
+    op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -859,6 +991,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("reviews")
+    op.drop_table("reschedules")
+    op.drop_table("problem_reports")
     op.drop_table("ledger_entries")
     op.drop_table("holds")
     op.drop_table("gateway_operations")
