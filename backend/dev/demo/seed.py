@@ -3,6 +3,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from dev.demo.bookings import seed_upcoming_bookings
 from dev.demo.history import seed_booking_history
 from dev.demo.providers import seed_providers
+from dev.demo.threads import seed_threads
 from dev.demo.users import seed_clients
 from harbour_jam.gateways.container import Gateways
 
@@ -11,6 +12,7 @@ SEED_STEPS = (
     seed_providers,
     seed_booking_history,
     seed_upcoming_bookings,
+    seed_threads,
 )
 
 

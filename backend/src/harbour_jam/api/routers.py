@@ -3,6 +3,8 @@ from harbour_jam.api.configuration import router as configuration_router
 from harbour_jam.auth.router import router as auth_router
 from harbour_jam.availability.router import router as availability_router
 from harbour_jam.bookings.router import router as bookings_router
+from harbour_jam.chat.router import router as chat_router
+from harbour_jam.chat.safety_router import router as safety_router
 from harbour_jam.discovery.router import router as discovery_router
 from harbour_jam.media.router import router as media_router
 from harbour_jam.notifications.router import router as notifications_router
@@ -15,6 +17,7 @@ ROUTERS = (
     auth_router,
     availability_router,
     bookings_router,
+    chat_router,
     configuration_router,
     discovery_router,
     media_router,
@@ -22,4 +25,5 @@ ROUTERS = (
     payments_router,
     payouts_router,
     reviews_router,
+    safety_router,
 )

@@ -3,9 +3,11 @@ from datetime import datetime
 from PIL.Image import Image
 from sqlalchemy.orm import Session
 
-from harbour_jam.gateways.moderator import Moderator, ModeratorUnavailableError
+from harbour_jam.gateways.moderator import BlockReason, Moderator, ModeratorUnavailableError
 from harbour_jam.media.models import ImageState, MediaImage
 from harbour_jam.moderation.backoff import get_retry_delay
+from harbour_jam.moderation.flags import open_flag
+from harbour_jam.moderation.models import FlagReason, FlagTarget
 from harbour_jam.moderation.pipeline import screen_image
 
 
@@ -21,3 +23,12 @@ def screen_upload(
         return
     image.retry_at = None
     image.state = ImageState.REFUSED if image.reason else ImageState.APPROVED
+    if image.reason is BlockReason.NUDITY:
+        open_flag(
+            session,
+            target_type=FlagTarget.IMAGE,
+            target_id=image.id,
+            reason=FlagReason.NUDITY,
+            subject_user_id=image.owner_id,
+            now=now,
+        )

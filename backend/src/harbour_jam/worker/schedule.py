@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from harbour_jam.auth.jobs import delete_expired_credentials
 from harbour_jam.bookings.jobs import apply_booking_deadlines, release_expired_holds
+from harbour_jam.chat.jobs import retry_pending_messages
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.media.jobs import delete_unattached_images, screen_pending_images
 from harbour_jam.notifications.jobs import send_notification_emails
@@ -20,6 +21,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(minutes=10),
     delete_unattached_images: timedelta(hours=1),
     screen_pending_images: timedelta(seconds=5),
+    retry_pending_messages: timedelta(seconds=5),
     release_expired_holds: timedelta(minutes=1),
     settle_due_payments: timedelta(seconds=30),
     send_notification_emails: timedelta(seconds=15),

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '../../api/errors';
 import auth, { authErrors } from './auth';
 import bookings, { bookingsErrors } from './bookings';
+import chat, { chatErrors } from './chat';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
@@ -20,6 +21,7 @@ import terms from './terms';
 export default {
   auth,
   bookings,
+  chat,
   checkout,
   codes,
   common,
@@ -38,6 +40,7 @@ export default {
   errors: {
     ...authErrors,
     ...bookingsErrors,
+    ...chatErrors,
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,

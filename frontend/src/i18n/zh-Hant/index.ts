@@ -2,6 +2,7 @@ import type en from '../en';
 import type { Translation } from '../types';
 import auth, { authErrors } from './auth';
 import bookings, { bookingsErrors } from './bookings';
+import chat, { chatErrors } from './chat';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
@@ -21,6 +22,7 @@ import terms from './terms';
 export default {
   auth,
   bookings,
+  chat,
   checkout,
   codes,
   common,
@@ -39,6 +41,7 @@ export default {
   errors: {
     ...authErrors,
     ...bookingsErrors,
+    ...chatErrors,
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,

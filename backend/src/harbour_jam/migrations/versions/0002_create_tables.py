@@ -468,6 +468,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_saved_cards_user_id"), "saved_cards", ["user_id"], unique=False)
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("screening_failure_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_threads_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(
+        op.f("ix_threads_creator_id_created_at"),
+        "threads",
+        ["creator_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_threads_retry_at"), "threads", ["retry_at"], unique=False)
+    op.create_table(
         "user_blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -533,6 +551,76 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_authorizations_payment_id"), "authorizations", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("text", "image", "removed", name="messagekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "sent", "blocked", name="messagestate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "contact_details",
+                "off_platform_payment",
+                "harassment",
+                "threat",
+                "scam",
+                "nudity",
+                "qr_code",
+                name="blockreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_review_requested", sa.Boolean(), nullable=False),
+        sa.Column("is_discarded", sa.Boolean(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_id"],
+            ["media_images.id"],
+            name=op.f("fk_messages_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_image_id"), "messages", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_sender_id_posted_at"),
+        "messages",
+        ["sender_id", "posted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_thread_id"),
+        "messages",
+        ["thread_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
     )
     op.create_table(
         "offerings",
@@ -624,6 +712,30 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_payouts_state_payout_date"), "payouts", ["state", "payout_date"], unique=False
+    )
+    op.create_table(
+        "thread_members",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_thread_members_peer_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_thread_members_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_members_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "peer_id", name=op.f("pk_thread_members")),
+    )
+    op.create_index(
+        op.f("ix_thread_members_thread_id"), "thread_members", ["thread_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_last_at"),
+        "thread_members",
+        ["user_id", "last_at"],
+        unique=False,
     )
     op.create_table(
         "availability_rules",
@@ -999,11 +1111,14 @@ def downgrade() -> None:
     op.drop_table("bookings")
     op.drop_table("blackouts")
     op.drop_table("availability_rules")
+    op.drop_table("thread_members")
     op.drop_table("payouts")
     op.drop_table("payout_accounts")
     op.drop_table("offerings")
+    op.drop_table("messages")
     op.drop_table("authorizations")
     op.drop_table("user_blocks")
+    op.drop_table("threads")
     op.drop_table("saved_cards")
     op.drop_table("reservations")
     op.drop_table("providers")

@@ -1,0 +1,1 @@
+"""Threads between two users, their screened messages, and reporting and blocking."""

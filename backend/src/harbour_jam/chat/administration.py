@@ -1,0 +1,113 @@
+"""What admins and account deletion do with messages. The caller checks the permission."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+from sqlalchemy.orm import Session
+
+from harbour_jam.chat.delivery import deliver_message
+from harbour_jam.chat.events import emit_message
+from harbour_jam.chat.models import Message, MessageKind, MessageState
+from harbour_jam.chat.permissions import can_exchange_messages
+from harbour_jam.chat.threads import lock_message_thread
+from harbour_jam.gateways.storage import FileStorage
+from harbour_jam.media.deletion import delete_image
+from harbour_jam.media.models import ImageState
+from harbour_jam.providers.models import Offering, Provider
+
+NEARBY_MESSAGE_COUNT = 5
+
+
+def list_nearby_messages(session: Session, *, message_id: UUID) -> list[Message]:
+    """Return a message between its neighbours in the thread, oldest first and in every state."""
+    message = session.get_one(Message, message_id)
+    query = select(Message).filter_by(thread_id=message.thread_id).limit(NEARBY_MESSAGE_COUNT)
+    earlier_messages = session.scalars(
+        query.where(Message.sequence < message.sequence).order_by(Message.sequence.desc())
+    ).all()
+    later_messages = session.scalars(
+        query.where(Message.sequence > message.sequence).order_by(Message.sequence)
+    ).all()
+    return [*reversed(earlier_messages), message, *later_messages]
+
+
+def list_blocked_messages(session: Session, *, sender_id: UUID, limit: int) -> Sequence[Message]:
+    """Return the newest blocked messages of sender_id, including discarded ones."""
+    return session.scalars(
+        select(Message)
+        .filter_by(sender_id=sender_id, state=MessageState.BLOCKED)
+        .order_by(Message.posted_at.desc())
+        .limit(limit)
+    ).all()
+
+
+def find_image_message(session: Session, *, image_id: UUID) -> Message | None:
+    return session.scalar(select(Message).filter_by(image_id=image_id))
+
+
+def can_release_message(session: Session, message: Message) -> bool:
+    return (
+        message.state is MessageState.BLOCKED
+        and not message.is_discarded
+        and can_exchange_messages(session, user_id=message.sender_id, peer_id=message.recipient_id)
+    )
+
+
+def release_message(session: Session, *, message_id: UUID, now: datetime) -> bool:
+    """Deliver a wrongly blocked message. Return False if can_release_message refuses it."""
+    message = session.get_one(Message, message_id)
+    thread = lock_message_thread(session, message)
+    if not can_release_message(session, message):
+        return False
+    if message.image:
+        message.image.state = ImageState.APPROVED
+        message.image.reason = None
+    message.is_review_requested = False
+    deliver_message(session, thread=thread, message=message, now=now)
+    return True
+
+
+def remove_message(session: Session, storage: FileStorage, *, message_id: UUID) -> None:
+    """Erase the content of a message. A delivered one leaves a placeholder in its thread."""
+    message = session.get_one(Message, message_id)
+    lock_message_thread(session, message)
+    image_id = message.image_id
+    message.kind = MessageKind.REMOVED
+    message.text = None
+    message.image = None
+    if message.state is MessageState.SENT:
+        emit_message(session, message)
+    else:
+        message.is_discarded = True
+    if image_id:
+        delete_image(session, storage, image_id=image_id)
+
+
+def remove_image(session: Session, storage: FileStorage, *, image_id: UUID) -> None:
+    """Delete an image, and take it out of the message, profile or room that shows it."""
+    if message := find_image_message(session, image_id=image_id):
+        remove_message(session, storage, message_id=message.id)
+        return
+    for model in (Provider, Offering):
+        session.execute(
+            update(model)
+            .where(model.photo_ids.contains([image_id]))
+            .values(photo_ids=func.array_remove(model.photo_ids, image_id))
+        )
+    delete_image(session, storage, image_id=image_id)
+
+
+def erase_user_messages(session: Session, *, user_id: UUID) -> None:
+    """Erase what user_id wrote. media.deletion.erase_user_images deletes the images."""
+    session.execute(
+        update(Message)
+        .filter_by(sender_id=user_id)
+        .values(
+            kind=MessageKind.REMOVED,
+            text=None,
+            image_id=None,
+            is_discarded=Message.state != MessageState.SENT,
+        )
+    )

@@ -1,0 +1,7 @@
+export const chatErrors = {
+  messaging_not_allowed: 'You can’t message this person.',
+};
+
+export default {
+  message: 'Message',
+};
