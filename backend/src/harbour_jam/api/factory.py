@@ -5,6 +5,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.cors import CORSMiddleware
 
 from harbour_jam.api.errors import ErrorResponse, add_error_handlers
+from harbour_jam.api.request_logging import RequestLoggingMiddleware
 from harbour_jam.api.routers import ROUTERS
 from harbour_jam.api.socket_schemas import publish_socket_schemas
 from harbour_jam.api.socket_server import SocketServer
@@ -48,4 +49,5 @@ def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["Authorization"],
     )
+    api.add_middleware(RequestLoggingMiddleware)
     return api

@@ -1,5 +1,6 @@
 from harbour_jam.accounts.router import router as accounts_router
 from harbour_jam.api.configuration import router as configuration_router
+from harbour_jam.api.health import router as health_router
 from harbour_jam.auth.router import router as auth_router
 from harbour_jam.availability.router import router as availability_router
 from harbour_jam.bookings.router import router as bookings_router
@@ -20,6 +21,7 @@ ROUTERS = (
     chat_router,
     configuration_router,
     discovery_router,
+    health_router,
     media_router,
     notifications_router,
     payments_router,
