@@ -1,7 +1,10 @@
 import json
 import logging
 
-from harbour_jam.core.database import create_session_factory
+from fastapi.testclient import TestClient
+
+from dev.settings import DevSettings
+from harbour_jam.api.factory import create_api
 from harbour_jam.entrypoints.json_logging import create_json_formatter
 
 
@@ -9,14 +12,12 @@ def test_api_is_ready_when_the_database_answers(anonymous_client):
     assert anonymous_client.get("/ready").status_code == 204
 
 
-def test_api_is_alive_but_not_ready_without_its_database(
-    api, anonymous_client, monkeypatch, tmp_path
-):
-    unreachable_database = create_session_factory(f"postgresql:///absent?host={tmp_path}")
-    monkeypatch.setattr(api.state, "session_factory", unreachable_database)
+def test_api_is_alive_but_not_ready_without_its_database(gateways, tmp_path):
+    settings = DevSettings(database_url=f"postgresql:///absent?host={tmp_path}")
+    client = TestClient(create_api(settings, gateways))
 
-    assert anonymous_client.get("/health").status_code == 204
-    assert anonymous_client.get("/ready").status_code == 503
+    assert client.get("/health").status_code == 204
+    assert client.get("/ready").status_code == 503
 
 
 def test_request_log_has_the_id_of_the_response(anonymous_client, caplog):
