@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountRoutes } from './routes/account';
 import type { AuthRoutes } from './routes/auth';
 import type { BookingRoutes } from './routes/bookings';
+import type { ChatRoutes } from './routes/chat';
 import type { HomeRoutes } from './routes/home';
 import type { PlayerRoutes } from './routes/player';
 import type { ProfileRoutes } from './routes/profiles';
@@ -10,6 +11,7 @@ import type { ProfileRoutes } from './routes/profiles';
 export type RootStackParamList = AccountRoutes &
   AuthRoutes &
   BookingRoutes &
+  ChatRoutes &
   HomeRoutes &
   PlayerRoutes &
   ProfileRoutes;

@@ -1,0 +1,4 @@
+export type ChatRoutes = {
+  Thread: { userId: string };
+  BlockedUsers: undefined;
+};
