@@ -1,6 +1,7 @@
 from sqlalchemy.orm import Session, sessionmaker
 
 from dev.demo.bookings import seed_upcoming_bookings
+from dev.demo.business import seed_calendars, seed_payouts
 from dev.demo.history import seed_booking_history
 from dev.demo.providers import seed_providers
 from dev.demo.threads import seed_threads
@@ -12,6 +13,8 @@ SEED_STEPS = (
     seed_providers,
     seed_booking_history,
     seed_upcoming_bookings,
+    seed_calendars,
+    seed_payouts,
     seed_threads,
 )
 

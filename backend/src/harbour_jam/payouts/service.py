@@ -9,6 +9,7 @@ from harbour_jam.core.errors import NotFoundError
 from harbour_jam.core.pagination import PageRequest
 from harbour_jam.payouts.errors import PayoutAlreadyRecordedError, PayoutFrozenError
 from harbour_jam.payouts.models import Payout, PayoutAccount, PayoutState
+from harbour_jam.payouts.notifications import PAYOUT_FAILED, PAYOUT_PAID, notify_payee
 from harbour_jam.providers.models import Provider
 
 _PENDING_PAYOUTS_QUERY = (
@@ -47,6 +48,7 @@ def record_payout_paid(session: Session, *, payout_id: UUID, now: datetime) -> P
         raise PayoutFrozenError(payout_id=payout_id)
     payout.state = PayoutState.PAID
     payout.recorded_at = now
+    notify_payee(session, PAYOUT_PAID, payout=payout, now=now)
     return payout
 
 
@@ -58,6 +60,7 @@ def record_payout_failed(
     payout.state = PayoutState.FAILED
     payout.failure_reason = reason
     payout.recorded_at = now
+    notify_payee(session, PAYOUT_FAILED, payout=payout, now=now)
     return payout
 
 

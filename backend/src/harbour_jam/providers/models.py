@@ -47,6 +47,13 @@ class Provider(Entity):
         back_populates="provider", order_by="Offering.created_at, Offering.name"
     )
 
+    @property
+    def resource_ids(self) -> list[UUID]:
+        """See Offering.resource_id."""
+        if self.kind is ProviderKind.MUSICIAN:
+            return [self.id]
+        return [room.id for room in self.offerings]
+
 
 class OfferingKind(StrEnum):
     SERVICE = "service"

@@ -38,3 +38,10 @@ def get_bookable_offering(session: Session, *, offering_id: UUID) -> Offering:
     if offering is None:
         raise NotFoundError(entity_name="offering", entity_id=offering_id)
     return offering
+
+
+def get_own_offering(session: Session, *, provider_id: UUID, offering_id: UUID) -> Offering:
+    offering = session.get(Offering, offering_id)
+    if offering is None or offering.provider_id != provider_id:
+        raise NotFoundError(entity_name="offering", entity_id=offering_id)
+    return offering

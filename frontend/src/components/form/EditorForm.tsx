@@ -18,6 +18,7 @@ interface EditorFormProps<Values extends FieldValues, Output> {
   /** Leaves the screen once mutation has succeeded. The default goes back. */
   onSaved?: () => void;
   saveLabel?: string;
+  savedMessage?: string;
   fieldLabels?: Record<string, string>;
   photoField?: PhotoField;
   children: ReactNode;
@@ -30,6 +31,7 @@ export default function EditorForm<Values extends FieldValues, Output>({
   onSubmit,
   onSaved,
   saveLabel,
+  savedMessage,
   fieldLabels,
   photoField,
   children,
@@ -38,7 +40,7 @@ export default function EditorForm<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control: form.control });
   const leaveScreen = useEffectEvent(() => {
-    showToast('success', t('form.saved'));
+    showToast('success', savedMessage ?? t('form.saved'));
     (onSaved ?? navigation.goBack)();
   });
 

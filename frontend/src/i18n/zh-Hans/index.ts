@@ -2,10 +2,12 @@ import type en from '../en';
 import type { Translation } from '../types';
 import auth, { authErrors } from './auth';
 import bookings, { bookingsErrors } from './bookings';
+import calendar, { calendarErrors } from './calendar';
 import chat, { chatErrors } from './chat';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
 import common, { commonErrors } from './common';
+import dashboard from './dashboard';
 import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
 import form from './form';
@@ -13,8 +15,10 @@ import library from './library';
 import me from './me';
 import media, { mediaErrors } from './media';
 import notifications from './notifications';
+import offerings, { offeringsErrors } from './offerings';
 import payment, { paymentErrors } from './payment';
 import profile from './profile';
+import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
 import slots, { slotsErrors } from './slots';
 import terms from './terms';
@@ -22,10 +26,12 @@ import terms from './terms';
 export default {
   auth,
   bookings,
+  calendar,
   chat,
   checkout,
   codes,
   common,
+  dashboard,
   discover,
   earnings,
   form,
@@ -33,19 +39,23 @@ export default {
   me,
   media,
   notifications,
+  offerings,
   payment,
   profile,
+  providerProfile,
   safety,
   slots,
   terms,
   errors: {
     ...authErrors,
     ...bookingsErrors,
+    ...calendarErrors,
     ...chatErrors,
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,
     ...mediaErrors,
+    ...offeringsErrors,
     ...paymentErrors,
     ...safetyErrors,
     ...slotsErrors,

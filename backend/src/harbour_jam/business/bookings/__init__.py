@@ -1,0 +1,1 @@
+"""The bookings that a provider has received. The bookings package changes them."""

@@ -1,0 +1,1 @@
+"""Weekly hours, blocked dates, time blocks and the day's schedule."""

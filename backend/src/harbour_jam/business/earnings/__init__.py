@@ -1,0 +1,1 @@
+"""The ledger as its payee sees it: by period and by sale."""

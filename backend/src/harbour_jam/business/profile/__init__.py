@@ -1,0 +1,1 @@
+"""The provider's profile, services and rooms."""

@@ -1,0 +1,53 @@
+export const offeringsErrors = {
+  too_many_offerings: 'You can list up to {{maxCount}}. Remove one first.',
+};
+
+export default {
+  musician: {
+    title: 'Services',
+    add: 'Add a service',
+    edit: 'Edit service',
+    name: 'Service name',
+    namePlaceholder: 'Private piano lesson',
+    empty: 'No services yet',
+    emptyMessage: 'A service is what clients book: a lesson, a session or a performance.',
+  },
+  venue: {
+    title: 'Rooms',
+    add: 'Add a room',
+    edit: 'Edit room',
+    name: 'Room name',
+    namePlaceholder: 'Room A',
+    empty: 'No rooms yet',
+    emptyMessage: 'Add each room that clients can book by the hour.',
+  },
+  length: 'Length (minutes)',
+  price: 'Price (HK$)',
+  hourlyPrice: 'Per hour (HK$)',
+  feeHint: 'Includes our {{feePercent}}% fee',
+  location: 'Where it takes place',
+  roomType: 'Type',
+  capacity: 'Capacity (people)',
+  minHours: 'Minimum hours',
+  maxHours: 'Maximum hours',
+  hoursOutOfOrder: 'Can’t be below the minimum.',
+  amenities: 'Amenities',
+  instantHint: 'Bookings are confirmed at once.',
+  requestHint: 'You accept or decline each request within 24 hours.',
+  active: 'Show on my profile',
+  activeLabel: 'Show {{name}} on my profile',
+  buffer: 'Break between bookings',
+  noBuffer: 'None',
+  access: 'Access instructions',
+  accessHint:
+    'Floor, door code and the like. Only a confirmed client sees them, from 24 hours before the start.',
+  hours: 'Hours',
+  hidden: 'Hidden from clients',
+  noHours: 'No hours yet',
+  remove: 'Remove',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'Clients can no longer book it. If it has ever been booked, it is archived and its bookings stand. Otherwise it is deleted.',
+  archived: 'Archived',
+  restore: 'Restore',
+};
