@@ -1,5 +1,6 @@
 """A local SMTP server that prints each e-mail, sign-in codes included."""
 
+from contextlib import suppress
 from email import message_from_bytes, policy
 from threading import Event
 
@@ -18,4 +19,5 @@ class PrintingHandler:
 
 if __name__ == "__main__":
     Controller(PrintingHandler(), hostname="127.0.0.1", port=DevSettings().smtp_port).start()
-    Event().wait()
+    with suppress(KeyboardInterrupt):
+        Event().wait()
