@@ -64,6 +64,7 @@ def seed_booking_history(
                     text=texts.pop() if texts else "",
                     created_at=booking.ends_at + timedelta(hours=3),
                 )
+                booking.reviewed_at = review.created_at
                 session.add(review)
         for provider in providers:
             recompute_rating(session, provider_id=provider.id)
@@ -122,7 +123,8 @@ def _record_capture(session: Session, booking: Booking) -> None:
     )
     result = OperationResult(OperationState.SUCCEEDED)
     record_result(session, operation=operation, result=result, now=captured_at)
-    booking.capture_at = captured_at
+    payment.card_brand = authorization.card_brand
+    payment.card_last4 = authorization.card_last4
     payment.target_hkd = booking.price_hkd
     payment.settle_at = None
     payment.payable_at = booking.ends_at + timedelta(hours=48)

@@ -166,12 +166,18 @@ export function useBookingMutation<Variables = void>(
   return useMutation({
     mutationFn: async (variables: Variables) => (await sendRequest(client, variables)).data,
     onSuccess: (booking) => queryClient.setQueryData(bookingKeys.detail(booking.id), booking),
-    // After a timeout the booking may have changed although the call failed.
-    onSettled: () => {
-      queryClient.invalidateQueries({ queryKey: bookingKeys.all });
-      queryClient.invalidateQueries({ queryKey: providerKeys.all });
-    },
+    onSettled: useInvalidateBookings(),
   });
+}
+
+/** For onSettled, because after a timeout a booking may have changed although the call failed. */
+export function useInvalidateBookings(): () => void {
+  const queryClient = useQueryClient();
+
+  return () => {
+    queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+    queryClient.invalidateQueries({ queryKey: providerKeys.all });
+  };
 }
 
 function createBookingQueryOptions(client: Client, bookingId: string) {

@@ -34,7 +34,10 @@ def report_problem(
     text: str,
     now: datetime,
 ) -> Booking:
+    """A booking has one report, so a repeated call changes nothing."""
     booking = lock_booking(session, booking_id=booking_id, viewer_id=user_id, now=now)
+    if user_id == booking.client_id and booking.problem_report:
+        return booking
     require_action(booking, BookingAction.REPORT_PROBLEM, user_id=user_id, now=now)
     booking.problem_report = ProblemReport(
         reason=reason, text=text, state=ProblemState.OPEN, created_at=now

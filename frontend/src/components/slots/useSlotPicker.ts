@@ -9,6 +9,7 @@ const DAYS_PER_PAGE = 7;
 interface SlotPickerOptions {
   providerId: string;
   offering: OfferingSelection;
+  movedBookingId?: string;
   initialDate?: string;
   initialStart?: string;
 }
@@ -19,6 +20,7 @@ export type SlotPickerState = ReturnType<typeof useSlotPicker>;
 export function useSlotPicker({
   providerId,
   offering,
+  movedBookingId,
   initialDate,
   initialStart,
 }: SlotPickerOptions) {
@@ -32,11 +34,7 @@ export function useSlotPicker({
   const [pickedDate, setPickedDate] = useState(initialDate);
   const [pickedStart, setPickedStart] = useState(initialStart);
   const firstDate = addLocalDays(today, pageIndex * DAYS_PER_PAGE);
-  const slotsQuery = useSlotsQuery(providerId, {
-    ...offering,
-    date: firstDate,
-    days: DAYS_PER_PAGE,
-  });
+  const slotsQuery = useSlotsQuery(providerId, { ...offering, date: firstDate, days: DAYS_PER_PAGE }, movedBookingId);
 
   const days = slotsQuery.data?.days ?? [];
   const day =

@@ -1,5 +1,10 @@
 import type { OfferingSelection } from '../../queries/providers';
 import BookingDetailScreen from '../../screens/bookings/BookingDetailScreen';
+import ReplacePaymentScreen from '../../screens/bookings/ReplacePaymentScreen';
+import ReportProblemScreen from '../../screens/bookings/ReportProblemScreen';
+import RescheduleScreen from '../../screens/bookings/RescheduleScreen';
+import ReviewReplyScreen from '../../screens/bookings/ReviewReplyScreen';
+import ReviewScreen from '../../screens/bookings/ReviewScreen';
 import BookingResultScreen from '../../screens/checkout/BookingResultScreen';
 import CheckoutScreen from '../../screens/checkout/CheckoutScreen';
 import RootStack from '../RootStack';
@@ -8,6 +13,11 @@ export type BookingRoutes = {
   Checkout: { providerId: string; offering: OfferingSelection; start: string };
   BookingResult: { bookingId: string };
   BookingDetail: { bookingId: string };
+  Reschedule: { bookingId: string };
+  ReplacePayment: { bookingId: string };
+  Review: { bookingId: string };
+  ReviewReply: { bookingId: string };
+  ReportProblem: { bookingId: string };
 };
 
 export const bookingScreens = (
@@ -23,5 +33,10 @@ export const bookingScreens = (
       options={{ animation: 'fade' }}
     />
     <RootStack.Screen name="BookingDetail" component={BookingDetailScreen} />
+    <RootStack.Screen name="Reschedule" component={RescheduleScreen} />
+    <RootStack.Screen name="ReplacePayment" component={ReplacePaymentScreen} />
+    <RootStack.Screen name="Review" component={ReviewScreen} />
+    <RootStack.Screen name="ReviewReply" component={ReviewReplyScreen} />
+    <RootStack.Screen name="ReportProblem" component={ReportProblemScreen} />
   </>
 );

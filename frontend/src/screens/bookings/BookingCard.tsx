@@ -17,6 +17,7 @@ import { spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useSessionStore } from '../../store/sessionStore';
 import { joinDetails } from '../../utils/text';
 
 interface BookingCardProps {
@@ -31,8 +32,10 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
     useFormatters();
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const isProviderView = useSessionStore(({ accountId }) => accountId === booking.provider.userId);
+  const otherName = isProviderView ? booking.client.displayName : booking.provider.name;
   const replyDeadline =
-    booking.status === 'requested' && booking.requestExpiresAt
+    !isProviderView && booking.status === 'requested' && booking.requestExpiresAt
       ? Date.parse(booking.requestExpiresAt)
       : 0;
 
@@ -59,7 +62,7 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
               <AppText variant="bodyStrong">{formatPrice(booking.priceHKD)}</AppText>
             </Row>
             <AppText variant="caption" color="contentSecondary">
-              {joinDetails(booking.provider.name, formatLocation(booking))}
+              {joinDetails(otherName, formatLocation(booking))}
             </AppText>
             <Row gap={spacing.tiny} justify="space-between" wraps>
               <IconText icon="time-outline">
@@ -69,6 +72,14 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
             </Row>
           </Column>
         </Row>
+        {booking.pendingReschedule && (
+          <>
+            <Divider />
+            <IconText icon="swap-horizontal" iconColor="statusWarning">
+              {joinDetails(t('bookings.reschedule.pending'), formatPeriod(booking.pendingReschedule))}
+            </IconText>
+          </>
+        )}
         {now < replyDeadline && (
           <>
             <Divider />

@@ -1,76 +1,72 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import type { BookingResponse } from '../../api/generated';
 import AppText from '../../components/AppText';
 import { BOOKING_STATUS_APPEARANCES } from '../../components/BookingStatusTag';
-import Card from '../../components/Card';
 import Column from '../../components/Column';
-import Icon from '../../components/Icon';
-import ProviderName from '../../components/ProviderName';
-import RingAvatar from '../../components/RingAvatar';
-import Row from '../../components/Row';
-import Touchable from '../../components/Touchable';
-import { colors, spacing, tones } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
+import OtherPartyRow from './OtherPartyRow';
+import StatusCard from './StatusCard';
 
 export default function BookingOverview({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
-  const {
-    formatCategories,
-    formatDateTime,
-    formatLocation,
-    formatPeriodDuration,
-    formatTimeDistance,
-  } = useFormatters();
-  const navigation = useNavigation();
+  const { formatDateTime, formatLocation, formatPeriodDuration, formatTimeDistance } =
+    useFormatters();
   const now = useCurrentTime();
-  const { provider, status } = booking;
-  const { tone, icon } = BOOKING_STATUS_APPEARANCES[status];
-  const { foreground, container } = tones[tone];
+  const { status, lastEvent, requestExpiresAt } = booking;
+  const viewer = booking.isProviderView ? 'provider' : 'client';
+
+  function getCountdown(): string | undefined {
+    if (status === 'requested' && requestExpiresAt && now < Date.parse(requestExpiresAt)) {
+      return t('bookings.expiresIn', { duration: formatTimeDistance(now, requestExpiresAt) });
+    }
+    if (status === 'confirmed' && now < Date.parse(booking.start)) {
+      return t('bookings.startsIn', { duration: formatTimeDistance(now, booking.start) });
+    }
+    return undefined;
+  }
+
+  function getExplanation(): string | undefined {
+    if (status === 'requested') {
+      return t(`bookings.requestNote.${viewer}`, { name: booking.provider.name });
+    }
+    if (!lastEvent || lastEvent === 'accepted' || lastEvent === 'completed') {
+      return undefined;
+    }
+    const isOwnCancellation = lastEvent === `cancelled_by_${viewer}`;
+    return t(`bookings.outcome.${isOwnCancellation ? 'cancelled_by_viewer' : lastEvent}`, {
+      client: booking.client.displayName,
+      provider: booking.provider.name,
+      refund: formatPrice(booking.priceHKD - booking.totalHKD),
+    });
+  }
+  const explanation = getExplanation();
 
   return (
-    <Card padding={0} gap={0}>
-      <Row gap={6} wraps style={[styles.strip, { backgroundColor: colors[container] }]}>
-        <Icon name={icon} size={18} color={foreground} />
-        <AppText variant="bodyStrong" color={foreground} grows>
-          {t(`bookings.status.${status}`)}
+    <StatusCard
+      {...BOOKING_STATUS_APPEARANCES[status]}
+      title={t(`bookings.status.${status}`)}
+      caption={getCountdown()}
+    >
+      <Column gap={2}>
+        <AppText variant="headline">{formatDateTime(booking.start)}</AppText>
+        <AppText color="contentSecondary">
+          {joinDetails(booking.title, formatPeriodDuration(booking), formatLocation(booking))}
         </AppText>
-        {status === 'confirmed' && now < Date.parse(booking.start) && (
-          <AppText variant="caption" color={foreground}>
-            {t('bookings.startsIn', { duration: formatTimeDistance(now, booking.start) })}
-          </AppText>
-        )}
-      </Row>
-      <Column gap={spacing.medium} style={styles.details}>
-        <Column gap={2}>
-          <AppText variant="headline">{formatDateTime(booking.start)}</AppText>
-          <AppText color="contentSecondary">
-            {joinDetails(booking.title, formatPeriodDuration(booking), formatLocation(booking))}
-          </AppText>
-        </Column>
-        <Touchable
-          onPress={() => navigation.navigate('ProviderProfile', { providerId: provider.id })}
-        >
-          <Row gap={spacing.compact}>
-            <RingAvatar name={provider.name} photo={provider.photo} ringColor="accent" />
-            <Column grows>
-              <ProviderName provider={provider} variant="bodyStrong" />
-              <AppText variant="caption" color="contentSecondary">
-                {formatCategories(provider)}
-              </AppText>
-            </Column>
-          </Row>
-        </Touchable>
       </Column>
-    </Card>
+      <OtherPartyRow booking={booking} />
+      {explanation && (
+        <>
+          <Divider />
+          <AppText variant="caption" color="contentSecondary">
+            {explanation}
+          </AppText>
+        </>
+      )}
+    </StatusCard>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { paddingHorizontal: spacing.medium, paddingVertical: 10 },
-  details: { padding: spacing.medium, paddingTop: spacing.compact },
-});

@@ -5,17 +5,19 @@ import AppText from '../../components/AppText';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 
+type ChargePlan = Pick<HoldResponse, 'priceHKD' | 'chargeAt' | 'needsRenewal' | 'instantBooking'>;
+
 /** Says when the client's money is held and when it is charged. */
-export default function ChargeNote({ hold }: { hold: HoldResponse }) {
+export default function ChargeNote({ plan }: { plan: ChargePlan }) {
   const { formatDateTime } = useFormatters();
 
   return (
     <AppText variant="caption" color="contentSecondary" align="center">
       <Trans
-        i18nKey={`checkout.charge.${getChargeTiming(hold)}`}
+        i18nKey={`checkout.charge.${getChargeTiming(plan)}`}
         values={{
-          price: formatPrice(hold.priceHKD),
-          time: hold.chargeAt && formatDateTime(hold.chargeAt),
+          price: formatPrice(plan.priceHKD),
+          time: plan.chargeAt && formatDateTime(plan.chargeAt),
         }}
         components={{ strong: <AppText variant="captionStrong" /> }}
       />
@@ -23,9 +25,9 @@ export default function ChargeNote({ hold }: { hold: HoldResponse }) {
   );
 }
 
-function getChargeTiming(hold: HoldResponse): 'renewed' | 'later' | 'now' | 'onAcceptance' {
-  if (hold.chargeAt) {
-    return hold.needsRenewal ? 'renewed' : 'later';
+function getChargeTiming(plan: ChargePlan): 'renewed' | 'later' | 'now' | 'onAcceptance' {
+  if (plan.chargeAt) {
+    return plan.needsRenewal ? 'renewed' : 'later';
   }
-  return hold.instantBooking ? 'now' : 'onAcceptance';
+  return plan.instantBooking ? 'now' : 'onAcceptance';
 }

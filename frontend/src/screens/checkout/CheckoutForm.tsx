@@ -6,14 +6,11 @@ import { StyleSheet } from 'react-native';
 
 import { hasErrorCode, isOutcomeUnknown } from '../../api/errors';
 import type { HoldResponse } from '../../api/generated';
-import ActionBar from '../../components/ActionBar';
-import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
-import Notice from '../../components/Notice';
 import HoldCountdown from '../../components/payment/HoldCountdown';
-import PaymentErrorNotice from '../../components/payment/PaymentErrorNotice';
+import PaymentBar from '../../components/payment/PaymentBar';
 import PaymentMethodPicker from '../../components/payment/PaymentMethodPicker';
 import { usePaymentChoice } from '../../components/payment/usePaymentChoice';
 import RefundTimeline from '../../components/RefundTimeline';
@@ -21,7 +18,6 @@ import ScrollContent from '../../components/ScrollContent';
 import { showToast } from '../../components/ToastHost';
 import { spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatPrice } from '../../i18n/formatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useConfirmBookingMutation } from '../../queries/checkout';
@@ -44,7 +40,6 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Checkout'>['navigation']>();
   const { haptics } = useServices();
-  const isOnline = useIsOnline();
   const remainingSec = Math.max(0, (expiresAt - useCurrentTime(1000)) / 1000);
   const paymentChoice = usePaymentChoice();
   const {
@@ -138,27 +133,19 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
           />
         </Card>
       </ScrollContent>
-      <ActionBar>
-        <PaymentErrorNotice error={paymentChoice.walletError ?? error} onRetry={submitBooking} />
-        {isOnline ? (
-          <ChargeNote hold={hold} />
-        ) : (
-          <Notice
-            tone="warning"
-            icon="cloud-offline-outline"
-            message={t('payment.offlineReason')}
-          />
-        )}
-        <ActionButton
-          icon="lock-closed"
-          label={t(hold.instantBooking ? 'checkout.confirm' : 'checkout.sendRequest', {
+      <PaymentBar
+        error={paymentChoice.walletError ?? error}
+        action={{
+          icon: 'lock-closed',
+          label: t(hold.instantBooking ? 'checkout.confirm' : 'checkout.sendRequest', {
             price: formatPrice(hold.priceHKD),
-          })}
-          disabled={!isOnline}
-          isLoading={isPending || paymentChoice.isBusy}
-          onPress={submitBooking}
-        />
-      </ActionBar>
+          }),
+          isLoading: isPending || paymentChoice.isBusy,
+          onPress: submitBooking,
+        }}
+      >
+        <ChargeNote plan={hold} />
+      </PaymentBar>
     </>
   );
 }

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import ActionBar from '../ActionBar';
+import ActionButton, { type ActionButtonProps } from '../ActionButton';
+import Notice from '../Notice';
+import PaymentErrorNotice from './PaymentErrorNotice';
+
+interface PaymentBarProps {
+  action: ActionButtonProps;
+  error: unknown;
+  /** Says what action does with the user's money. */
+  children: ReactNode;
+}
+
+/** The button of a screen that moves money, with the reason why it failed or is unavailable. */
+export default function PaymentBar({ action, error, children }: PaymentBarProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <ActionBar>
+      <PaymentErrorNotice error={error} onRetry={action.onPress} />
+      {isOnline ? (
+        children
+      ) : (
+        <Notice tone="warning" icon="cloud-offline-outline" message={t('payment.offlineReason')} />
+      )}
+      <ActionButton {...action} disabled={action.disabled || !isOnline} />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookingAction, BookingResponse } from '../../api/generated';
+import ActionBar from '../../components/ActionBar';
+import ActionButton, { type ActionButtonProps } from '../../components/ActionButton';
+import ApprovalButtons from '../../components/ApprovalButtons';
+import ButtonPair from '../../components/ButtonPair';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import CancelSheet from './CancelSheet';
+
+/** The two most important of the actions that the server allows. */
+export default function BookingActions({ booking }: { booking: BookingResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const { id: bookingId, allowedActions, provider, roomId, serviceId } = booking;
+
+  const buttonsByPriority: (ActionButtonProps & { action: BookingAction })[] = [
+    {
+      action: 'replace_payment_method',
+      icon: 'card-outline',
+      label: t('bookings.replacePayment.action'),
+      onPress: () => navigation.navigate('ReplacePayment', { bookingId }),
+    },
+    {
+      action: 'reschedule',
+      icon: 'calendar-outline',
+      label: t('bookings.reschedule.title'),
+      onPress: () => navigation.navigate('Reschedule', { bookingId }),
+    },
+    {
+      action: 'review',
+      icon: 'star',
+      label: t('bookings.review.title'),
+      onPress: () => navigation.navigate('Review', { bookingId }),
+    },
+    {
+      action: 'book_again',
+      label: t('bookings.bookAgain'),
+      onPress: () =>
+        roomId
+          ? navigation.navigate('Room', { providerId: provider.id, roomId })
+          : navigation.navigate('ProviderProfile', {
+              providerId: provider.id,
+              serviceId: serviceId ?? undefined,
+            }),
+    },
+    {
+      action: 'cancel',
+      variant: 'destructive',
+      icon: 'close-circle-outline',
+      label: t('bookings.cancel.action'),
+      onPress: () => setIsCancelSheetOpen(true),
+    },
+  ];
+  const [primary, secondary] = buttonsByPriority
+    .filter(({ action }) => allowedActions.includes(action))
+    .map((button) => ({ ...button, disabled: !isOnline }));
+
+  if (booking.status === 'requested' && allowedActions.includes('accept')) {
+    return (
+      <ActionBar>
+        <ApprovalButtons booking={booking} />
+      </ActionBar>
+    );
+  }
+  return (
+    <>
+      {primary && (
+        <ActionBar>
+          {secondary ? (
+            <ButtonPair secondary={secondary} primary={primary} />
+          ) : (
+            <ActionButton {...primary} />
+          )}
+        </ActionBar>
+      )}
+      {isCancelSheetOpen && (
+        <CancelSheet booking={booking} onClose={() => setIsCancelSheetOpen(false)} />
+      )}
+    </>
+  );
+}
