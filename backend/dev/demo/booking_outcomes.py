@@ -8,6 +8,7 @@ from sqlalchemy import update
 from sqlalchemy.orm import Session, sessionmaker
 
 from dev.demo.bookings import book_offering
+from dev.demo.users import add_demo_card, get_demo_user
 from harbour_jam.bookings.approvals import accept_request, decline_request
 from harbour_jam.bookings.cancellation import cancel_booking
 from harbour_jam.bookings.jobs import apply_booking_deadlines
@@ -96,6 +97,9 @@ class OutcomeSeeder:
         )
 
     def add_declined_payments(self) -> None:
+        with self.session_factory.begin() as session:
+            musician = get_demo_user(session, "carmenleung")
+            add_demo_card(session, self.gateways, user=musician, now=self.now)
         renewed = self.add_booking("carmenleung", "priyanair", "Vocal coaching", day_offset=3)
         captured = self.add_booking("xiaoyu", "kenjimori", "Drum lesson", day_offset=2)
         with self.session_factory.begin() as session:

@@ -41,14 +41,18 @@ def get_demo_user(session: Session, handle: str) -> User:
     return session.scalars(select(User).where(User.handle == handle)).one()
 
 
-def seed_clients(session_factory: sessionmaker[Session], gateways: Gateways, now: datetime) -> None:
+def add_demo_card(session: Session, gateways: Gateways, *, user: User, now: datetime) -> None:
     assert gateways.payments is not None
+    token = f"card:visa:4242:{uuid4()}"
+    processor_card = exchange_token(gateways.payments, user_id=user.id, token=token)
+    add_card(session, user_id=user.id, processor_card=processor_card, now=now)
+
+
+def seed_clients(session_factory: sessionmaker[Session], gateways: Gateways, now: datetime) -> None:
     with session_factory.begin() as session:
         add_user(session, handle="mandylau", display_name="Mandy Lau", role=UserRole.ADMIN, now=now)
         for handle, name in CLIENT_NAMES.items():
             user = add_user(
                 session, handle=handle, display_name=name, role=UserRole.CLIENT, now=now
             )
-            token = f"card:visa:4242:{uuid4()}"
-            processor_card = exchange_token(gateways.payments, user_id=user.id, token=token)
-            add_card(session, user_id=user.id, processor_card=processor_card, now=now)
+            add_demo_card(session, gateways, user=user, now=now)

@@ -34,7 +34,11 @@ export function useSlotPicker({
   const [pickedDate, setPickedDate] = useState(initialDate);
   const [pickedStart, setPickedStart] = useState(initialStart);
   const firstDate = addLocalDays(today, pageIndex * DAYS_PER_PAGE);
-  const slotsQuery = useSlotsQuery(providerId, { ...offering, date: firstDate, days: DAYS_PER_PAGE }, movedBookingId);
+  const slotsQuery = useSlotsQuery(
+    providerId,
+    { ...offering, date: firstDate, days: DAYS_PER_PAGE },
+    movedBookingId,
+  );
 
   const days = slotsQuery.data?.days ?? [];
   const day =

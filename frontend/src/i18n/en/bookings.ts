@@ -43,7 +43,6 @@ export default {
   policy: 'Cancellation policy',
   reference: 'Booking reference {{reference}}',
   expiresIn: 'Expires in {{duration}}',
-  message: 'Message',
   bookAgain: 'Book again',
   requestNote: {
     client: 'You pay only if {{name}} accepts. Until then, cancelling is free.',

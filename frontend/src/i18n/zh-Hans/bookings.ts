@@ -46,7 +46,6 @@ export default {
   policy: '取消规则',
   reference: '预约编号 {{reference}}',
   expiresIn: '{{duration}}后过期',
-  message: '发消息',
   bookAgain: '再次预约',
   requestNote: {
     client: '{{name}} 接受后才会收费，在此之前可免费取消。',

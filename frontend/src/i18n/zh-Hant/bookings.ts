@@ -46,7 +46,6 @@ export default {
   policy: '取消政策',
   reference: '預約編號 {{reference}}',
   expiresIn: '{{duration}}後過期',
-  message: '傳訊息',
   bookAgain: '再次預約',
   requestNote: {
     client: '{{name}} 接受後才會收費，在此之前可免費取消。',

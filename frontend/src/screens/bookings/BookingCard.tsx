@@ -76,7 +76,10 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
           <>
             <Divider />
             <IconText icon="swap-horizontal" iconColor="statusWarning">
-              {joinDetails(t('bookings.reschedule.pending'), formatPeriod(booking.pendingReschedule))}
+              {joinDetails(
+                t('bookings.reschedule.pending'),
+                formatPeriod(booking.pendingReschedule),
+              )}
             </IconText>
           </>
         )}

@@ -50,7 +50,7 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
         variant="tonal"
         isCompact
         icon="chatbubble-outline"
-        label={t('bookings.message')}
+        label={t('chat.message')}
         onPress={() =>
           navigation.navigate('Thread', { userId: isProviderView ? client.id : provider.userId })
         }

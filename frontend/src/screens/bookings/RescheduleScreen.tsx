@@ -73,7 +73,12 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
     });
   }
 
-  function confirmQuote({ start, priceHKD, authorizationHKD, needsPaymentMethod }: RescheduleQuote) {
+  function confirmQuote({
+    start,
+    priceHKD,
+    authorizationHKD,
+    needsPaymentMethod,
+  }: RescheduleQuote) {
     if (needsPaymentMethod) {
       paymentChoice.requestPaymentMethod(authorizationHKD, (paymentMethod) =>
         sendRequest({ start, priceHKD, paymentMethod }),

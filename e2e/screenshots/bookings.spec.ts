@@ -1,0 +1,61 @@
+import { openBooking, openNotifiedBooking } from '../support/bookingSteps';
+import { expect, test } from '../support/fixtures';
+
+test('booking detail in every status', async ({ app }) => {
+  await app.signInAs('Client');
+  for (const [scope, title, status] of [
+    ['upcoming', 'Private guitar lesson', 'confirmed'],
+    ['upcoming', 'Single mix session', 'requested'],
+    ['past', 'Private guitar lesson', 'completed'],
+    ['past', 'Bass lesson', 'refunded'],
+    ['past', 'Vocal coaching', 'cancelled'],
+    ['past', 'Recording drummer', 'declined'],
+  ] as const) {
+    await openBooking(app, scope, title);
+    await app.captureScreenshot(`booking-${status}`);
+    await app.pressButton(app.t('common.back'));
+  }
+});
+
+test('reschedule and cancel', async ({ app }) => {
+  const { t } = app;
+  await app.signInAs('Client');
+  await openBooking(app, 'upcoming', 'Room A');
+  await app.pressButton(t('bookings.reschedule.title'));
+  await app.pressControl('radio', '20:00');
+  await app.captureScreenshot('booking-reschedule');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('bookings.cancel.action'));
+  await app.captureScreenshot('booking-cancel');
+});
+
+test('problem report and review', async ({ app }) => {
+  const { t } = app;
+  await app.signInAs('Client');
+  await openBooking(app, 'past', 'Private guitar lesson');
+  await app.pressButton(t('bookings.problem.title'));
+  await app.captureScreenshot('booking-problem');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('bookings.review.title'));
+  await app.pressControl('radio', t('common.stars', { count: 4 }));
+  await app.captureScreenshot('booking-review');
+  await app.pressButton(t('bookings.review.submit'));
+  await expect(app.findText(t('bookings.review.done'))).toBeVisible();
+  await app.captureScreenshot('booking-reviewed');
+});
+
+test('requests and a declined card', async ({ app }) => {
+  const { t } = app;
+  await app.signInAs('Musician');
+  await openBooking(app, 'upcoming', 'Vocal coaching');
+  await app.captureScreenshot('booking-card-declined');
+  await app.pressButton(t('bookings.replacePayment.action'));
+  await app.captureScreenshot('booking-replace-card');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('common.back'));
+  await openNotifiedBooking(app, /Tiffany.*Studio session/);
+  await app.captureScreenshot('booking-provider-request');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(/Fiona.*Studio session/);
+  await app.captureScreenshot('booking-provider-reschedule');
+});
