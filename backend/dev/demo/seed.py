@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session, sessionmaker
 
+from dev.demo.booking_outcomes import seed_booking_outcomes, seed_pending_changes
 from dev.demo.bookings import seed_upcoming_bookings
 from dev.demo.business import seed_calendars, seed_payouts
 from dev.demo.history import seed_booking_history
@@ -12,7 +13,9 @@ SEED_STEPS = (
     seed_clients,
     seed_providers,
     seed_booking_history,
+    seed_booking_outcomes,
     seed_upcoming_bookings,
+    seed_pending_changes,
     seed_calendars,
     seed_payouts,
     seed_threads,

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { navigationTheme } from '../constants/libraryThemes';
 import { useAccountLocaleSync } from '../queries/account';
+import UpcomingBookingsPrefetcher from '../screens/bookings/UpcomingBookingsPrefetcher';
 import NotificationListener from '../screens/notifications/NotificationListener';
 import { useSessionStore } from '../store/sessionStore';
 import RootStack from './RootStack';
@@ -34,6 +35,7 @@ export default function RootNavigator() {
         {termsScreen}
       </RootStack.Navigator>
       {status === 'signedIn' && <NotificationListener />}
+      {status === 'signedIn' && <UpcomingBookingsPrefetcher />}
     </NavigationContainer>
   );
 }
