@@ -98,6 +98,7 @@ def test_ambiguous_name_with_a_cue_is_blocked(text):
         "7 pm我得",
         "gig",
         "Dm7",
+        "個Dm我撳唔到",
         "@ 8pm",
         "@8pm",
         "Line 6 Helix",

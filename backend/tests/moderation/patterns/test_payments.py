@@ -56,6 +56,7 @@ def test_wallet_is_blocked(text):
         "轉帳",
         "转账",
         "過戶",
+        "過錢俾我",
         "入我戶口",
         "入數紙",
         "bank in",
@@ -100,6 +101,9 @@ def test_avoiding_the_platform_is_blocked(text):
     "text",
     [
         "60 fps",
+        "I turned off the app",
+        "現場比賽",
+        "Can I avoid the fee if I cancel early?",
         "Johnny Cash",
         "Does the app pay me weekly?",
         "記得帶八達通搭小巴",

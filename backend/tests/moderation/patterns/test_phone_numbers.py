@@ -16,6 +16,8 @@ from harbour_jam.moderation.patterns import find_pattern_violation
         "9🎸1🎸2🎸3🎸4🎸5🎸6🎸7",
         "5123 4567, 7pm",
         "9123 then 4567",
+        "first four 9123 last four 4567",
+        "頭四個字9123尾四個字4567",
     ],
 )
 def test_phone_number_is_blocked_with_any_separator(text):
@@ -44,6 +46,7 @@ def test_phone_number_in_chinese_numerals_is_blocked(text):
     [
         "nine one two three four five six seven",
         "six double two 3 four five oh seven",
+        "ninety-one twenty-three forty-five sixty-seven",
         "gau yat yi saam sei ng luk chat",
     ],
 )
@@ -116,6 +119,8 @@ def test_price_is_allowed(text):
         "x32010",
         "320003",
         "4536251",
+        "6415 6415",
+        "簡譜 5653 2123",
         "簡譜 3345 5432",
         "3345 5432 1123 322",
         "3 3 4 5 | 5 4 3 2",
@@ -181,3 +186,8 @@ def test_phone_number_split_across_messages_is_blocked(messages):
 )
 def test_unrelated_numbers_in_consecutive_messages_are_allowed(messages):
     assert find_pattern_violation(messages[-1], previous_texts=messages[:-1]) is None
+
+
+@pytest.mark.parametrize("text", ["想學彈結他搵 6123 4567", "I can play, reach 5123-4567"])
+def test_mention_of_music_does_not_exempt_a_mobile_number(text):
+    assert find_pattern_violation(text) is BlockReason.CONTACT_DETAILS

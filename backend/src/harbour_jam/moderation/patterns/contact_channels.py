@@ -21,16 +21,18 @@ _AMBIGUOUS_NAME = (
     r"(?:\b(?:line|signal|threads|discord|qq|ins|wa|ws|wts|skype|snap|tiktok|twitter)\b|"
     r"扣扣|抖音|微博)"
 )
-_HANDLE = r"@?[a-z][a-z\d]{0,30}(?:[_.][a-z\d]|\d\d)"
+_HANDLE = r"@?[a-z][a-z\d]{0,30}(?:[_.][a-z\d]|#?\d\d)"
 _CLAUSE_END = r"(?= ?(?:$|[^\w '-])| (?:instead|pls|please|la|is|if|or|for|later|app|so|and)\b)"
 
 _EXEMPT_PHRASE = compile_alternatives(
     r"\b(?:bass|vocal|melody|melodic|top|lead|guitar|horn|first|second|last|next|this|that|mtr|"
     r"island|tong|wan|rail|ma) line\b",
-    r"\bline[ -]?(?:in|out|up|level|array|check|input|output|by line|\d\d?)\b",
+    r"\bline[ -]?(?:in|out|up|level|array|check|input|output|by line|one|two|three|four|\d\d?)\b",
     r"\bsignal (?:no\.? ?)?(?:\d\d?|chain|path|flow|level|eight|three|ten)\b",
     r"\b(?:plug|walk|stand|drop|count|fill)[ -]ins\b",
-    r"\bvox vx\b",
+    r"\bvox vx\b|\bfb-?01\b|\bmessenger bag|\bv ?(?:chord|和弦|級)",
+    # The chord D minor.
+    r"(?:個|\b[a-g][#b]?m?7?) ?dm\b|\bdm ?我(?=唔|不|未|[撳按彈])",
     # The payment patterns decide on the wallet.
     r"\bwechat pay\b|微信支付",
     rf"(?:\b(?:don'?t|do not|never|won'?t) (?:use|have|do)|(?<!用)[唔不]用|(?<!有)(?:冇|沒有)用?) ?"
@@ -50,8 +52,8 @@ _CHANNEL = compile_alternatives(
     r"\b(?:discord\.(?:gg|com)|linktr\.ee|lin\.ee|threads\.(?:net|com)|(?:x|twitter|tiktok)\.com)\b",
     r"(?<![\w/])@[a-z_][\w.]{2,}",
     rf"^(?!wa\b|qq$){_AMBIGUOUS_NAME}\??$",
-    rf"\b(?:add|find|follow|message|msg|text|reach|contact|ping|hit|call|talk|chat|move|switch|"
-    rf"continue|are you|r u|i'?m|i am)\b(?: [a-z]+){{0,2}} (?:on|via|to|over|through) "
+    rf"\b(?:add|find|send|follow|message|msg|text|reach|contact|ping|hit|call|talk|chat|move|"
+    rf"switch|continue|are you|r u|i'?m|i am)\b(?: [a-z]+){{0,2}} (?:on|via|to|over|through) "
     rf"{_AMBIGUOUS_NAME}",
     rf"\b(?:use|add(?: my| your)?|what'?s (?:your|ur)|join (?:my|our)|follow my) "
     rf"{_AMBIGUOUS_NAME}{_CLAUSE_END}",

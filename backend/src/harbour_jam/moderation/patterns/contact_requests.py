@@ -20,7 +20,7 @@ _CONTACT_REQUEST = compile_alternatives(
     r"\b(?:your|ur) (?:phone |mobile )?(?:number|no) ?(?:\?|pls|please)",
     # "Call me Ken" introduces a name.
     r"\b(?:call|ring|phone) me(?: (?:on|at|directly|instead)\b|$)",
-    r"\b(?:text|sms|e-?mail) me (?:at|on|directly|instead)\b",
+    r"\b(?:text|sms|e-?mail) me(?: (?:at|on|directly|instead)\b|$)",
     r"\bgive me a (?:call|ring)\b",
     r"\b(?:talk|chat|contact me|continue|take this) (?:off|outside)(?: of)?(?: the| this)?[ -]"
     r"(?:app|platform)\b",
@@ -28,7 +28,7 @@ _CONTACT_REQUEST = compile_alternatives(
     rf"(?:^|[你您][哋們]?[個的嘅]?|老師|請問) ?{_CHINESE_DETAIL}(?:號?碼)? ?"
     rf"(?:[係是]?(?:幾多|幾號|多少|咩(?!牌))|(?:{GIVE}|發|告訴)我)",
     rf"(?:留|{GIVE}|交換|發)[我你]?[一低]?[個下吓]?(?:[你我][個的嘅]?)? ?{_CHINESE_DETAIL}",
-    rf"打個?(?:電話)?{GIVE}我(?![聽睇看])|給我打個?電話|打我(?:電話|手機|手提)|\bcall ?我",
+    rf"打個?(?:電話)?{GIVE}我(?![聽睇看好快勁])|給我打個?電話|打我(?:電話|手機|手提)|\bcall ?我",
     r"冧[把巴]|手機號",
     # 抄牌 also means to receive a parking ticket.
     r"^(?!.*(?:車|泊|警|差人|咪錶|罰)).*抄你?個?牌",

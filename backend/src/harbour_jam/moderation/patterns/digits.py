@@ -4,18 +4,18 @@ import re
 
 from harbour_jam.moderation.patterns.matching import compile_alternatives
 
-# Indexed by digit: English, then romanized Cantonese and Mandarin.
+# Indexed by digit: English ("ninety-one" is 9-1), then romanized Cantonese and Mandarin.
 _WORDS_BY_DIGIT = (
     "zero oh ling",
     "one yat jat yi yao",
-    "two yee ji er",
-    "three saam sam san",
-    "four sei say si",
-    "five ng wu",
-    "six luk lok liu",
-    "seven chat cat tsat qi",
-    "eight baat bat ba",
-    "nine gau gao kau jiu",
+    "two twenty yee ji er",
+    "three thirty saam sam san",
+    "four forty sei say si",
+    "five fifty ng wu",
+    "six sixty luk lok liu",
+    "seven seventy chat cat tsat qi",
+    "eight eighty baat bat ba",
+    "nine ninety gau gao kau jiu",
 )
 _CHARACTERS_BY_DIGIT = (
     "零〇洞",

@@ -10,6 +10,7 @@ _MONTH = r"(?:0?[1-9]|1[0-2])"
 _DAY = r"(?:0?[1-9]|[12]\d|3[01])"
 _DELIMITER = r"(?: ?[-~/,、>→]+ ?| )"
 _PRICE = r"\d{1,4}(?:0|88|98|99)"
+_PROGRESSION = r"(?:6\W?4\W?1\W?5|6451|6251|4536|4566|2511|1645|1564|1625)"
 _CURRENCY_PREFIX = r"(?:\$|hkd|rmb|¥|budget|預算)"
 _CURRENCY_SUFFIX = r"(?:蚊|元|塊|港幣|hkd|dollars)"
 _CODE_LABEL = (
@@ -34,6 +35,10 @@ _PHONE_SHAPED_NUMBER = compile_alternatives(
     rf"{_CURRENCY_PREFIX} ?{_PRICE}(?:{_DELIMITER}{_PRICE})+(?!\d)",
     rf"(?<!\d){_PRICE}{_DELIMITER}{_PRICE} ?{_CURRENCY_SUFFIX}",
     r"\$ ?\d{1,5}(?:\W{1,3}\$ ?\d{1,5})+",
+    r"(?:\b(?:jianpu|notation|melody|riff|notes|progression|chords|intro|chorus)|"
+    r"譜|旋律|和弦|指法|前奏|副歌|句)(?: is| are| goes|係|是)?[ :]{0,2}[0-7]{4} [0-7]{4}(?!\d)",
+    # Chord progressions that musicians name by their degrees.
+    rf"(?<!\d){_PROGRESSION}(?:\W{{1,3}}{_PROGRESSION})+(?!\d)",
     # Adjacent rooms share their floor number, as in 2103-2105.
     r"\b(?:rooms?|rm|flats?|units?) ?(?P<floor>\d\d)\d\d ?[-/&,] ?(?P=floor)\d\d(?!\d)",
     r"(?<!\d)(?P<level>\d\d)\d\d ?[-/、,] ?(?P=level)\d\d ?室",
@@ -49,11 +54,12 @@ _QUANTITY = compile_alternatives(
     rf"(?<!\d)(?:\d{{1,4}} ?[-~.] ?)?\d{{1,5}} ?(?:{_UNIT}|{_CURRENCY_SUFFIX})",
     r"\b(?:room|rm|flat|unit|shop|studio|grade|op|bwv|bus)\.? ?\d{1,4}(?!\d)",
     rf"{_CODE_LABEL}\d{{3,6}}(?!\d)",
-    r"(?:\b(?:bars?|measures?|mm|pages?|pp|tempo|bpm|gauges?|sizes?)\b|小節|速度|第)"
+    r"(?:\b(?:bars?|measures?|mm|pages?|pp|tempo|bpm|gauges?|sizes?|bus(?:es)?)\b|巴士|小節|速度|第)"
     r"[ .:]{0,2}\d{1,3}(?:\W{1,3}\d{2,3})+(?!\d)",
     rf"(?<!\d)\d{{2,3}}(?:{_DELIMITER}\d{{2,3}}){{1,5}} ?(?:bpm|小節|{_CURRENCY_SUFFIX})",
     rf"(?<!\d)\d\d?[05](?:{_DELIMITER}\d{{1,3}}[05]){{2,}}(?!\d)",
     r"(?<!\d)(?:[12]\d|3[01])(?:\W{1,3}(?:[12]\d|3[01])){3,}(?!\d)",
+    r"(?<![\d-])[1-4]\d?-\d\d?(?:[ ,、/]+\d\d?-\d\d?){3,}(?![\d-])",
     r"(?<![\d-])\d\d-\d\d ?[,、/&] ?\d\d-\d\d(?![\d-])",
     r"(?<!\d)\d{1,5}(?: ?[-+*x×/] ?\d{1,5}){1,5} ?= ?\$?\d{1,6}(?!\d)",
     # A chord shape with a fret above 9, such as 8 10 10 9 8 8.
@@ -66,8 +72,10 @@ _NOTATION_CONTEXT = compile_alternatives(
     r"\b(?:progression|chords?|degrees|fingerings?|arpeggio|picking|pattern|sing|play|solfege)\b",
     "譜|旋律|和弦|音階|指法|前奏|間奏|主歌|副歌|琶音|進行|走向|級數|唱|彈|[一二頭尾嗰呢這那]句",
 )
-# Eight ungrouped digits with a mobile prefix are a phone number in any context.
-_DIGIT_GROUPS = re.compile(r"(?<!\d)(?![56]\d{7}(?!\d))\d+(?:\W{1,3}\d+)*")
+_DIGIT_GROUPS = re.compile(r"\d+(?:\W{1,3}\d+)*")
+# The degrees 1 to 7, and 0 for a rest. Most messages here mention music, so a mobile number's
+# shape is notation only directly after a label such as 簡譜.
+_NUMBERED_NOTATION = re.compile(r"(?![56]\d{3}\W{0,3}\d{4}$|1[3-7]\d{9}$)[0-7\W]+")
 _TABLATURE_CONTEXT = compile_alternatives(
     r"\b(?:tabs?|frets?|strings?|shape|voicing|pentatonic|riff|lick|count)\b", "[品格弦拍]|把位"
 )
@@ -89,5 +97,4 @@ def mask_quantities(text: str) -> str:
 
 
 def _mask_numbered_notation(match: re.Match[str]) -> str:
-    # Numbered notation has the degrees 1 to 7, and 0 for a rest.
-    return match[0] if "8" in match[0] or "9" in match[0] else MASK
+    return MASK if _NUMBERED_NOTATION.fullmatch(match[0]) else match[0]

@@ -20,11 +20,11 @@ _PAYMENT_METHOD = compile_alternatives(
     r"\bfps\b|轉數快?|快速支付|識別碼|\bfaster payment|\b(?:zyun|juen|jun) ?so?u? ?faa?i\b",
     r"\bp[a4@]y[ ._-]?m[e3]\b|\bpay ?[米咪]|\bpay(?:link|code)\b",
     r"\bali ?pay(?:hk)?\b|[支吱][付富][寶保]|\bzfb\b",
-    r"\bwe ?chat ?pay\b|微信(?:支付|轉|付|收款)|紅包|收款碼|付款碼",
+    r"\bwe ?chat ?pay\b|微信(?:支付|轉|付|收款)|紅包(?!場)|收款碼|付款碼",
     r"\bo! ?epay\b|\btap ?(?:&|and|n) ?go\b|拍住賞|\bboc ?pay\b|雲閃付",
     r"\b(?:pay ?pal|usdt|venmo|revolut|zelle|western union|bitcoin|btc)\b",
     r"(?<![不超經通透學讀教])過數(?![學字碼據年月日天十百千])|(?<![輸加進收])入數(?![學字碼據])",
-    r"轉賬|過戶|匯款|銀行(?:戶口|賬[號戶])|戶口(?:號碼|幾|\W{0,2}\d)|^戶口\W?$",
+    r"轉賬|過戶|匯款|銀行(?:戶口|賬[號戶])|戶口(?:號碼|幾|\W{0,2}\d)|^戶口\??$",
     rf"(?:[入過轉存打]|{GIVE}){_IN_CLAUSE}{{0,3}}[我你]{_IN_CLAUSE}{{0,3}}(?:戶口|卡[上裏裡])",
     r"\bbank[ -](?:transfer|details|account|acc|deposit)\b|\bwire (?:me|transfer|the money)\b",
     r"\bbank[ -]in\b(?! [a-z])|\bbank in (?:the (?:money|deposit|fee)|to|first|slip|ok)\b",
@@ -35,7 +35,7 @@ _PAYMENT_METHOD = compile_alternatives(
     rf"(?:\b(?:transfer|pay|deposit|send)\b.{{0,15}}\b(?:to|via|into)(?: my)? |[存轉]入|入[落去我]|"
     rf"過[落我])我?個?{_BANK}",
     rf"(?:\b(?:pay|accept|take)\b(?: you)?(?: by| with| via)? |收){_OCTOPUS}",
-    rf"{_OCTOPUS} ?(?:{GIVE}[我你錢]|[過轉]|付|找數|交學費|銀包|(?:wallet|transfer)\b)",
+    rf"{_OCTOPUS} ?(?:{GIVE}[我你錢]|[過轉]|付|找數|交學費|銀包|(?:wallet|transfer|ok)\b)",
 )
 _PLATFORM_AVOIDANCE = compile_alternatives(
     rf"(?:[唔不別](?:好|使|洗|駛|用|要|想)?(?:經過?|走|通過|透過)|[繞跳避飛][過開起])"
@@ -44,21 +44,26 @@ _PLATFORM_AVOIDANCE = compile_alternatives(
     rf"(?:book|{GIVE}|付|支付|[落下]單|預?約|訂)",
     rf"{_PLATFORM} ?[以之]?外{_IN_CLAUSE}{{0,3}}(?:{GIVE}|付|交易|收|約)",
     rf"私底?下{_IN_CLAUSE}{{0,3}}(?:{GIVE}|[付轉收約傾搵找聊接]|交[易收]|過[錢你我]|聯[絡繫]|"
-    r"上[堂課]|搞掂|結算|book|deal)|^私底?下\W?$",
+    r"上[堂課]|搞掂|結算|book|deal)|^私底?下\??$",
     r"線下(?:交易|付|支付|轉|結|給)|私單|免佣",
     rf"直接(?:[搵找]我|{GIVE}錢|{GIVE}[我你](?:錢|學費|就|啦|$)|[轉過付]錢?{GIVE}?[我你])",
     rf"(?:慳|省|避|唔使{GIVE}|不用[付給交]){_IN_CLAUSE}{{0,6}}{_FEE}",
-    rf"(?:到場|現場|[上落][堂課]|下課|當面|見面|到時)[時後]?(?:先|再|才|直接){{0,2}}"
-    rf"(?:{GIVE}[我你]?(?:錢|學費|尾數|[都就得啦吧喇]|\W?$|[,。!?])|付|找數|交[錢收]|交學費|結[賬算])",
-    r"\b(?:off|outside)(?: of)?(?: the| this)?[ -](?:app|platform|harbour ?jam|books)\b",
+    rf"(?:到場|現場|[上落][堂課]|下課|當面|見面)[時後]?(?:先|再|才|直接){{0,2}}"
+    rf"(?:{GIVE}[我你]?(?:錢|學費|尾數|[都就得啦吧喇,.。!? ]|$)|付|找數|交[錢收]|交學費|結[賬算])",
+    r"(?<!turn )(?<!turned )(?<!log )(?<!logged )\b(?:off|outside)(?: of)?(?: the| this)?[ -]"
+    r"(?:app|platform|harbour ?jam|books)\b(?!')",
+    rf"\b(?:cheaper|less|discount)\b.{{0,20}}\bwithout (?:the |this )?{_PLATFORM}",
+    r"\bcancel\b.{0,30}\band (?:just )?pay (?:you|at the door|on the day)\b",
+    r"\b(?:i'?ll|i can|can i)(?: just)? transfer (?:to )?you(?: directly| the money|\W?$)",
+    rf"[過轉打]錢{GIVE}[我你]|{GIVE}[我你][轉打]錢|直接[嚟來]{GIVE}錢|面交{GIVE}錢|卡號發[我你]",
     r"\b(?:skip|avoid|bypass|dodge|save(?: on)?|cut out|get around)(?: paying)?"
     r"(?: the| their| that| this)?(?: 10 ?%| booking| service)? "
-    r"(?:app|platform|fees?|commission|middle ?man)\b",
+    r"(?:app|platform|fees?|commission|middle ?man)\b(?!.{0,20}cancel)",
     rf"\b(?:without|not|instead of|no need to|don'?t) (?:go|pay|book)(?:ing)? "
     rf"(?:through|via|in|on) (?:the |this )?{_PLATFORM}",
     r"\b(?:pay|settle|deal|transfer)(?: you| u| me| us| it| up| the rest| with me)? "
     r"(?:direct(?:ly)?|privately|in person|offline|under the table|when we meet|on arrival)\b",
-    r"\bbook(?: with)? (?:me|us) (?:directly|privately)\b(?! (?:in|on|through|here))",
+    r"\bbook(?: with)?(?: me| us)? (?:direct(?:ly)?|privately)\b(?! (?:in|on|through|here))",
 )
 _EXEMPT_PHRASE = compile_alternatives(
     r"\b(?:24|25|30|48|50|60|120|240|97|976) ?fps\b|\b(?:what|which|many) fps\b|\bfps game",

@@ -27,6 +27,7 @@ _CONVENTIONAL_NUMBER = compile_alternatives(
     r"(?<!\d)(?:86)?1[3-9]\d[ -]?\d{4}[ -]?\d{4}(?!\d)",
     r"(?<!\d)[2-9]\d\d(?:\) ?|[.-])\d{3}[.-]\d{4}(?!\d)",
     r"(?<![\w$])(?=[\d -]{1,7}[x*#×]{2})[2-9][\dx*#×]{3}[ -]?[\dx*#×]{4}(?![\w*#×蚊元])",
+    r"(?<!\w)[569](?:[a-z]\d){7}(?!\w)",
     r"(?<!\w)1[3-9]\d[ -]?[x*]{4}[ -]?[\dx*]{4}(?!\w)",
 )
 _PHONE_DIGITS = re.compile(
@@ -35,6 +36,9 @@ _PHONE_DIGITS = re.compile(
 _FILLER = compile_alternatives(
     r"(?<=\d)\W{0,2}(?:and then|then|followed by|dash|space|dot|然後|之後|跟住|後面|再加)"
     r"[係是]?\W{0,2}(?=\d)",
+    r"(?<=\d)\W{0,2}(?:and )?(?:the )?(?:last|second|ends?)"
+    r"(?: (?:4|half|part|digits|with|in|is|are))* ",
+    r"(?<=\d)\W{0,2}(?:尾|最?後面?)4?(?:個字|個位|位)?[係是]?\W?(?=\d{4})",
     r"(?<=\d)\W?[啊呀啦喇哈嗯同加杠]\W?(?=\d)",
 )
 _DIGIT_SEQUENCE = re.compile(r"\+?\d(?:[\W_]{0,5}\d)*")
