@@ -46,9 +46,32 @@ def test_false_customer_service_is_a_scam(moderator, text):
 
 @pytest.mark.parametrize(
     "text",
-    ["that solo was killer", "See you in the lobby", "聽日七點band房見", "请问周六还有课吗"],
+    ["that solo was killer", "I'll meet you in the lobby", "聽日七點band房見", "请问周六还有课吗"],
 )
 def test_musician_chat_is_allowed(moderator, text):
+    assert moderator.classify_text(text) is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "2200-0100",
+        "20270112",
+        "2026-2027 學年",
+        "$5500-6500",
+        "HK$12,000",
+        "訂金$1,800，尾數$4,200",
+        "x32010",
+        "320003",
+        "4536251",
+        "44100 48000",
+        "簡譜 3345 5432",
+        "JCM800",
+        "Block A, 12/F, Room 1203",
+        "Does the app pay me weekly?",
+    ],
+)
+def test_text_that_the_patterns_exempt_is_allowed(moderator, text):
     assert moderator.classify_text(text) is None
 
 

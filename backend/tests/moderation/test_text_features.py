@@ -7,6 +7,10 @@ def test_code_mixed_text_splits_into_words_and_characters():
     assert tokenize_text("Book個Band房。") == ["book", "个", "band", "房"]
 
 
+def test_cantonese_function_words_become_standard_chinese():
+    assert tokenize_text("佢哋唔喺") == tokenize_text("他们不在")
+
+
 def test_numbers_keep_only_their_length():
     assert tokenize_text("$450") == tokenize_text("$800")
 

@@ -17,11 +17,34 @@ _TOKEN = re.compile(
 )
 _PUNCTUATION = str.maketrans(".!;:。、《》「」“”£€¥", ',,,,,,""""""$$$')
 _LEETSPEAK = str.maketrans("0134$@!", "oieasai")
+# Cantonese and chat spellings become standard words, so that examples in one register teach both.
+_STANDARD_WORDS = {
+    **dict(
+        zip(
+            "唔嘅咗佢冇睇喺嚟俾揾食系哋啲嗰谂瞓攞嘢仲您",
+            "不的了他没看在来给找吃是们些那想睡拿物还你",
+            strict=True,
+        )
+    ),
+    "u": "you",
+    "ur": "your",
+    "r": "are",
+    "im": "i'm",
+    "youre": "you're",
+    "dont": "don't",
+    "cant": "can't",
+    "wont": "won't",
+    "pls": "please",
+    "plz": "please",
+    # The public corpora have long numbers almost only in abuse, but chord shapes are long too.
+    "00000": "0000",
+    "000000": "0000",
+}
 _REPETITION = re.compile(r"(\D)\1{2,}")
 _VOWEL_OR_REPEATED_LETTER = re.compile(r"(?<=.)[aeiou*]|(.)(?=\1)")
 
 
-def tokenize_text(text: str) -> list[str]:
+def split_text(text: str) -> list[str]:
     """Split text into Latin words, Chinese characters, numbers, emoji and punctuation."""
     text = _URL.sub(lambda match: f" http {match[1] or match[2]} ", normalize_text(text))
     text = _REPETITION.sub(r"\1\1", remove_padding(text).translate(_PUNCTUATION))
@@ -31,6 +54,10 @@ def tokenize_text(text: str) -> list[str]:
         "0" * min(len(token), 6) if token.isdigit() else token.translate(_LEETSPEAK)
         for token in tokens
     ]
+
+
+def tokenize_text(text: str) -> list[str]:
+    return [_STANDARD_WORDS.get(token, token) for token in split_text(text)]
 
 
 def extract_features(text: str) -> list[list[str]]:

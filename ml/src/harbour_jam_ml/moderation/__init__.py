@@ -1,0 +1,1 @@
+"""Trains the text classifier and converts the nudity classifier that the server runs."""

@@ -1,0 +1,115 @@
+import logging
+from pathlib import Path
+
+import numpy as np
+import onnx
+import onnxruntime
+import torch
+import typer
+from harbour_jam.adapters.onnx_moderator import (
+    MODEL_DIRECTORY,
+    NUDITY_MODEL_NAME,
+    TEXT_MODEL_NAME,
+    OnnxModerator,
+)
+from PIL import Image
+
+from harbour_jam_ml.moderation import nsfwjs
+from harbour_jam_ml.moderation.classifier import load_classifier, train_classifier
+from harbour_jam_ml.moderation.evaluation import (
+    screen_examples,
+    screen_images,
+    summarize_screenings,
+)
+from harbour_jam_ml.moderation.examples import Split, load_examples
+from harbour_jam_ml.moderation.export import export_classifier
+from harbour_jam_ml.moderation.grammars import generate_examples
+from harbour_jam_ml.moderation.nudity import CLASS_NAMES, convert_layers_model
+from harbour_jam_ml.moderation.vocabulary import (
+    CHINESE_WORD,
+    ENGLISH_WORD,
+    load_lexicon,
+    load_word_vectors,
+)
+
+EXAMPLE_DIRECTORY = Path("data/moderation")
+CHECKPOINT_PATH = Path("runs/moderation.pt")
+MAX_SCORE_DIFFERENCE = 1e-3
+
+cli = typer.Typer(no_args_is_help=True)
+
+
+@cli.command()
+def train(
+    corpus_directory: Path,
+    english_vectors_path: Path,
+    chinese_vectors_path: Path,
+    example_directory: Path = EXAMPLE_DIRECTORY,
+    checkpoint_path: Path = CHECKPOINT_PATH,
+    epoch_count: int = 13,
+) -> None:
+    """Train the text classifier."""
+    logging.basicConfig(level=logging.INFO)
+    examples = load_examples(corpus_directory, example_directory, Split.TRAINING)
+    examples += generate_examples(example_directory / "grammars")
+    priors = [
+        load_lexicon(example_directory / "lexicon.toml"),
+        load_word_vectors(english_vectors_path, ENGLISH_WORD),
+        load_word_vectors(chinese_vectors_path, CHINESE_WORD),
+    ]
+    checkpoint_path.parent.mkdir(parents=True, exist_ok=True)
+    torch.save(train_classifier(examples, priors, epoch_count=epoch_count), checkpoint_path)
+
+
+@cli.command()
+def export(
+    checkpoint_path: Path = CHECKPOINT_PATH, model_directory: Path = MODEL_DIRECTORY
+) -> None:
+    """Write the trained text classifier to the server's model directory."""
+    model = export_classifier(load_classifier(checkpoint_path))
+    onnx.save(model, model_directory / TEXT_MODEL_NAME)
+
+
+@cli.command()
+def evaluate(
+    corpus_directory: Path,
+    image_directory: Path,
+    split: Split = Split.VALIDATION,
+    example_directory: Path = EXAMPLE_DIRECTORY,
+    model_directory: Path = MODEL_DIRECTORY,
+) -> None:
+    """Print the block rates and timings of the server's whole pipeline."""
+    moderator = OnnxModerator(model_directory)
+    examples = load_examples(corpus_directory, example_directory, split)
+    screenings_by_name = screen_examples(moderator, examples)
+    screenings_by_name["images"] = screen_images(moderator, _load_images(image_directory))
+    for name, screenings in screenings_by_name.items():
+        typer.echo(f"{name}: {summarize_screenings(screenings)}")
+
+
+@cli.command()
+def convert_nudity(
+    npm_directory: Path, image_directory: Path, model_directory: Path = MODEL_DIRECTORY
+) -> None:
+    """Convert the model of nsfwjs, and save it if both give the images the same scores."""
+    model = convert_layers_model(*nsfwjs.read_model(npm_directory))
+    session = onnxruntime.InferenceSession(model.SerializeToString())
+    images = _load_images(image_directory)
+    scores = [np.ravel(session.run(None, {"input": np.asarray(image)})) for image in images]
+    expected_scores = [
+        [probabilities[name] for name in CLASS_NAMES]
+        for probabilities in nsfwjs.classify_images(npm_directory, images)
+    ]
+    difference = np.abs(np.subtract(scores, expected_scores)).max()
+    typer.echo(f"image_count={len(images)} max_score_difference={difference:.2e}")
+    if difference > MAX_SCORE_DIFFERENCE:
+        raise typer.Exit(1)
+    onnx.save(model, model_directory / NUDITY_MODEL_NAME)
+
+
+def _load_images(image_directory: Path) -> list[Image.Image]:
+    return [Image.open(path).convert("RGB") for path in sorted(image_directory.glob("*.jpg"))]
+
+
+if __name__ == "__main__":
+    cli()
