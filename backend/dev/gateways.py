@@ -1,5 +1,5 @@
 from dev.payment_gateway import SharedFakePaymentGateway
-from dev.settings import STATE_DIRECTORY, DevSettings
+from dev.settings import DevSettings
 from harbour_jam.adapters.fsspec_storage import FsspecStorage
 from harbour_jam.adapters.onnx_moderator import OnnxModerator
 from harbour_jam.adapters.redis_realtime import RedisRealtime
@@ -18,6 +18,6 @@ def create_dev_gateways(settings: DevSettings) -> Gateways:
         mailer=SmtpMailer(smtp_settings),
         moderator=OnnxModerator(),
         realtime=RedisRealtime(settings),
-        storage=FsspecStorage(str(STATE_DIRECTORY / "media")),
-        payments=SharedFakePaymentGateway(get_system_time),
+        storage=FsspecStorage(str(settings.state_directory / "media")),
+        payments=SharedFakePaymentGateway(settings.state_directory / "payments.sqlite"),
     )

@@ -9,7 +9,7 @@ from sqlalchemy.exc import OperationalError
 from dev.databases import create_migrated_database
 from dev.demo.seed import seed_demo_data
 from dev.gateways import create_dev_gateways
-from dev.settings import STATE_DIRECTORY, DevSettings
+from dev.settings import DevSettings
 from harbour_jam.core.database import create_session_factory
 from harbour_jam.users.models import User
 
@@ -28,7 +28,7 @@ def main() -> None:
         address = make_url(settings.database_url)
         sys.exit(f"Cannot connect to PostgreSQL at {address} (DATABASE_URL): {cause}")
 
-    STATE_DIRECTORY.mkdir(exist_ok=True)
+    settings.state_directory.mkdir(exist_ok=True)
     session_factory = create_session_factory(settings.database_url)
     with session_factory.begin() as session:
         has_users = session.scalar(select(User.id).limit(1)) is not None

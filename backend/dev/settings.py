@@ -4,8 +4,6 @@ from pydantic import SecretStr
 
 from harbour_jam.core.settings import Settings
 
-STATE_DIRECTORY = Path(__file__).parents[1] / ".dev"
-
 
 class DevSettings(Settings):
     """The release settings with defaults for a local machine."""
@@ -17,3 +15,5 @@ class DevSettings(Settings):
     support_email: str = "support@example.com"
     cors_origins: list[str] = ["*"]
     smtp_port: int = 8025
+    # Holds the uploaded images and the state of the fake payment gateway.
+    state_directory: Path = Path(__file__).parents[1] / ".dev"
