@@ -14,6 +14,7 @@ const browserServices: DeviceServices = {
   images: browserImages,
   practice: browserPracticeServices,
   player: browserPlayerServices,
+  copyText: (text) => navigator.clipboard.writeText(text),
   getLanguageTags: () => [...navigator.languages],
   subscribeToConnectivity(listener) {
     const reportStatus = () => listener(navigator.onLine);

@@ -10,6 +10,7 @@ import Card from './Card';
 import Column from './Column';
 import RingAvatar from './RingAvatar';
 import Row from './Row';
+import ReportReviewButton from './safety/ReportReviewButton';
 import StarRating from './StarRating';
 
 interface ReviewCardProps {
@@ -34,6 +35,7 @@ export default function ReviewCard({ review, providerName, children }: ReviewCar
           </AppText>
         </Column>
         <StarRating stars={review.stars} />
+        <ReportReviewButton review={review} />
       </Row>
       {review.text ? <AppText>{review.text}</AppText> : null}
       {review.reply ? (

@@ -3,13 +3,15 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import RingAvatar from '../components/RingAvatar';
 import SignInPrompt from '../components/SignInPrompt';
-import { LARGE_FONT_SCALE } from '../constants/theme';
+import { colors, LARGE_FONT_SCALE } from '../constants/theme';
 import { useAccountQuery } from '../queries/account';
+import { useUnreadMessageCount } from '../queries/chat';
 import BookingsScreen from '../screens/bookings/BookingsScreen';
 import ThreadListScreen from '../screens/chat/ThreadListScreen';
 import DiscoverScreen from '../screens/discover/DiscoverScreen';
@@ -39,12 +41,18 @@ export default function HomeTabs() {
       <RingAvatar name={account.displayName} size={28} ringColor={focused ? 'accent' : undefined} />
     );
   }
+  const unreadCount = useUnreadMessageCount();
+  const messagesOptions = createTabOptions(t('common.tabs.messages'), 'chatbubble');
+  if (unreadCount > 0) {
+    messagesOptions.tabBarBadge = unreadCount > 99 ? '99+' : unreadCount;
+    messagesOptions.tabBarAccessibilityLabel += `, ${t('chat.unread', { count: unreadCount })}`;
+  }
 
   return (
     <Tabs.Navigator
       initialRouteName={isSignedIn ? 'Discover' : 'Practice'}
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarBadgeStyle: styles.badge }}
     >
       <Tabs.Screen
         name="Discover"
@@ -64,7 +72,7 @@ export default function HomeTabs() {
       <Tabs.Screen
         name="Messages"
         component={isSignedIn ? ThreadListScreen : SignInPrompt}
-        options={createTabOptions(t('common.tabs.messages'), 'chatbubble')}
+        options={messagesOptions}
       />
       <Tabs.Screen name="Me" component={MeScreen} options={meOptions} />
     </Tabs.Navigator>
@@ -92,3 +100,12 @@ function createTabOptions(label: string, icon: TabIconName): BottomTabNavigation
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  badge: {
+    backgroundColor: colors.accent,
+    color: colors.onAccent,
+    fontSize: 11,
+    fontWeight: '700',
+  },
+});

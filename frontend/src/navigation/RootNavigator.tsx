@@ -3,12 +3,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import { navigationTheme } from '../constants/libraryThemes';
 import { useAccountLocaleSync } from '../queries/account';
 import UpcomingBookingsPrefetcher from '../screens/bookings/UpcomingBookingsPrefetcher';
+import ChatListener from '../screens/chat/ChatListener';
 import NotificationListener from '../screens/notifications/NotificationListener';
 import { useSessionStore } from '../store/sessionStore';
 import RootStack from './RootStack';
 import { accountScreens } from './routes/account';
 import { profileSetupScreen, signInScreens, termsScreen, welcomeScreen } from './routes/auth';
 import { bookingScreens } from './routes/bookings';
+import { chatScreens } from './routes/chat';
 import { homeScreen } from './routes/home';
 import { profileScreens } from './routes/profiles';
 
@@ -29,6 +31,7 @@ export default function RootNavigator() {
           <>
             {accountScreens}
             {bookingScreens}
+            {chatScreens}
             {profileScreens}
           </>
         )}
@@ -36,6 +39,7 @@ export default function RootNavigator() {
       </RootStack.Navigator>
       {status === 'signedIn' && <NotificationListener />}
       {status === 'signedIn' && <UpcomingBookingsPrefetcher />}
+      {status === 'signedIn' && <ChatListener />}
     </NavigationContainer>
   );
 }

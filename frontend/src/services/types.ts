@@ -37,6 +37,7 @@ export interface DeviceServices {
   images: ImageService;
   practice: PracticeServices;
   player: PlayerServices;
+  copyText(text: string): Promise<unknown>;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
   /** Reports the current status and every change. Returns the function that unsubscribes. */

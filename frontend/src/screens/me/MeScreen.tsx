@@ -63,6 +63,13 @@ export default function MeScreen() {
               onPress={() => navigation.navigate('NotificationSettings')}
             />
           )}
+          {isSignedIn && (
+            <ListRow
+              icon="ban-outline"
+              title={t('safety.blockedUsers')}
+              onPress={() => navigation.navigate('BlockedUsers')}
+            />
+          )}
         </MenuSection>
         <MenuSection title={t('me.helpSection')}>
           <ListRow

@@ -4,16 +4,17 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { SubjectType } from '../../api/generated';
 import { accountKeys } from '../../queries/account';
 import { bookingKeys } from '../../queries/bookings';
+import { chatKeys } from '../../queries/chatCache';
 import { paymentKeys } from '../../queries/payments';
 import type { NotificationSubject } from '../../services/push';
 
 /** The queries that a notification about each subject makes stale. */
 export const QUERY_KEYS_BY_SUBJECT: Record<SubjectType, QueryKey[]> = {
-  booking: [bookingKeys.all, paymentKeys.all],
+  booking: [bookingKeys.all, chatKeys.details, paymentKeys.all],
   ticket: [],
   tickets: [paymentKeys.all],
   event: [paymentKeys.all],
-  thread: [],
+  thread: [chatKeys.all],
   earnings: [],
   verification: [],
   account: [accountKeys.all],
@@ -25,6 +26,8 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
   return ({ subjectType, subjectId }) => {
     if (subjectType === 'booking' && subjectId) {
       navigation.navigate('BookingDetail', { bookingId: subjectId });
+    } else if (subjectType === 'thread' && subjectId) {
+      navigation.navigate('Thread', { userId: subjectId });
     } else {
       navigation.navigate('Home', { screen: 'Me' }, { pop: true });
     }

@@ -10,8 +10,10 @@ import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import PhotoViewer from '../../components/PhotoViewer';
 import Row from '../../components/Row';
+import UserMenuButton from '../../components/safety/UserMenuButton';
 import Touchable from '../../components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
+import { useSessionStore } from '../../store/sessionStore';
 
 interface ProfileToolbarProps {
   provider: ProviderProfile;
@@ -23,6 +25,7 @@ export default function ProfileToolbar({ provider, isOpaque }: ProfileToolbarPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.tiny;
+  const isOwnProfile = useSessionStore((session) => session.accountId === provider.userId);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
@@ -45,6 +48,18 @@ export default function ProfileToolbar({ provider, isOpaque }: ProfileToolbarPro
           <Icon name="images-outline" size={20} />
           <AppText variant="captionStrong">{provider.photos.length}</AppText>
         </Touchable>
+      )}
+      {!isOwnProfile && (
+        <>
+          <IconButton
+            icon="chatbubble-outline"
+            size={22}
+            backgroundColor="scrim"
+            label={t('chat.message')}
+            onPress={() => navigation.navigate('Thread', { userId: provider.userId })}
+          />
+          <UserMenuButton userId={provider.userId} name={provider.name} backgroundColor="scrim" />
+        </>
       )}
       {isViewerOpen && (
         <PhotoViewer photos={provider.photos} onClose={() => setIsViewerOpen(false)} />

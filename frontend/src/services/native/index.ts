@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { setStringAsync } from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 
@@ -17,6 +18,7 @@ export const deviceServices: DeviceServices = {
   images,
   practice: practiceServices,
   player: playerServices,
+  copyText: setStringAsync,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   // isConnected is null while unknown, which must not disable the app.
   subscribeToConnectivity: (listener) =>

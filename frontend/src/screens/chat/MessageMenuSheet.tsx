@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../components/AppText';
+import BottomSheet from '../../components/BottomSheet';
+import Column from '../../components/Column';
+import ListRow from '../../components/ListRow';
+import ReportForm from '../../components/safety/ReportForm';
+import { showToast } from '../../components/ToastHost';
+import { useServices } from '../../services/context';
+import { describeContent, type ThreadItem } from './threadItems';
+import { useOutbox } from './useOutbox';
+
+interface MessageMenuSheetProps {
+  item: ThreadItem;
+  onClose: () => void;
+}
+
+export default function MessageMenuSheet({ item, onClose }: MessageMenuSheetProps) {
+  const { t } = useTranslation();
+  const { copyText } = useServices();
+  const removeEntry = useOutbox((outbox) => outbox.removeEntry);
+  const [isReporting, setIsReporting] = useState(false);
+  const { text, message, entry } = item;
+
+  if (isReporting && message) {
+    return (
+      <BottomSheet title={t('safety.reportMessage')} onClose={onClose}>
+        <ReportForm targetType="message" targetId={message.id} onSent={onClose} />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet title={t('chat.messageOptions')} onClose={onClose}>
+      <AppText color="contentSecondary" numberOfLines={3}>
+        {describeContent(t, item)}
+      </AppText>
+      <Column>
+        {text ? (
+          <ListRow
+            icon="copy-outline"
+            title={t('chat.copy')}
+            trailing={null}
+            onPress={async () => {
+              await copyText(text);
+              onClose();
+              showToast('success', t('chat.copied'));
+            }}
+          />
+        ) : null}
+        {entry && (
+          <ListRow
+            icon="trash-outline"
+            color="statusError"
+            title={t('common.delete')}
+            trailing={null}
+            onPress={() => {
+              removeEntry(entry.clientId);
+              onClose();
+            }}
+          />
+        )}
+        {!item.isOwn && (
+          <ListRow
+            icon="flag-outline"
+            color="statusError"
+            title={t('safety.reportMessage')}
+            onPress={() => setIsReporting(true)}
+          />
+        )}
+      </Column>
+    </BottomSheet>
+  );
+}
