@@ -13,6 +13,7 @@ import { bookingScreens } from './routes/bookings';
 import { chatScreens } from './routes/chat';
 import { homeScreen } from './routes/home';
 import { profileScreens } from './routes/profiles';
+import { providerScreens } from './routes/provider';
 
 /** The session decides which screens exist. The first that exists is the one shown. */
 export default function RootNavigator() {
@@ -33,6 +34,7 @@ export default function RootNavigator() {
             {bookingScreens}
             {chatScreens}
             {profileScreens}
+            {providerScreens}
           </>
         )}
         {termsScreen}

@@ -7,6 +7,7 @@ import type { ChatRoutes } from './routes/chat';
 import type { HomeRoutes } from './routes/home';
 import type { PlayerRoutes } from './routes/player';
 import type { ProfileRoutes } from './routes/profiles';
+import type { ProviderRoutes } from './routes/provider';
 
 export type RootStackParamList = AccountRoutes &
   AuthRoutes &
@@ -14,7 +15,8 @@ export type RootStackParamList = AccountRoutes &
   ChatRoutes &
   HomeRoutes &
   PlayerRoutes &
-  ProfileRoutes;
+  ProfileRoutes &
+  ProviderRoutes;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -19,6 +19,7 @@ import { LOCALE_NAMES } from '../../i18n/locales';
 import { useSignOutMutation } from '../../queries/auth';
 import { selectLocale, useLocale } from '../../store/localeStore';
 import { useIsSignedIn, useSessionStore } from '../../store/sessionStore';
+import ProviderEntryCard from '../provider/ProviderEntryCard';
 import AccountHeader from './AccountHeader';
 
 export default function MeScreen() {
@@ -35,6 +36,7 @@ export default function MeScreen() {
       <HomeAppBar />
       <ScrollContent>
         {isSignedIn ? <AccountHeader /> : <AccountRequiredView isCompact />}
+        {isSignedIn && <ProviderEntryCard />}
         {isSignedIn && (
           <MenuSection title={t('me.paymentsSection')}>
             <ListRow

@@ -4,19 +4,20 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { SubjectType } from '../../api/generated';
 import { accountKeys } from '../../queries/account';
 import { bookingKeys } from '../../queries/bookings';
+import { businessKeys } from '../../queries/business';
 import { chatKeys } from '../../queries/chatCache';
 import { paymentKeys } from '../../queries/payments';
 import type { NotificationSubject } from '../../services/push';
 
 /** The queries that a notification about each subject makes stale. */
 export const QUERY_KEYS_BY_SUBJECT: Record<SubjectType, QueryKey[]> = {
-  booking: [bookingKeys.all, chatKeys.details, paymentKeys.all],
+  booking: [bookingKeys.all, chatKeys.details, paymentKeys.all, businessKeys.all],
   ticket: [],
   tickets: [paymentKeys.all],
   event: [paymentKeys.all],
   thread: [chatKeys.all],
-  earnings: [],
-  verification: [],
+  earnings: [businessKeys.all],
+  verification: [businessKeys.all],
   account: [accountKeys.all],
 };
 
@@ -28,6 +29,8 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
       navigation.navigate('BookingDetail', { bookingId: subjectId });
     } else if (subjectType === 'thread' && subjectId) {
       navigation.navigate('Thread', { userId: subjectId });
+    } else if (subjectType === 'earnings') {
+      navigation.navigate('Earnings');
     } else {
       navigation.navigate('Home', { screen: 'Me' }, { pop: true });
     }

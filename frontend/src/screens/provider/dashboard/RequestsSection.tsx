@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import IconText from '../../../components/IconText';
+import LinkButton from '../../../components/LinkButton';
+import QueryView from '../../../components/QueryView';
+import SectionHeader from '../../../components/SectionHeader';
+import { BlocksSkeleton } from '../../../components/Skeleton';
+import { spacing } from '../../../constants/theme';
+import { useBookingRequestsQuery } from '../../../queries/business';
+import ApprovalCard from '../bookings/ApprovalCard';
+
+export default function RequestsSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestsQuery = useBookingRequestsQuery();
+  const firstPage = requestsQuery.data?.pages[0];
+  const mostUrgentRequest = firstPage?.items[0];
+
+  return (
+    <Column gap={spacing.small}>
+      <SectionHeader title={t('dashboard.requests')}>
+        {mostUrgentRequest && (
+          <LinkButton
+            label={t('dashboard.seeAllRequests', { count: firstPage.totalCount })}
+            onPress={() => navigation.navigate('ProviderRequests')}
+          />
+        )}
+      </SectionHeader>
+      <QueryView
+        query={requestsQuery}
+        isCompact
+        skeleton={<BlocksSkeleton heights={[190]} isPadded={false} />}
+      >
+        {() =>
+          mostUrgentRequest ? (
+            <ApprovalCard key={mostUrgentRequest.id} request={mostUrgentRequest} />
+          ) : (
+            <Card>
+              <IconText icon="checkmark-done" iconColor="statusSuccess">
+                {t('dashboard.noRequests')}
+              </IconText>
+            </Card>
+          )
+        }
+      </QueryView>
+    </Column>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BusinessResponse } from '../../../api/generated';
+import Card from '../../../components/Card';
+import Column from '../../../components/Column';
+import PagedList from '../../../components/PagedList';
+import SegmentedControl from '../../../components/SegmentedControl';
+import { BlocksSkeleton } from '../../../components/Skeleton';
+import StateView from '../../../components/StateView';
+import { spacing } from '../../../constants/theme';
+import { useRefreshBusiness } from '../../../queries/business';
+import { usePayoutsQuery, useSalesQuery } from '../../../queries/earnings';
+import BusinessScreen from '../BusinessScreen';
+import BalanceGroup from './BalanceGroup';
+import EarningsSection from './EarningsSection';
+import PayoutRow from './PayoutRow';
+import SaleCard from './SaleCard';
+
+const LIST_NAMES = ['sales', 'payouts'] as const;
+
+export default function EarningsScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <BusinessScreen title={t('earnings.title')}>
+      {(business) => <EarningsLists business={business} />}
+    </BusinessScreen>
+  );
+}
+
+function EarningsLists({ business }: { business: BusinessResponse }) {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('sales');
+  const salesQuery = useSalesQuery();
+  const payoutsQuery = usePayoutsQuery();
+  const listProps = {
+    onRefresh: useRefreshBusiness(),
+    skeleton: <BlocksSkeleton heights={[88, 88]} isPadded={false} />,
+    empty: (
+      <StateView
+        isCompact
+        icon="receipt-outline"
+        title={t(`earnings.empty.${listName}`)}
+        message={t(`earnings.emptyMessage.${listName}`)}
+      />
+    ),
+    header: (
+      <Column gap={spacing.compact} style={styles.header}>
+        <EarningsSection title={t('earnings.overview')} feePercent={business.feePercent} />
+        <BalanceGroup business={business} />
+        <SegmentedControl
+          options={LIST_NAMES.map((value) => ({ value, label: t(`earnings.list.${value}`) }))}
+          value={listName}
+          onChange={setListName}
+        />
+      </Column>
+    ),
+  };
+
+  return listName === 'sales' ? (
+    <PagedList {...listProps} query={salesQuery} renderItem={(sale) => <SaleCard sale={sale} />} />
+  ) : (
+    <PagedList
+      {...listProps}
+      query={payoutsQuery}
+      renderItem={(payout) => (
+        <Card>
+          <PayoutRow payout={payout} />
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.compact },
+});

@@ -1,0 +1,91 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProviderKind } from '../../../api/generated';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import SelectionMark from '../../../components/SelectionMark';
+import Touchable from '../../../components/Touchable';
+import { colors, radii, spacing } from '../../../constants/theme';
+import type { Category } from './useProfileForm';
+
+const ARTWORK: Record<ProviderKind | Category, number> = {
+  musician: require('../../../../assets/artwork/acoustic-guitar.jpg'),
+  venue: require('../../../../assets/artwork/rehearsal-room.jpg'),
+  teacher: require('../../../../assets/artwork/acoustic-guitar.jpg'),
+  session_player: require('../../../../assets/artwork/electric-guitar.jpg'),
+  sound_engineer: require('../../../../assets/artwork/mixing-desk.jpg'),
+  composer: require('../../../../assets/artwork/piano.jpg'),
+  arranger: require('../../../../assets/artwork/vinyl.jpg'),
+  wedding: require('../../../../assets/artwork/microphone.jpg'),
+  event_performer: require('../../../../assets/artwork/stage.jpg'),
+  accompanist: require('../../../../assets/artwork/cello.jpg'),
+  band: require('../../../../assets/artwork/band-room.jpg'),
+  drum: require('../../../../assets/artwork/drum-room-blue.jpg'),
+  recording: require('../../../../assets/artwork/mixing-desk.jpg'),
+  rehearsal: require('../../../../assets/artwork/rehearsal-room.jpg'),
+  livehouse: require('../../../../assets/artwork/stage.jpg'),
+  cafe: require('../../../../assets/artwork/vinyl.jpg'),
+};
+
+interface ArtworkTileProps {
+  subject: ProviderKind | Category;
+  title: string;
+  subtitle?: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** With a subtitle it fills its row. Without one, two fit side by side. */
+export default function ArtworkTile({
+  subject,
+  title,
+  subtitle,
+  role,
+  isSelected,
+  onPress,
+}: ArtworkTileProps) {
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, Boolean(subtitle) && styles.wide]}
+    >
+      <Image source={ARTWORK[subject]} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[colors.transparent, colors.scrim, colors.scrim]}
+        style={styles.caption}
+      >
+        <Column grows>
+          <AppText variant={subtitle ? 'title' : 'bodyStrong'}>{title}</AppText>
+          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        </Column>
+        <SelectionMark isSelected={isSelected} />
+      </LinearGradient>
+      {isSelected && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    minHeight: 122,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
+  wide: { flexBasis: '100%', minHeight: 230 },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    padding: spacing.compact,
+    paddingTop: spacing.extraLarge,
+  },
+  outline: { borderRadius: radii.card, borderWidth: 2, borderColor: colors.accent },
+});

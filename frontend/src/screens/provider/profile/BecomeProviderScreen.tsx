@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ProviderKind } from '../../../api/generated';
+import ActionBar from '../../../components/ActionBar';
+import ActionButton from '../../../components/ActionButton';
+import AppBar from '../../../components/AppBar';
+import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import EditorForm from '../../../components/form/EditorForm';
+import { usePhotoField } from '../../../components/form/usePhotoField';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
+import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
+import { spacing } from '../../../constants/theme';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useAccountQuery } from '../../../queries/account';
+import { useCreateBusinessMutation } from '../../../queries/business';
+import { toggleItem } from '../../../utils/lists';
+import StepBar from '../StepBar';
+import ArtworkTile from './ArtworkTile';
+import ProfileFields from './ProfileFields';
+import { CATEGORIES_BY_KIND, getScreenedFieldLabels, useProfileForm } from './useProfileForm';
+
+const STEPS = ['kind', 'categories', 'details'] as const;
+
+type Step = (typeof STEPS)[number];
+
+export default function BecomeProviderScreen({ navigation }: RootScreenProps<'BecomeProvider'>) {
+  const { t } = useTranslation();
+  const createMutation = useCreateBusinessMutation();
+  const [step, setStep] = useState<Step>('kind');
+  const [kind, setKind] = useState<ProviderKind>('musician');
+  const form = useProfileForm(kind, { name: useAccountQuery().data?.displayName });
+  const photoField = usePhotoField();
+  const categories = useController({ control: form.control, name: 'categories' }).field;
+  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+
+  function selectKind(newKind: ProviderKind) {
+    if (newKind !== kind) {
+      setKind(newKind);
+      categories.onChange([]);
+      form.setValue('instruments', []);
+    }
+  }
+
+  return (
+    <Screen>
+      <AppBar
+        title={t('providerProfile.becomeProvider')}
+        leading={
+          previousStep && (
+            <IconButton
+              icon="chevron-back"
+              label={t('common.back')}
+              onPress={() => setStep(previousStep)}
+            />
+          )
+        }
+      />
+      {step === 'details' ? (
+        <EditorForm
+          form={form}
+          photoField={photoField}
+          mutation={createMutation}
+          fieldLabels={getScreenedFieldLabels(t, kind)}
+          saveLabel={t('providerProfile.create')}
+          onSubmit={(values) =>
+            createMutation.mutate({ ...values, kind, photoIds: photoField.photoIds })
+          }
+          onSaved={() => navigation.popTo('ProviderDashboard')}
+        >
+          <StepHeading step={step} />
+          <ProfileFields kind={kind} photoField={photoField} requestError={createMutation.error} />
+        </EditorForm>
+      ) : (
+        <>
+          <ScrollContent key={step}>
+            <StepHeading step={step} />
+            <Row gap={spacing.compact} align="stretch" wraps>
+              {step === 'kind'
+                ? Object.values(ProviderKind).map((option) => (
+                    <ArtworkTile
+                      key={option}
+                      role="radio"
+                      subject={option}
+                      title={t(`providerProfile.${option}.kind`)}
+                      subtitle={t(`providerProfile.${option}.kindHint`)}
+                      isSelected={option === kind}
+                      onPress={() => selectKind(option)}
+                    />
+                  ))
+                : CATEGORIES_BY_KIND[kind].map((category) => (
+                    <ArtworkTile
+                      key={category}
+                      role="checkbox"
+                      subject={category}
+                      title={t(`codes.category.${category}`)}
+                      isSelected={categories.value.includes(category)}
+                      onPress={() => categories.onChange(toggleItem(categories.value, category))}
+                    />
+                  ))}
+            </Row>
+          </ScrollContent>
+          <ActionBar>
+            <ActionButton
+              label={t('providerProfile.continue')}
+              disabled={step === 'categories' && categories.value.length === 0}
+              onPress={() => setStep(step === 'kind' ? 'categories' : 'details')}
+            />
+          </ActionBar>
+          <UnsavedChangesGuard hasChanges={form.formState.isDirty || photoField.hasChanges} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function StepHeading({ step }: { step: Step }) {
+  const { t } = useTranslation();
+
+  return (
+    <Column gap={spacing.medium}>
+      <StepBar stepCount={STEPS.length} filledCount={STEPS.indexOf(step) + 1} />
+      <Column gap={spacing.tiny}>
+        <AppText role="heading" variant="headline">
+          {t(`providerProfile.stepTitle.${step}`)}
+        </AppText>
+        <AppText color="contentSecondary">{t(`providerProfile.stepMessage.${step}`)}</AppText>
+      </Column>
+    </Column>
+  );
+}

@@ -1,0 +1,131 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import type { ScheduleResource } from '../../../api/generated';
+import AppText from '../../../components/AppText';
+import Row from '../../../components/Row';
+import { colors, spacing } from '../../../constants/theme';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { formatTime } from '../../../i18n/formatters';
+import ResourceColumn from './ResourceColumn';
+import type { ScheduleEntry } from './scheduleEntries';
+import { listVisibleHours } from './timeline';
+
+const HOUR_HEIGHT = 64;
+const AXIS_WIDTH = 54;
+const MIN_COLUMN_WIDTH = 96;
+
+interface DayGridProps {
+  date: string;
+  resources: ScheduleResource[];
+  entries: ScheduleEntry[];
+  onPressHour: (resourceId: string, hourMs: number) => void;
+  onPressEntry: (entry: ScheduleEntry) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** One column for each resource. The names and the hours stay visible while the grid scrolls. */
+export default function DayGrid({
+  date,
+  resources,
+  entries,
+  onPressHour,
+  onPressEntry,
+  onRefresh,
+}: DayGridProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const now = useCurrentTime();
+  const refreshControl = useRefreshControl(onRefresh);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const namesStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+
+  const hourHeight = HOUR_HEIGHT * fontScale;
+  const axisWidth = AXIS_WIDTH * fontScale;
+  const availableWidth = width - axisWidth - spacing.compact;
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, availableWidth / resources.length);
+  const hours = listVisibleHours(date, [
+    ...entries,
+    ...resources.flatMap((resource) => resource.openPeriods),
+  ]);
+  const elapsedHours = (now - Math.min(...hours)) / millisecondsInHour;
+
+  return (
+    <>
+      <View style={[styles.namesClip, { marginLeft: axisWidth }]}>
+        <Animated.View style={[styles.names, namesStyle]}>
+          {resources.map(({ id, name }) => (
+            <View key={id} style={{ width: columnWidth }}>
+              <AppText variant="captionStrong" align="center" numberOfLines={2}>
+                {name}
+              </AppText>
+            </View>
+          ))}
+        </Animated.View>
+      </View>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <Row gap={0} align="flex-start">
+          <View aria-hidden style={[styles.axis, { width: axisWidth }]}>
+            {hours.map((hourMs) => (
+              <AppText
+                key={hourMs}
+                variant="micro"
+                color="contentTertiary"
+                align="right"
+                isTabular
+                style={{ height: hourHeight }}
+              >
+                {formatTime(hourMs)}
+              </AppText>
+            ))}
+          </View>
+          <Animated.ScrollView
+            horizontal
+            onScroll={handleScroll}
+            contentContainerStyle={styles.columns}
+          >
+            {resources.map((resource) => (
+              <ResourceColumn
+                key={resource.id}
+                resource={resource}
+                entries={entries.filter((entry) => entry.resourceId === resource.id)}
+                hours={hours}
+                hourHeight={hourHeight}
+                width={columnWidth}
+                onPressHour={(hourMs) => onPressHour(resource.id, hourMs)}
+                onPressEntry={onPressEntry}
+              />
+            ))}
+          </Animated.ScrollView>
+          {elapsedHours >= 0 && elapsedHours < hours.length && (
+            <View
+              style={[styles.currentTime, { top: elapsedHours * hourHeight, left: axisWidth }]}
+            />
+          )}
+        </Row>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  namesClip: { overflow: 'hidden' },
+  names: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.tiny },
+  content: { paddingVertical: spacing.small },
+  // Each label is centred on the line at which its hour starts.
+  axis: { top: -7, paddingRight: spacing.tiny },
+  columns: { paddingRight: spacing.compact },
+  currentTime: {
+    position: 'absolute',
+    right: 0,
+    height: 2,
+    backgroundColor: colors.accent,
+    pointerEvents: 'none',
+  },
+});
