@@ -9,7 +9,14 @@ from sqlalchemy import all_, any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.availability.models import AvailabilityRule, Blackout, Reservation
-from harbour_jam.availability.policy import ONE_DAY, BusyPeriod, Calendar, WeeklyRule
+from harbour_jam.availability.policy import (
+    ONE_DAY,
+    BusyPeriod,
+    Calendar,
+    WeeklyRule,
+    get_weekday,
+    list_dates,
+)
 from harbour_jam.core.hong_kong_time import combine_local_time
 from harbour_jam.providers.models import Offering
 
@@ -22,7 +29,10 @@ _RULES_QUERY = select(
     AvailabilityRule.start_time,
     AvailabilityRule.end_time,
     AvailabilityRule.slot_min,
-).where(AvailabilityRule.offering_id == any_(bindparam("offering_ids")))
+).where(
+    AvailabilityRule.offering_id == any_(bindparam("offering_ids")),
+    AvailabilityRule.weekday == any_(bindparam("weekdays")),
+)
 
 _BLACKOUTS_QUERY = select(Blackout.offering_id, Blackout.date).where(
     Blackout.offering_id == any_(bindparam("offering_ids")),
@@ -56,9 +66,12 @@ def load_calendars(
     """Return calendars by offering id. Expired holds and the viewer's own holds count as free."""
     offering_ids = [offering.id for offering in offerings]
 
+    # Hours on the adjacent days can run into the range, or continue a session that starts in it.
+    dates = list_dates(first_date - ONE_DAY, last_date + ONE_DAY)
+    weekdays = list({get_weekday(local_date) for local_date in dates})
     rules = defaultdict(list)
     for offering_id, weekday, start_time, end_time, slot_min in session.execute(
-        _RULES_QUERY, {"offering_ids": offering_ids}
+        _RULES_QUERY, {"offering_ids": offering_ids, "weekdays": weekdays}
     ):
         rules[offering_id].append(WeeklyRule(weekday, start_time, end_time, slot_min))
 

@@ -72,12 +72,11 @@ def list_slot_starts(
 
     starts = []
     period_index = 0
-    for start in sorted({start for opening in openings for start in _generate_starts(opening)}):
+    for start in sorted(set(_generate_starts(openings, earliest_start, latest_start))):
         end = start + duration
         while period_index < len(free_periods) and free_periods[period_index].ends_at < end:
             period_index += 1
-        is_free = period_index < len(free_periods) and free_periods[period_index].starts_at <= start
-        if is_free and earliest_start <= start <= latest_start:
+        if period_index < len(free_periods) and free_periods[period_index].starts_at <= start:
             starts.append(start)
     return starts
 
@@ -99,11 +98,16 @@ def list_openings(rules: Sequence[WeeklyRule], first_date: date, last_date: date
     return openings
 
 
-def _generate_starts(opening: Opening) -> Iterator[datetime]:
-    start, closes_at = opening.period
-    while start < closes_at:
-        yield start
-        start += opening.step
+def _generate_starts(
+    openings: Sequence[Opening], earliest_start: datetime, latest_start: datetime
+) -> Iterator[datetime]:
+    for (start, closes_at), step in openings:
+        if closes_at <= earliest_start:
+            continue
+        while start < closes_at and start <= latest_start:
+            if start >= earliest_start:
+                yield start
+            start += step
 
 
 def _list_blocked_periods(calendar: Calendar) -> list[Period]:
