@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@?expo',
+  'pitchy',
   'standard-navigation',
 ];
 
@@ -23,7 +24,8 @@ module.exports = {
       rootDir: __dirname,
       testEnvironment: '<rootDir>/dev/testing/nativeAddonEnvironment.js',
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.ts$': 'babel-jest' },
+      transform: { '\\.[jt]s$': 'babel-jest' },
+      transformIgnorePatterns: ['/node_modules/(?!pitchy)'],
     },
   ],
 };

@@ -12,6 +12,7 @@ import { profileSetupScreen, signInScreens, termsScreen, welcomeScreen } from '.
 import { bookingScreens } from './routes/bookings';
 import { chatScreens } from './routes/chat';
 import { homeScreen } from './routes/home';
+import { playerScreens } from './routes/player';
 import { profileScreens } from './routes/profiles';
 import { providerScreens } from './routes/provider';
 
@@ -26,7 +27,12 @@ export default function RootNavigator() {
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedOut && welcomeScreen}
         {status === 'needsProfile' && profileSetupScreen}
-        {(status === 'guest' || status === 'signedIn' || status === 'suspended') && homeScreen}
+        {(status === 'guest' || status === 'signedIn' || status === 'suspended') && (
+          <>
+            {homeScreen}
+            {playerScreens}
+          </>
+        )}
         {(isSignedOut || status === 'guest') && signInScreens}
         {status === 'signedIn' && (
           <>

@@ -17,11 +17,13 @@ import media, { mediaErrors } from './media';
 import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
 import payment, { paymentErrors } from './payment';
+import player from './player';
 import profile from './profile';
 import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
 import slots, { slotsErrors } from './slots';
 import terms from './terms';
+import tuner from './tuner';
 
 export default {
   auth,
@@ -41,11 +43,13 @@ export default {
   notifications,
   offerings,
   payment,
+  player,
   profile,
   providerProfile,
   safety,
   slots,
   terms,
+  tuner,
   errors: {
     ...authErrors,
     ...bookingsErrors,

@@ -11,6 +11,7 @@ import { transposeChord, transposeKey } from './chordNames';
 import {
   type Analysis,
   applyCorrections,
+  type ChordEdit,
   type Corrections,
   NO_CHORD,
   NO_CORRECTIONS,
@@ -64,16 +65,34 @@ export function createChart(
   return { ...corrected, key, capoFret, chords, bars: assignChords(bars, chords) };
 }
 
-export function hasChords(chart: Chart): boolean {
-  return chart.chords.some(({ name }) => name !== NO_CHORD);
+/** Converts a name as the chart writes it into an edit in the recording's own key. */
+export function createChordEdit(
+  analysis: Analysis,
+  chart: Chart,
+  ranges: TimeRange[],
+  writtenName: string,
+): ChordEdit {
+  return {
+    name: transposeChord(writtenName, chart.key ?? DEFAULT_KEY, analysis.key ?? DEFAULT_KEY),
+    ranges: ranges.map(({ startSec, endSec }) => ({ startSec, endSec })),
+  };
 }
 
-/** Returns the chord at positionSec, the next one, and the number of beats until that starts. */
-export function findUpcomingChords({ chords, beats }: Chart, positionSec: number) {
+/** Returns the chord at positionSec, the next one to be heard, and the beats until that starts. */
+export function findUpcomingChords(
+  { chords, beats }: Chart,
+  loop: TimeRange | null,
+  positionSec: number,
+) {
   const index = findRangeIndex(chords, positionSec);
-  const next = chords.slice(index + 1, index + 3).find(({ name }) => name !== NO_CHORD);
+  const currentName = chords[index]?.name ?? NO_CHORD;
+  const following = chords.slice(index + 1, index + 3).find(({ name }) => name !== NO_CHORD);
+  const next =
+    loop && (following?.startSec ?? Infinity) >= loop.endSec
+      ? { name: findRange(chords, loop.startSec)?.name, startSec: loop.endSec }
+      : following;
   const beatCount = next && countBeats(beats, next.startSec) - countBeats(beats, positionSec);
-  return { currentName: chords[index]?.name ?? NO_CHORD, nextName: next?.name, beatCount };
+  return { currentName, nextName: next?.name, beatCount };
 }
 
 function listChordSpans({ chords, durationSec }: Analysis): ChordSpan[] {

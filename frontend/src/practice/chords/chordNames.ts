@@ -48,9 +48,9 @@ export function listClosePosition(chord: ChordParts): { note: string; semitones:
   }));
 }
 
-/** Formats a note or a chord name for display. */
-export function formatSymbol(name: string): string {
-  return name === NO_CHORD ? 'N.C.' : name.replaceAll('#', '♯').replaceAll('b', '♭');
+/** Accidentals stay ASCII, because ♯ and ♭ can fall back to a full-width Chinese font. */
+export function formatChord(name: string): string {
+  return name === NO_CHORD ? 'N.C.' : name;
 }
 
 export function parseKey(key: string): KeyParts {
@@ -78,11 +78,13 @@ export function transposeChord(name: string, sourceKey: string, targetKey: strin
   return buildChordName({ root, symbol: chord.symbol, bass });
 }
 
-/** Returns the twelve notes from C, spelled as degrees of key. */
-export function listNoteNames(key: string): string[] {
+/** Returns the twelve notes from C, spelled as in preferredNames or else as degrees of key. */
+export function listNoteNames(key: string, preferredNames: string[] = []): string[] {
   // On the line of fifths, from the flat sixth of the relative major key to its sharp tonic.
   const notes = Array.from({ length: 12 }, (_, index) =>
     Note.simplify(Note.transposeFifths('C', parseKey(key).fifths + index - 4)),
   );
-  return notes.sort((first, second) => Note.chroma(first) - Note.chroma(second));
+  return notes
+    .map((note) => preferredNames.find((name) => Note.chroma(name) === Note.chroma(note)) ?? note)
+    .sort((first, second) => Note.chroma(first) - Note.chroma(second));
 }

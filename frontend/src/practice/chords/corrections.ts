@@ -5,18 +5,19 @@ import { findNearestIndex } from './search';
 
 export const NO_CHORD = 'N';
 export const TEMPO_FACTORS = [0.5, 1, 2] as const;
-export const MIN_BEATS_PER_BAR = 2;
-export const MAX_BEATS_PER_BAR = 7;
+export const BEATS_PER_BAR_OPTIONS = [2, 3, 4, 5, 6, 7];
 const DEFAULT_BEATS_PER_BAR = 4;
+
+export const timeRangeSchema = z.object({ startSec: z.number(), endSec: z.number() });
 
 /** Corrections refer to times, never to beat or bar numbers, so that each survives the others. */
 export const correctionsSchema = z.object({
   tempoFactor: z.literal(TEMPO_FACTORS),
   /** The time of any one downbeat. */
   downbeatSec: z.number().nullable(),
-  beatsPerBar: z.int().min(MIN_BEATS_PER_BAR).max(MAX_BEATS_PER_BAR).nullable(),
+  beatsPerBar: z.int().positive().nullable(),
   /** Applied in order. */
-  chordEdits: z.array(z.object({ startSec: z.number(), endSec: z.number(), name: z.string() })),
+  chordEdits: z.array(z.object({ name: z.string(), ranges: z.array(timeRangeSchema) })),
 });
 export type Corrections = z.infer<typeof correctionsSchema>;
 export type ChordEdit = Corrections['chordEdits'][number];
@@ -69,12 +70,14 @@ function scaleTempo(beats: number[], tempoFactor: number, anchorSec: number): nu
   );
 }
 
-function applyChordEdit(chords: Track['chords'], edit: ChordEdit): Track['chords'] {
-  const nameAtEnd = chords.filter(({ t }) => t <= edit.endSec).at(-1)?.name ?? NO_CHORD;
-  return [
-    ...chords.filter(({ t }) => t < edit.startSec),
-    { t: edit.startSec, name: edit.name },
-    { t: edit.endSec, name: nameAtEnd },
-    ...chords.filter(({ t }) => t > edit.endSec),
-  ];
+function applyChordEdit(originalChords: Track['chords'], edit: ChordEdit): Track['chords'] {
+  return edit.ranges.reduce(
+    (chords, { startSec, endSec }) => [
+      ...chords.filter(({ t }) => t < startSec),
+      { t: startSec, name: edit.name },
+      { t: endSec, name: chords.filter(({ t }) => t <= endSec).at(-1)?.name ?? NO_CHORD },
+      ...chords.filter(({ t }) => t > endSec),
+    ],
+    originalChords,
+  );
 }

@@ -1,6 +1,6 @@
 import { Note } from 'tonal';
 
-import { type ChordParts, formatSymbol, listClosePosition } from './chordNames';
+import { type ChordParts, listClosePosition } from './chordNames';
 import { DIAGRAM_WIDTH, type DiagramStyle, drawLabel } from './diagramStyle';
 
 const BLACK_KEY_CHROMAS = [1, 3, 6, 8, 10];
@@ -38,9 +38,7 @@ export function drawKeyboard(chord: ChordParts, style: DiagramStyle): string[] {
     const keyColor = isBlack ? style.blackKeyColor : style.whiteKeyColor;
     const paint = `fill="${note ? style.noteColor : keyColor}" stroke="${style.blackKeyColor}"`;
     const label =
-      note && style.hasLabels
-        ? drawLabel(formatSymbol(note), centreX, labelY, 13, style.textColor)
-        : '';
+      note && style.hasLabels ? drawLabel(note, centreX, labelY, 13, style.textColor) : '';
     return `<rect x="${centreX - width / 2}" y="${TOP}" width="${width}" height="${height}" rx="2.5" ${paint} stroke-width="1.5"/>${label}`;
   }
 

@@ -11,7 +11,9 @@ const FRETS = Array.from({ length: 15 }, (_, fret) => fret);
 // Costs are relative to playing one fret higher.
 const SPAN_COST = 0.4;
 const FINGER_COST = 0.5;
-const MUTED_STRING_COST = 1;
+/** For fretting the bass with another finger while the index finger barres. */
+const PARTIAL_BARRE_COST = 3;
+const MUTED_STRING_COST = 0.8;
 const INNER_MUTED_STRING_COST = 3;
 const OMITTED_FIFTH_COST = 2;
 const OMITTED_NOTE_COST = 100;
@@ -85,7 +87,8 @@ function calculateDifficulty(shape: GuitarShape): number {
     highest +
     SPAN_COST * Math.max(0, highest - lowest) ** 2 +
     FINGER_COST * count +
-    MUTED_STRING_COST * (shape.length - playedIndices.length) ** 1.5 +
+    (count > 4 && shape[playedIndices[0]!]! > lowest ? PARTIAL_BARRE_COST : 0) +
+    MUTED_STRING_COST * (shape.length - playedIndices.length) ** 2 +
     INNER_MUTED_STRING_COST * innerMutedCount
   );
 }

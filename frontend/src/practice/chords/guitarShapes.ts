@@ -6,16 +6,16 @@ import { assignFingers, GUITAR_STRINGS, type GuitarShape } from './guitarFingeri
 import { searchShape } from './guitarSearch';
 
 // prettier-ignore
-const OPEN_SHAPES: Record<string, string> = {
+const FIXED_SHAPES: Record<string, string> = {
   C: 'x32010', C7: 'x32310', Cmaj7: 'x32000', C6: 'x32210', Cadd9: 'x32033', Csus2: 'x30013',
   Csus4: 'x33011', 'C/E': '032010', 'C/G': '332010',
   D: 'xx0232', Dm: 'xx0231', D7: 'xx0212', Dmaj7: 'xx0222', Dm7: 'xx0211', D6: 'xx0202',
-  Dsus2: 'xx0230', Dsus4: 'xx0233', 'D/F#': '200232', 'D/A': 'x00232',
+  Dsus2: 'xx0230', Dsus4: 'xx0233', 'D/F#': '200232', 'D/A': 'x00232', 'Dm/F': 'xx3231',
   E: '022100', Em: '022000', E7: '020100', Emaj7: '021100', Em7: '022033', Esus4: '022200',
-  Fmaj7: 'xx3210',
+  Fmaj7: 'xx3210', Fadd9: 'xx3213',
   G: '320003', G7: '320001', Gmaj7: '320002', G6: '320000', Gsus4: '3x0013', 'G/B': 'x20003',
   A: 'x02220', Am: 'x02210', A7: 'x02020', Amaj7: 'x02120', Am7: 'x02010', 'Am/E': '002210',
-  B7: 'x21202',
+  B7: 'x21202', 'Bm/D': 'xx0432', 'Bm/F#': '224432', 'Bb/F': '113331',
 };
 
 /** Shapes whose lowest note is the root. They are moved along the neck to any other root. */
@@ -37,8 +37,10 @@ const MOVABLE_SHAPES: Record<string, string[]> = {
 
 /** Returns the shape that guitarists learn first, or else the easiest one that a search finds. */
 export function findGuitarFretboard(chord: ChordParts): Fretboard {
-  const openShape = OPEN_SHAPES[buildChordName(chord)];
-  const shape = openShape ? parseShape(openShape) : (findMovableShape(chord) ?? searchShape(chord));
+  const fixedShape = FIXED_SHAPES[buildChordName(chord)];
+  const shape = fixedShape
+    ? parseShape(fixedShape)
+    : (findMovableShape(chord) ?? searchShape(chord));
   return assignFingers(shape)!;
 }
 

@@ -1,5 +1,6 @@
+import { calculateSum } from '../analysis/music/statistics';
 import { DEFAULT_KEY } from '../chords/chart';
-import { formatSymbol, parseKey } from '../chords/chordNames';
+import { formatChord, parseKey } from '../chords/chordNames';
 import { NO_CHORD } from '../chords/corrections';
 import { type Measure, MEASURES_PER_SYSTEM, type Score } from './score';
 
@@ -13,7 +14,9 @@ const TIME_SIGNATURE_WIDTH = 20;
 const MEASURE_PADDING = 12;
 const CHORD_FONT_SIZE = 21;
 /** An upper estimate of a bold character's width, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.68;
+const CHARACTER_WIDTH = 0.66;
+const CHORD_GAP = 8;
+const MIN_BEAT_WIDTH = 28;
 
 /** Accidental positions are in half spaces below the top line. */
 const TREBLE_CLEF = {
@@ -30,8 +33,15 @@ const SHARP_PATH = 'm2 -10v21m3 -22v21m-5 -12l7 -2.5v-1l-7 2.5zm0 7.5l7 -2.5v-1l
 const FLAT_PATH = 'm1 -14v19c9 -6 5 -12 0 -7c4 -4 7 1 0 7';
 
 /** Returns one line of the lead sheet as SVG. The page's style sheet defines its classes. */
-export function drawSystem(score: Score, measures: Measure[]): string {
+export function drawSystem(score: Score, system: Measure[]): string {
   const { chart, instrument } = score;
+  // A chord that is held over is named again only on a new line.
+  const measures = system.map((measure, index) => ({
+    ...measure,
+    chords: measure.chords.filter(
+      ({ isChange, name }) => isChange || (index === 0 && name !== NO_CHORD),
+    ),
+  }));
   const clef = instrument === 'bass' ? BASS_CLEF : TREBLE_CLEF;
   const { fifths } = parseKey(chart.key ?? DEFAULT_KEY);
   const accidentals = (fifths > 0 ? clef.sharps : clef.flats).slice(0, Math.abs(fifths));
@@ -41,11 +51,13 @@ export function drawSystem(score: Score, measures: Measure[]): string {
   });
 
   let x = CLEF_WIDTH + accidentals.length * ACCIDENTAL_WIDTH;
-  const beatWidth = calculateBeatWidth(measures, SYSTEM_WIDTH - x, chart.beatsPerBar);
-  const drawings = measures.map((measure, index) => {
-    const startX = x;
-    x += getIndent(measure) + measure.beatCount * beatWidth;
-    return `<g transform="translate(${startX})">${drawMeasure(measure, beatWidth, index === 0)}</g>`;
+  const scale = calculateScale(measures, SYSTEM_WIDTH - x, chart.beatsPerBar);
+  const drawings = measures.map((measure) => {
+    const beatXs = [x + getIndent(measure)];
+    for (const width of listBeatWidths(measure)) beatXs.push(beatXs.at(-1)! + scale * width);
+    const drawing = drawMeasure(measure, x, beatXs, Math.min(1, scale) * CHORD_FONT_SIZE);
+    x = beatXs.at(-1)!;
+    return drawing;
   });
   const staffLines = [0, 1, 2, 3, 4].map((index) => `M0 ${index * STAFF_SPACE}H${x}`);
   return [
@@ -62,40 +74,40 @@ function getIndent({ newMetre }: Measure): number {
   return MEASURE_PADDING + (newMetre ? TIME_SIGNATURE_WIDTH : 0);
 }
 
-/** A last system with fewer measures is not stretched to the full width. */
-function calculateBeatWidth(measures: Measure[], width: number, beatsPerBar: number): number {
-  const missingCount = Math.max(0, MEASURES_PER_SYSTEM - measures.length);
-  const indents = measures.reduce((sum, measure) => sum + getIndent(measure), 0);
-  const beatCount = measures.reduce((sum, measure) => sum + measure.beatCount, 0);
-  return (
-    (width - indents - missingCount * MEASURE_PADDING) / (beatCount + missingCount * beatsPerBar)
-  );
+/** Returns each beat's width before scaling. Beats widen to fit the chord symbol above them. */
+function listBeatWidths({ beatCount, chords }: Measure): number[] {
+  const widths = Array<number>(beatCount).fill(MIN_BEAT_WIDTH);
+  chords.forEach(({ name, beatIndex }, index) => {
+    const endIndex = chords[index + 1]?.beatIndex ?? beatCount;
+    const width = formatChord(name).length * CHARACTER_WIDTH * CHORD_FONT_SIZE + CHORD_GAP;
+    widths.fill(Math.max(MIN_BEAT_WIDTH, width / (endIndex - beatIndex)), beatIndex, endIndex);
+  });
+  return widths;
 }
 
-function drawMeasure(measure: Measure, beatWidth: number, startsSystem: boolean): string {
-  const { number, beatCount, newMetre, isLast } = measure;
-  const getBeatX = (beatIndex: number) => getIndent(measure) + beatIndex * beatWidth;
-  const endX = getBeatX(beatCount);
-  // A chord that is held over is named again on a new line.
-  const chords = measure.chords.filter(
-    ({ isChange, name }) => isChange || (startsSystem && name !== NO_CHORD),
-  );
+/** A last system with fewer measures is not stretched to the full width. */
+function calculateScale(measures: Measure[], width: number, beatsPerBar: number): number {
+  const missingCount = Math.max(0, MEASURES_PER_SYSTEM - measures.length);
+  const fixedWidth = calculateSum(measures.map(getIndent)) + missingCount * MEASURE_PADDING;
+  const missingWidth = missingCount * beatsPerBar * MIN_BEAT_WIDTH;
+  return (width - fixedWidth) / (calculateSum(measures.flatMap(listBeatWidths)) + missingWidth);
+}
 
-  const symbols = chords.map(({ name, beatIndex }, index) => {
-    const text = formatSymbol(name);
-    const next = chords[index + 1];
-    const width = (next ? getBeatX(next.beatIndex) : endX + MEASURE_PADDING) - getBeatX(beatIndex);
-    const size = Math.min(CHORD_FONT_SIZE, width / (text.length * CHARACTER_WIDTH));
-    return `<text class="chord" x="${getBeatX(beatIndex) - 1}" y="-13" font-size="${size}">${text}</text>`;
-  });
-  const slashes = Array.from(
-    { length: beatCount },
-    (_, index) => `M${getBeatX(index)} ${3 * STAFF_SPACE}h3.5l10 ${-2 * STAFF_SPACE}h-3.5z`,
+/** beatXs has the position of each beat, and then that of the bar line. */
+function drawMeasure(measure: Measure, x: number, beatXs: number[], fontSize: number): string {
+  const { number, newMetre, chords, isLast } = measure;
+  const endX = beatXs.at(-1)!;
+  const symbols = chords.map(
+    ({ name, beatIndex }) =>
+      `<text class="chord" x="${beatXs[beatIndex]}" y="-13" font-size="${fontSize}">${formatChord(name)}</text>`,
   );
+  const slashes = beatXs
+    .slice(0, -1)
+    .map((beatX) => `M${beatX} ${3 * STAFF_SPACE}h3.5l10 ${-2 * STAFF_SPACE}h-3.5z`);
   return [
-    number > 0 ? `<text class="number" y="-4">${number}</text>` : '',
-    newMetre ? `<text class="metre" x="12" y="15.5">${newMetre}</text>` : '',
-    newMetre ? '<text class="metre" x="12" y="31.5">4</text>' : '',
+    number > 0 ? `<text class="number" x="${x}" y="-4">${number}</text>` : '',
+    newMetre ? `<text class="metre" x="${x + 12}" y="15.5">${newMetre}</text>` : '',
+    newMetre ? `<text class="metre" x="${x + 12}" y="31.5">4</text>` : '',
     ...symbols,
     `<path d="${slashes.join('')}"/>`,
     `<path class="line" d="M${isLast ? endX - 7 : endX} 0v${STAFF_HEIGHT}"/>`,

@@ -1,4 +1,4 @@
-import { formatSymbol, parseChord } from '../chords/chordNames';
+import { formatChord, parseChord } from '../chords/chordNames';
 import { drawDiagram } from '../chords/diagrams';
 import { type DiagramStyle, SVG_FONT_FAMILY } from '../chords/diagramStyle';
 import { drawSystem } from './drawSystem';
@@ -26,7 +26,7 @@ header { text-align: center; }
 h1 { margin: 0; font-size: 24pt; overflow-wrap: anywhere; }
 p { margin: 2mm 0 5mm; font-size: 11pt; }
 .diagrams { margin-bottom: 2mm; text-align: center; }
-figure { display: inline-block; width: 12.5%; margin: 0 0 2mm; break-inside: avoid; }
+figure { display: inline-block; width: 13%; margin: 0 0.6% 2mm; break-inside: avoid; }
 figcaption { font-size: 11pt; font-weight: 700; }
 svg { display: block; width: 100%; }
 .system { break-inside: avoid; overflow: visible; }
@@ -51,7 +51,7 @@ export function createLeadSheet(score: Score, { subtitle, languageTag }: LeadShe
   const names = new Set(chart.bars.flatMap((bar) => bar.chords.map(({ name }) => name)));
   const diagrams = [...names].map((name) => {
     const chord = parseChord(name);
-    const caption = `<figcaption>${formatSymbol(name)}</figcaption>`;
+    const caption = `<figcaption>${formatChord(name)}</figcaption>`;
     return chord ? `<figure>${caption}${drawDiagram(chord, instrument, style)}</figure>` : '';
   });
   const heading = [createElement('h1', title), createElement('p', subtitle)];

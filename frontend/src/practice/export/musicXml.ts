@@ -1,7 +1,7 @@
 import { Note } from 'tonal';
 
 import { DEFAULT_KEY } from '../chords/chart';
-import { parseChord, parseKey } from '../chords/chordNames';
+import { formatChord, parseChord, parseKey } from '../chords/chordNames';
 import { listSystems, type Measure, type Score } from './score';
 import { createElement, serializeElement, type XmlElement } from './xml';
 
@@ -9,8 +9,8 @@ const PROLOG = `<?xml version="1.0" encoding="UTF-8" standalone="no"?>
 <!DOCTYPE score-partwise PUBLIC "-//Recordare//DTD MusicXML 4.0 Partwise//EN" "http://www.musicxml.org/dtds/partwise.dtd">`;
 
 /** Slashes sit on middleLine. */
-const TREBLE_CLEF = { sign: 'G', line: 2, middleLine: { step: 'B', octave: 4 } };
-const BASS_CLEF = { sign: 'F', line: 4, middleLine: { step: 'D', octave: 3 } };
+const TREBLE_CLEF = { sign: 'G', line: 2, middleLine: { step: 'B', octave: 4, fifthsFromF: 6 } };
+const BASS_CLEF = { sign: 'F', line: 4, middleLine: { step: 'D', octave: 3, fifthsFromF: 3 } };
 
 const PARTS = {
   guitar: { sound: 'pluck.guitar', midiProgram: 26, clef: TREBLE_CLEF },
@@ -126,12 +126,16 @@ function createDirection(content: XmlElement, sound: XmlElement | null): XmlElem
   return createElement('direction', children, { placement: 'above' });
 }
 
-/** The pitch only positions the slash, so the note is silent. */
-function createSlash({ instrument }: Score): XmlElement {
-  const { step, octave } = PARTS[instrument].clef.middleLine;
-  const position = [createElement('display-step', step), createElement('display-octave', octave)];
+/** The pitch only positions the slash. It is silent, and follows the key to need no accidental. */
+function createSlash({ chart, instrument }: Score): XmlElement {
+  const { step, octave, fifthsFromF } = PARTS[instrument].clef.middleLine;
+  const alter = Math.ceil((parseKey(chart.key ?? DEFAULT_KEY).fifths - fifthsFromF) / 7);
   const children = [
-    createElement('unpitched', position),
+    createElement('pitch', [
+      createElement('step', step),
+      alter !== 0 && createElement('alter', alter),
+      createElement('octave', octave),
+    ]),
     createElement('duration', 1),
     createElement('voice', 1),
     createElement('type', 'quarter'),
@@ -143,13 +147,8 @@ function createSlash({ instrument }: Score): XmlElement {
 
 function createHarmony(name: string): XmlElement {
   const chord = parseChord(name);
-  if (!chord) {
-    // The schema requires a root, which the empty text hides.
-    return createElement('harmony', [
-      createElement('root', [createElement('root-step', 'C', { text: '' })]),
-      createElement('kind', 'none', { text: 'N.C.' }),
-    ]);
-  }
+  // MuseScore 3 prints the placeholder root of a harmony of kind "none", so this is plain text.
+  if (!chord) return createDirection(createElement('words', formatChord(name)), null);
   const { kind, addedDegree } = HARMONIES[chord.symbol]!;
   return createElement('harmony', [
     createChordNote('root', chord.root),

@@ -6,6 +6,7 @@ const BARS_PER_PAGE = 4;
 const MAX_LOOP_PAGE_COUNT = 2.1;
 /** Over half a bar of a four-bar page, so that a loop handle can snap to the next bar line. */
 const MARGIN_FRACTION = 0.16;
+const MIN_MARGIN_SEC = 1.5;
 // For the parts of a track that have no bars.
 const PAGE_DURATION_SEC = 8;
 const SKIP_DURATION_SEC = 5;
@@ -35,7 +36,7 @@ export function findPage({ bars }: Chart, loop: TimeRange | null, positionSec: n
 }
 
 export function addMargins({ startSec, endSec }: TimeRange): TimeRange {
-  const marginSec = Math.max(1.5, MARGIN_FRACTION * (endSec - startSec));
+  const marginSec = Math.max(MIN_MARGIN_SEC, MARGIN_FRACTION * (endSec - startSec));
   return { startSec: startSec - marginSec, endSec: endSec + marginSec };
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { PracticeFiles } from '../../services/practice';
-import { correctionsSchema, NO_CORRECTIONS } from '../chords/corrections';
+import { correctionsSchema, NO_CORRECTIONS, timeRangeSchema } from '../chords/corrections';
 import { INSTRUMENTS } from '../chords/diagrams';
 import { STEM_NAMES, type StemName } from '../library/track';
 import type { Levels } from './AudioGraph';
@@ -21,7 +21,7 @@ const settingsSchema = z.object({
   mix: z.record(z.enum(STEM_NAMES), stemMixSchema),
   speedPercent: z.number().min(MIN_SPEED_PERCENT).max(MAX_SPEED_PERCENT),
   /** Kept while isLooping is false, so that the loop can be switched back on. */
-  loopRange: z.object({ startSec: z.number(), endSec: z.number() }).nullable(),
+  loopRange: timeRangeSchema.nullable(),
   isLooping: z.boolean(),
   isMetronomeOn: z.boolean(),
   metronomeVolume: volumeSchema,

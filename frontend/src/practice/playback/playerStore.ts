@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isInRange } from '../chords/bars';
-import { type ResumePoint, type Track } from '../library/track';
+import { isInRange, type TimeRange } from '../chords/bars';
+import { type ResumePoint, type StemName, type Track } from '../library/track';
 import { createLoopAt, getLoopBarNumbers } from './loop';
+import { findSkipTarget } from './navigation';
 import {
   createConfiguration,
   createPlan,
@@ -14,6 +15,7 @@ import {
   loadPlayerSettings,
   type PlayerSettings,
   savePlayerSettings,
+  type StemMix,
 } from './playerSettings';
 import { Transport, type TransportServices } from './Transport';
 
@@ -27,7 +29,11 @@ export interface PlayerState extends PlayerConfiguration {
   pausePlayback(): void;
   /** Seeking out of the loop switches it off. */
   seekTo(positionSec: number): void;
+  /** Wraps around within the loop. */
+  skipBar(direction: 1 | -1): void;
   toggleLoop(): void;
+  setLoop(loopRange: TimeRange): void;
+  updateStem(stem: StemName, changes: Partial<StemMix>): void;
   updateSettings(changes: Partial<PlayerSettings>): void;
   /** Takes in the results of an analysis that finishes while the player is open. */
   updateTrack(track: Track): void;
@@ -131,6 +137,12 @@ export function createPlayerStore(
         requestSave();
       },
 
+      skipBar(direction) {
+        const { chart, loop, positionSec, seekTo } = get();
+        const targetSec = findSkipTarget(chart, positionSec, direction);
+        seekTo(loop && !isInRange(loop, targetSec) ? loop.startSec : targetSec);
+      },
+
       toggleLoop() {
         const { settings, chart, positionSec, updateSettings } = get();
         const { isLooping, loopRange } = settings;
@@ -139,6 +151,13 @@ export function createPlayerStore(
           isLooping: !isLooping,
           loopRange: keepsRange ? loopRange : createLoopAt(chart, positionSec),
         });
+      },
+
+      setLoop: (loopRange) => get().updateSettings({ loopRange, isLooping: true }),
+
+      updateStem(stem, changes) {
+        const { mix } = get().settings;
+        get().updateSettings({ mix: { ...mix, [stem]: { ...mix[stem], ...changes } } });
       },
 
       updateSettings(changes) {

@@ -5,6 +5,7 @@ import { PitchDetector } from 'pitchy';
 const SEARCH_SAMPLE_RATE = 12_000;
 const SEARCH_LENGTH = 1024;
 const MIN_FREQUENCY_HZ = 28;
+const HIGH_FREQUENCY_HZ = 600;
 const MAX_FREQUENCY_HZ = 2200;
 const MIN_CLARITY = 0.88;
 /** RMS, about -66 dBFS. */
@@ -12,6 +13,9 @@ const MIN_VOLUME = 0.0005;
 /** Refinement measures whole periods over about this lag, which divides its error by their count. */
 const REFINEMENT_LAG_SEC = 0.01;
 const MAX_REFINEMENT_STEPS = 8;
+const ATTACK_AMPLITUDE_RATIO = 1.5;
+const DECAYED_AMPLITUDE_RATIO = 0.3;
+const HARMONIC_TOLERANCE = 0.05;
 
 /** Takes consecutive buffers of any length, and returns the current frequency in Hz or null. */
 export type PitchTracker = (samples: Float32Array, sampleRate: number) => number | null;
@@ -19,6 +23,7 @@ export type PitchTracker = (samples: Float32Array, sampleRate: number) => number
 export function createPitchTracker(): PitchTracker {
   const detector = PitchDetector.forFloat32Array(SEARCH_LENGTH);
   detector.minVolumeAbsolute = MIN_VOLUME;
+  const filterDecay = createDecayFilter();
   let recent = new Float32Array(0);
 
   return (samples, sampleRate) => {
@@ -28,18 +33,54 @@ export function createPitchTracker(): PitchTracker {
     recent.set(recent.subarray(added.length));
     recent.set(added, recent.length - added.length);
 
-    const [roughHz, clarity] = detector.findPitch(
-      decimateSamples(recent, factor),
-      sampleRate / factor,
-    );
-    if (!(clarity >= MIN_CLARITY && roughHz >= MIN_FREQUENCY_HZ && roughHz <= MAX_FREQUENCY_HZ)) {
-      return null;
-    }
-    const period = refineLag(recent, sampleRate / roughHz);
-    const periodCount = Math.ceil(REFINEMENT_LAG_SEC * roughHz);
-    const lag = periodCount === 1 ? period : refineLag(recent, periodCount * period);
-    return (periodCount * sampleRate) / lag;
+    const decimated = decimateSamples(recent, factor);
+    const [roughHz, clarity] = detector.findPitch(decimated, sampleRate / factor);
+    const isPitched =
+      clarity >= MIN_CLARITY && roughHz >= MIN_FREQUENCY_HZ && roughHz <= MAX_FREQUENCY_HZ;
+    const frequencyHz = isPitched ? refineFrequency(recent, sampleRate, roughHz) : null;
+    return filterDecay(frequencyHz, Math.max(...decimated));
   };
+}
+
+/**
+ * As a note dies away, an overtone or a sympathetic string can outlast it. The filter drops such a
+ * frequency until the amplitude rises again.
+ */
+function createDecayFilter(): (frequencyHz: number | null, amplitude: number) => number | null {
+  let noteHz = 0;
+  let peakAmplitude = 0;
+  let previousAmplitude = 0;
+
+  return (frequencyHz, amplitude) => {
+    const isAttack = amplitude > ATTACK_AMPLITUDE_RATIO * previousAmplitude;
+    peakAmplitude = isAttack ? amplitude : Math.max(peakAmplitude, amplitude);
+    previousAmplitude = amplitude;
+    if (frequencyHz === null) return null;
+
+    const ratio = Math.max(frequencyHz / noteHz, noteHz / frequencyHz);
+    const isHarmonic = ratio > 1.5 && Math.abs(ratio - Math.round(ratio)) < HARMONIC_TOLERANCE;
+    if (isHarmonic && amplitude < DECAYED_AMPLITUDE_RATIO * peakAmplitude) return null;
+    noteHz = frequencyHz;
+    return frequencyHz;
+  };
+}
+
+function refineFrequency(samples: Float32Array, sampleRate: number, roughHz: number): number {
+  const estimatedHz = correctSubharmonic(samples, sampleRate, roughHz);
+  const period = refineLag(samples, sampleRate / estimatedHz);
+  const periodCount = Math.ceil(REFINEMENT_LAG_SEC * estimatedHz);
+  const lag = periodCount === 1 ? period : refineLag(samples, periodCount * period);
+  return (periodCount * sampleRate) / lag;
+}
+
+/** A high note's period can fall between two decimated samples, so the search finds a multiple. */
+function correctSubharmonic(samples: Float32Array, sampleRate: number, roughHz: number): number {
+  const measureAt = (lag: number) => measureDifference(samples, Math.round(lag), SEARCH_LENGTH);
+  const candidatesHz = [4, 3, 2]
+    .map((multiple) => multiple * roughHz)
+    .filter((frequencyHz) => frequencyHz > HIGH_FREQUENCY_HZ && frequencyHz <= MAX_FREQUENCY_HZ);
+  const repeatsAt = (lag: number) => measureAt(lag) < (1 - MIN_CLARITY) * measureAt(0.4 * lag);
+  return candidatesHz.find((frequencyHz) => repeatsAt(sampleRate / frequencyHz)) ?? roughHz;
 }
 
 /** Averages each group of factor samples, and removes the microphone's constant offset. */

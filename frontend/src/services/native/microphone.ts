@@ -3,8 +3,11 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { Microphone } from '../player';
+
+const KEEP_AWAKE_TAG = 'microphone';
 
 export const microphone: Microphone = {
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
@@ -25,9 +28,11 @@ export const microphone: Microphone = {
       subscription.remove();
       stream.stop();
       stream.release();
+      void deactivateKeepAwake(KEEP_AWAKE_TAG);
     }
 
     try {
+      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
       await stream.start();
     } catch (error) {
       stopCapture();

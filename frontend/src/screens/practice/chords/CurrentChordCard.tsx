@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Chip from '../../../components/Chip';
+import Column from '../../../components/Column';
+import Row from '../../../components/Row';
+import { colors, LARGE_FONT_SCALE, spacing } from '../../../constants/theme';
+import { findUpcomingChords } from '../../../practice/chords/chart';
+import { formatChord, listChordNotes, parseChord } from '../../../practice/chords/chordNames';
+import { INSTRUMENTS } from '../../../practice/chords/diagrams';
+import { usePlayer, usePlayerSetting } from '../../../store/playerStore';
+import { joinDetails } from '../../../utils/text';
+import ChordDiagram from './ChordDiagram';
+
+const INSTRUMENT_ICONS = {
+  guitar: 'guitar-acoustic',
+  piano: 'piano',
+  bass: 'music-clef-bass',
+} as const;
+const ONE_LINE = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: LARGE_FONT_SCALE,
+};
+/** A longer name needs a smaller font to leave room for its notes. */
+const MAX_DISPLAY_NAME_LENGTH = 5;
+
+export default function CurrentChordCard() {
+  const { t } = useTranslation();
+  const [instrument, setInstrument] = usePlayerSetting('instrument');
+  const { currentName, nextName, beatCount } = usePlayer(({ chart, loop, positionSec }) =>
+    findUpcomingChords(chart, loop, positionSec),
+  );
+  const chord = parseChord(currentName);
+  const nextCaption = beatCount
+    ? t('player.chords.nextInBeats', { count: beatCount })
+    : t('player.chords.next');
+
+  return (
+    <Card padding={spacing.compact} gap={spacing.small}>
+      <Row role="radiogroup" gap={6} wraps>
+        {INSTRUMENTS.map((name) => (
+          <View key={name} style={styles.instrument}>
+            <Chip
+              role="radio"
+              icon={INSTRUMENT_ICONS[name]}
+              label={t(`player.instruments.${name}`)}
+              isSelected={name === instrument}
+              onPress={() => setInstrument(name)}
+            />
+          </View>
+        ))}
+      </Row>
+      <Row align="stretch" gap={spacing.tiny}>
+        <Column style={styles.current}>
+          <Row justify="center" style={styles.heading}>
+            <AppText
+              variant={currentName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+              color="accent"
+              {...ONE_LINE}
+            >
+              {formatChord(currentName)}
+            </AppText>
+            <AppText
+              variant="label"
+              color="contentSecondary"
+              {...ONE_LINE}
+              numberOfLines={2}
+              style={styles.notes}
+            >
+              {chord
+                ? joinDetails(...listChordNotes(chord).map(formatChord))
+                : t('player.chords.none')}
+            </AppText>
+          </Row>
+          <ChordDiagram name={currentName} instrument={instrument} variant="current" />
+        </Column>
+        <Column align="center" style={styles.next}>
+          <AppText variant="label" color="contentSecondary" isTabular {...ONE_LINE}>
+            {nextName ? nextCaption : chord && t('player.chords.last')}
+          </AppText>
+          {nextName && (
+            <>
+              <AppText variant="title" {...ONE_LINE}>
+                {formatChord(nextName)}
+              </AppText>
+              <ChordDiagram name={nextName} instrument={instrument} variant="next" />
+            </>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  instrument: { flexGrow: 1 },
+  current: { width: '59%' },
+  heading: { height: 44 },
+  notes: { flexShrink: 100 },
+  next: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingLeft: spacing.small,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.outlineSubtle,
+  },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import AppText from '../../../components/AppText';
+import BottomSheet from '../../../components/BottomSheet';
+import Chip from '../../../components/Chip';
+import ListRow from '../../../components/ListRow';
+import Row from '../../../components/Row';
+import Stepper from '../../../components/Stepper';
+import { MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from '../../../practice/playback/playerSettings';
+import { usePlayer, usePlayerSetting } from '../../../store/playerStore';
+import { formatSpeed } from '../player/labels';
+import ValueSlider from '../player/ValueSlider';
+
+const PRESET_PERCENTS = [50, 75, 100, 125, 150];
+
+export default function SpeedSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const bpm = usePlayer(({ chart }) => chart.bpm);
+  const [speedPercent, setSpeedPercent] = usePlayerSetting('speedPercent');
+  const title = t('player.speed.title');
+
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <ListRow
+        icon="speedometer-outline"
+        title={bpm ? t('library.bpm', { bpm: Math.round((bpm * speedPercent) / 100) }) : title}
+        trailing={
+          <Stepper
+            value={speedPercent}
+            valueLabel={formatSpeed(speedPercent)}
+            min={MIN_SPEED_PERCENT}
+            max={MAX_SPEED_PERCENT}
+            onChange={setSpeedPercent}
+          />
+        }
+      />
+      <ValueSlider
+        label={title}
+        value={speedPercent}
+        minimumValue={MIN_SPEED_PERCENT}
+        maximumValue={MAX_SPEED_PERCENT}
+        step={5}
+        onValueChange={setSpeedPercent}
+      />
+      <Row role="radiogroup" gap={4} justify="space-between" wraps>
+        {PRESET_PERCENTS.map((percent) => (
+          <Chip
+            key={percent}
+            role="radio"
+            label={formatSpeed(percent)}
+            isSelected={percent === speedPercent}
+            onPress={() => setSpeedPercent(percent)}
+          />
+        ))}
+      </Row>
+      <AppText variant="caption" color="contentSecondary">
+        {t('player.speed.note')}
+      </AppText>
+    </BottomSheet>
+  );
+}
