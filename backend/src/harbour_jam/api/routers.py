@@ -13,6 +13,7 @@ from harbour_jam.notifications.router import router as notifications_router
 from harbour_jam.payments.router import router as payments_router
 from harbour_jam.payouts.router import router as payouts_router
 from harbour_jam.reviews.router import router as reviews_router
+from harbour_jam.ticketing.router import router as ticketing_router
 
 ROUTERS = (
     accounts_router,
@@ -30,4 +31,5 @@ ROUTERS = (
     payouts_router,
     reviews_router,
     safety_router,
+    ticketing_router,
 )

@@ -22,6 +22,7 @@ import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
 import slots, { slotsErrors } from './slots';
 import terms from './terms';
+import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
 
 export default {
@@ -48,6 +49,7 @@ export default {
   safety,
   slots,
   terms,
+  tickets,
   tuner,
   errors: {
     ...authErrors,
@@ -62,5 +64,6 @@ export default {
     ...paymentErrors,
     ...safetyErrors,
     ...slotsErrors,
+    ...ticketsErrors,
   } satisfies Record<ErrorCode, string>,
 };

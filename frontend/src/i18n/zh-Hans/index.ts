@@ -23,6 +23,7 @@ import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
 import slots, { slotsErrors } from './slots';
 import terms from './terms';
+import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
 
 export default {
@@ -49,6 +50,7 @@ export default {
   safety,
   slots,
   terms,
+  tickets,
   tuner,
   errors: {
     ...authErrors,
@@ -63,5 +65,6 @@ export default {
     ...paymentErrors,
     ...safetyErrors,
     ...slotsErrors,
+    ...ticketsErrors,
   },
 } satisfies Translation<typeof en>;

@@ -896,6 +896,59 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=True),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "cancelled", name="eventstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_events_positive_duration")),
+        sa.ForeignKeyConstraint(
+            ["image_id"], ["media_images.id"], name=op.f("fk_events_image_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_events_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["offerings.id"], name=op.f("fk_events_room_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["venue_id"], ["providers.id"], name=op.f("fk_events_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_events_reservation_id")),
+    )
+    op.create_index(op.f("ix_events_image_id"), "events", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_remind_at"),
+        "events",
+        ["remind_at"],
+        unique=False,
+        postgresql_where=sa.text("remind_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_events_room_id"), "events", ["room_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_status_starts_at"), "events", ["status", "starts_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_events_venue_id_starts_at"), "events", ["venue_id", "starts_at"], unique=False
+    )
+    op.create_table(
         "gateway_operations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -970,6 +1023,19 @@ def upgrade() -> None:
     op.create_index(op.f("ix_holds_client_id"), "holds", ["client_id"], unique=False)
     op.create_index(op.f("ix_holds_expires_at"), "holds", ["expires_at"], unique=False)
     op.create_table(
+        "entry_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column("quota", sa.Integer(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_entry_types_event_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_types")),
+    )
+    op.create_index(op.f("ix_entry_types_event_id"), "entry_types", ["event_id"], unique=False)
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
@@ -1002,6 +1068,43 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_payment_id"), "ledger_entries", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held",
+                "released",
+                "confirmed",
+                "refunded",
+                name="orderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["buyer_id"], ["users.id"], name=op.f("fk_orders_buyer_id")),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_orders_event_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_orders_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_orders_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_orders_event_id_status"), "orders", ["event_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_expires_at"),
+        "orders",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'held'"),
     )
     op.create_table(
         "problem_reports",
@@ -1099,15 +1202,82 @@ def upgrade() -> None:
         ["provider_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "order_items",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_type_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entry_type_id"], ["entry_types.id"], name=op.f("fk_order_items_entry_type_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
+        sa.PrimaryKeyConstraint("order_id", "entry_type_id", name=op.f("pk_order_items")),
+    )
+    op.create_index(
+        op.f("ix_order_items_entry_type_id"), "order_items", ["entry_type_id"], unique=False
+    )
+    op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_type_id", sa.Uuid(), nullable=False),
+        sa.Column("holder_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "valid",
+                "transferred",
+                "used",
+                "refunded",
+                name="ticketstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("scan_id", sa.Uuid(), nullable=True),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entry_type_id"], ["entry_types.id"], name=op.f("fk_tickets_entry_type_id")
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_tickets_event_id")),
+        sa.ForeignKeyConstraint(["holder_id"], ["users.id"], name=op.f("fk_tickets_holder_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_tickets_order_id")),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_tickets_recipient_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint("code", name=op.f("uq_tickets_code")),
+    )
+    op.create_index(op.f("ix_tickets_entry_type_id"), "tickets", ["entry_type_id"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_event_id_status_entry_type_id"),
+        "tickets",
+        ["event_id", "status", "entry_type_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tickets_holder_id"), "tickets", ["holder_id"], unique=False)
+    op.create_index(op.f("ix_tickets_order_id"), "tickets", ["order_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("tickets")
+    op.drop_table("order_items")
     op.drop_table("reviews")
     op.drop_table("reschedules")
     op.drop_table("problem_reports")
+    op.drop_table("orders")
     op.drop_table("ledger_entries")
+    op.drop_table("entry_types")
     op.drop_table("holds")
     op.drop_table("gateway_operations")
+    op.drop_table("events")
     op.drop_table("bookings")
     op.drop_table("blackouts")
     op.drop_table("availability_rules")
