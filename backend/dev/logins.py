@@ -1,5 +1,7 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
+from harbour_jam.admin.rendering import redirect_to_page
+from harbour_jam.admin.security import start_admin_session
 from harbour_jam.auth.schemas import SessionResponse
 from harbour_jam.auth.sessions import issue_token
 from harbour_jam.core.dependencies import AppSettings, SessionFactory
@@ -21,3 +23,14 @@ def create_test_session(
             raise NotFoundError(entity_name="user", entity_id=handle)
         token = issue_token(session, email=user.email, token_secret=settings.token_secret, now=now)
         return SessionResponse(token=token, account=user)
+
+
+@router.get("/dev/admin")
+def open_admin_pages(
+    session_factory: SessionFactory, settings: AppSettings, now: RequestTime
+) -> Response:
+    """Sign this browser in as the demo admin without a code."""
+    response = redirect_to_page("")
+    with session_factory.begin() as session:
+        start_admin_session(session, response, settings, email="mandylau@example.com", now=now)
+    return response

@@ -9,8 +9,10 @@ from harbour_jam.adapters.redis_realtime import RedisRealtime
 from harbour_jam.api.factory import create_api
 from harbour_jam.auth.sessions import issue_token
 from harbour_jam.gateways.commit_events import bind_realtime
+from harbour_jam.users.models import UserRole
 from harbour_jam.worker.schedule import JOB_INTERVALS
 from tests.fakes.clock import FakeClock
+from tests.support.admin import AdminBrowser
 from tests.support.database import delete_all_rows
 from tests.support.factory import Factory
 from tests.support.gateways import create_fake_gateways
@@ -96,6 +98,16 @@ def user(factory):
 @pytest.fixture
 def client(create_client, user):
     return create_client(user)
+
+
+@pytest.fixture
+def admin(factory):
+    return factory.create_user(role=UserRole.ADMIN)
+
+
+@pytest.fixture
+def admin_browser(api, admin):
+    return AdminBrowser(api).start_session(admin)
 
 
 @pytest.fixture

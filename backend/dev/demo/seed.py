@@ -3,10 +3,13 @@ from sqlalchemy.orm import Session, sessionmaker
 from dev.demo.booking_outcomes import seed_booking_outcomes, seed_pending_changes
 from dev.demo.bookings import seed_upcoming_bookings
 from dev.demo.business import seed_calendars, seed_payouts
+from dev.demo.flags import seed_flags
 from dev.demo.history import seed_booking_history
+from dev.demo.inboxes import seed_inbox_states
 from dev.demo.providers import seed_providers
 from dev.demo.threads import seed_threads
 from dev.demo.users import seed_clients
+from dev.demo.verifications import seed_verifications
 from harbour_jam.gateways.container import Gateways
 
 SEED_STEPS = (
@@ -19,6 +22,9 @@ SEED_STEPS = (
     seed_calendars,
     seed_payouts,
     seed_threads,
+    seed_verifications,
+    seed_flags,
+    seed_inbox_states,
 )
 
 

@@ -1,1 +1,1 @@
-"""The caller's own account."""
+"""Operations on a whole account: the caller's profile and billing, suspension and deletion."""

@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.cors import CORSMiddleware
 
+from harbour_jam.admin.factory import create_admin_app
 from harbour_jam.api.errors import ErrorResponse, add_error_handlers
 from harbour_jam.api.request_logging import RequestLoggingMiddleware
 from harbour_jam.api.routers import ROUTERS
@@ -40,6 +41,7 @@ def create_api(settings: Settings, gateways: Gateways) -> FastAPI:
     api.state.gateways = gateways
     api.state.session_factory = create_session_factory(settings.database_url)
     bind_realtime(api.state.session_factory, gateways.realtime)
+    api.mount("/admin", create_admin_app(api.state))
     api.mount("/socket.io", SocketServer(api).asgi_app)
     add_error_handlers(api)
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)

@@ -1,3 +1,4 @@
+from harbour_jam.accounts.billing_router import router as billing_router
 from harbour_jam.accounts.router import router as accounts_router
 from harbour_jam.api.configuration import router as configuration_router
 from harbour_jam.api.health import router as health_router
@@ -14,11 +15,13 @@ from harbour_jam.payments.router import router as payments_router
 from harbour_jam.payouts.router import router as payouts_router
 from harbour_jam.reviews.router import router as reviews_router
 from harbour_jam.ticketing.router import router as ticketing_router
+from harbour_jam.verification.router import router as verification_router
 
 ROUTERS = (
     accounts_router,
     auth_router,
     availability_router,
+    billing_router,
     bookings_router,
     business_router,
     chat_router,
@@ -32,4 +35,5 @@ ROUTERS = (
     reviews_router,
     safety_router,
     ticketing_router,
+    verification_router,
 )

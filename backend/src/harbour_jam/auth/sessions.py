@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
@@ -44,12 +44,19 @@ class Caller:
         return self.user
 
 
-def issue_token(session: Session, *, email: str, token_secret: SecretStr, now: datetime) -> str:
+def issue_token(
+    session: Session,
+    *,
+    email: str,
+    token_secret: SecretStr,
+    now: datetime,
+    lifetime: timedelta = SESSION_LIFETIME,
+) -> str:
     """Start a session for an e-mail address whose ownership has been proven."""
     auth_session = AuthSession(
         auth_id=_resolve_auth_id(session, email=email),
         email=email,
-        expires_at=now + SESSION_LIFETIME,
+        expires_at=now + lifetime,
     )
     session.add(auth_session)
     session.flush()

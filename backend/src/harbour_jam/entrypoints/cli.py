@@ -5,11 +5,15 @@ from pathlib import Path
 import typer
 from pydantic import BaseModel, ValidationError
 
+from harbour_jam.accounts.roles import grant_admin_role
 from harbour_jam.adapters.onnx_moderator import OnnxModerator
+from harbour_jam.adapters.system_clock import get_system_time
 from harbour_jam.api.factory import create_routed_app
+from harbour_jam.core.database import create_session_factory
 from harbour_jam.core.settings import DatabaseSettings
 from harbour_jam.migrations.runner import upgrade_database
 from harbour_jam.moderation.pipeline import screen_text
+from harbour_jam.users.service import find_user_by_email
 
 cli = typer.Typer(help="Harbour Jam server commands.", add_completion=False)
 
@@ -22,6 +26,17 @@ class TextLine(BaseModel):
 def migrate_database() -> None:
     """Apply all pending migrations to DATABASE_URL."""
     upgrade_database(DatabaseSettings().database_url)
+
+
+@cli.command()
+def grant_admin(email: str) -> None:
+    """Give the admin role to the existing account of EMAIL."""
+    with create_session_factory(DatabaseSettings().database_url).begin() as session:
+        user = find_user_by_email(session, email=email.strip().lower())
+        if user is None:
+            sys.exit(f"no account has email={email}; create it in the app first")
+        grant_admin_role(session, user, now=get_system_time())
+    typer.echo(f"@{user.handle} is an admin")
 
 
 @cli.command()

@@ -1,10 +1,12 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.core.database import acquire_advisory_lock
+from harbour_jam.core.pagination import PageRequest
 from harbour_jam.moderation.models import Flag, FlagReason, FlagSeverity, FlagState, FlagTarget
 
 SEVERITY_BY_REASON = {
@@ -31,7 +33,7 @@ def open_flag(
     note: str = "",
 ) -> Flag:
     """Open a flag, or return the open one with the same target, reason and reporter."""
-    acquire_advisory_lock(session, key=f"flag:{target_id}")
+    lock_target(session, target_id=target_id)
     identity = {
         "target_type": target_type,
         "target_id": target_id,
@@ -51,3 +53,30 @@ def open_flag(
     session.add(flag)
     session.flush()
     return flag
+
+
+def lock_target(session: Session, *, target_id: UUID) -> None:
+    """Serialise the opening and resolving of the flags on target_id."""
+    acquire_advisory_lock(session, key=f"flag:{target_id}")
+
+
+def list_target_flags(
+    session: Session, *, target_id: UUID, subject_user_id: UUID
+) -> Sequence[Flag]:
+    """Return the open flags. A review and its reply share target_id but not subject_user_id."""
+    return session.scalars(
+        select(Flag).filter_by(
+            target_id=target_id, subject_user_id=subject_user_id, state=FlagState.OPEN
+        )
+    ).all()
+
+
+def list_open_flags(session: Session, *, page: PageRequest) -> Sequence[Flag]:
+    return session.scalars(
+        select(Flag)
+        .filter_by(state=FlagState.OPEN)
+        .options(joinedload(Flag.subject_user, innerjoin=True))
+        .order_by(Flag.severity.desc(), Flag.created_at, Flag.id)
+        .offset(page.offset)
+        .limit(page.fetch_limit)
+    ).all()

@@ -15,7 +15,7 @@ def list_notifications(
     return session.scalars(
         select(Notification)
         .where(Notification.user_id == user_id)
-        .order_by(Notification.sequence_number.desc())
+        .order_by(Notification.created_at.desc(), Notification.sequence_number.desc())
         .offset(page.offset)
         .limit(page.fetch_limit)
     ).all()

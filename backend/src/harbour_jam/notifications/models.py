@@ -13,7 +13,7 @@ from harbour_jam.users.models import User
 class Notification(Entity):
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "sequence_number"),
+        Index(None, "user_id", "created_at"),
         Index(None, "user_id", postgresql_where=text("NOT is_read")),
         Index(None, "email_due_at", postgresql_where=text("email_due_at IS NOT NULL")),
     )

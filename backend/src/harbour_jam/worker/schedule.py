@@ -12,6 +12,7 @@ from harbour_jam.notifications.jobs import send_notification_emails
 from harbour_jam.payments.jobs import settle_due_payments
 from harbour_jam.payouts.jobs import create_weekly_payouts
 from harbour_jam.ticketing.jobs import release_expired_orders, send_event_reminders
+from harbour_jam.verification.jobs import delete_expired_documents
 
 Job = Callable[[sessionmaker[Session], Gateways, datetime], None]
 
@@ -20,6 +21,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     apply_booking_deadlines: timedelta(minutes=1),
     create_weekly_payouts: timedelta(hours=1),
     delete_expired_credentials: timedelta(minutes=10),
+    delete_expired_documents: timedelta(minutes=10),
     delete_unattached_images: timedelta(hours=1),
     screen_pending_images: timedelta(seconds=5),
     retry_pending_messages: timedelta(seconds=5),

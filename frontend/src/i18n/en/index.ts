@@ -11,7 +11,7 @@ import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
 import form from './form';
 import library from './library';
-import me from './me';
+import me, { meErrors } from './me';
 import media, { mediaErrors } from './media';
 import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
@@ -24,6 +24,7 @@ import slots, { slotsErrors } from './slots';
 import terms from './terms';
 import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
+import verification, { verificationErrors } from './verification';
 
 export default {
   auth,
@@ -51,6 +52,7 @@ export default {
   terms,
   tickets,
   tuner,
+  verification,
   errors: {
     ...authErrors,
     ...bookingsErrors,
@@ -59,11 +61,13 @@ export default {
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,
+    ...meErrors,
     ...mediaErrors,
     ...offeringsErrors,
     ...paymentErrors,
     ...safetyErrors,
     ...slotsErrors,
     ...ticketsErrors,
+    ...verificationErrors,
   } satisfies Record<ErrorCode, string>,
 };

@@ -1,3 +1,7 @@
+export const meErrors = {
+  deletion_blocked: 'Something is still open on your account. Settle it first.',
+};
+
 export default {
   editProfile: 'Edit profile',
   profileSaved: 'Profile saved',

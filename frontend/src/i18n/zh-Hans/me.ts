@@ -1,6 +1,10 @@
 import type * as english from '../en/me';
 import type { Translation } from '../types';
 
+export const meErrors = {
+  deletion_blocked: '你的账号还有未完成的事项，请先处理。',
+} satisfies Translation<typeof english.meErrors>;
+
 export default {
   editProfile: '编辑资料',
   profileSaved: '资料已保存',

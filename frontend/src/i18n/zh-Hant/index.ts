@@ -12,7 +12,7 @@ import discover from './discover';
 import earnings, { earningsErrors } from './earnings';
 import form from './form';
 import library from './library';
-import me from './me';
+import me, { meErrors } from './me';
 import media, { mediaErrors } from './media';
 import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
@@ -25,6 +25,7 @@ import slots, { slotsErrors } from './slots';
 import terms from './terms';
 import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
+import verification, { verificationErrors } from './verification';
 
 export default {
   auth,
@@ -52,6 +53,7 @@ export default {
   terms,
   tickets,
   tuner,
+  verification,
   errors: {
     ...authErrors,
     ...bookingsErrors,
@@ -60,11 +62,13 @@ export default {
     ...checkoutErrors,
     ...commonErrors,
     ...earningsErrors,
+    ...meErrors,
     ...mediaErrors,
     ...offeringsErrors,
     ...paymentErrors,
     ...safetyErrors,
     ...slotsErrors,
     ...ticketsErrors,
+    ...verificationErrors,
   },
 } satisfies Translation<typeof en>;

@@ -1,6 +1,10 @@
 import type * as english from '../en/me';
 import type { Translation } from '../types';
 
+export const meErrors = {
+  deletion_blocked: '你的帳戶仍有未完成的事項，請先處理。',
+} satisfies Translation<typeof english.meErrors>;
+
 export default {
   editProfile: '編輯個人資料',
   profileSaved: '已儲存個人資料',

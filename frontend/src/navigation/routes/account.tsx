@@ -1,10 +1,15 @@
+import CardsScreen from '../../screens/me/CardsScreen';
+import DeleteAccountScreen from '../../screens/me/DeleteAccountScreen';
 import EditAccountScreen from '../../screens/me/EditAccountScreen';
+import PaymentHistoryScreen from '../../screens/me/PaymentHistoryScreen';
 import NotificationSettingsScreen from '../../screens/notifications/NotificationSettingsScreen';
 import NotificationsScreen from '../../screens/notifications/NotificationsScreen';
+import VerificationScreen from '../../screens/verification/VerificationScreen';
 import RootStack from '../RootStack';
 
 export type AccountRoutes = {
   Cards: undefined;
+  DeleteAccount: undefined;
   EditAccount: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
@@ -14,8 +19,12 @@ export type AccountRoutes = {
 
 export const accountScreens = (
   <>
+    <RootStack.Screen name="Cards" component={CardsScreen} />
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <RootStack.Screen name="EditAccount" component={EditAccountScreen} />
     <RootStack.Screen name="Notifications" component={NotificationsScreen} />
     <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+    <RootStack.Screen name="PaymentHistory" component={PaymentHistoryScreen} />
+    <RootStack.Screen name="Verification" component={VerificationScreen} />
   </>
 );

@@ -20,6 +20,7 @@ import { useSignOutMutation } from '../../queries/auth';
 import { selectLocale, useLocale } from '../../store/localeStore';
 import { useIsSignedIn, useSessionStore } from '../../store/sessionStore';
 import ProviderEntryCard from '../provider/ProviderEntryCard';
+import VerificationRow from '../verification/VerificationRow';
 import AccountHeader from './AccountHeader';
 
 export default function MeScreen() {
@@ -37,6 +38,7 @@ export default function MeScreen() {
       <ScrollContent>
         {isSignedIn ? <AccountHeader /> : <AccountRequiredView isCompact />}
         {isSignedIn && <ProviderEntryCard />}
+        {isSignedIn && <VerificationRow />}
         {isSignedIn && (
           <MenuSection title={t('me.paymentsSection')}>
             <ListRow
@@ -94,6 +96,14 @@ export default function MeScreen() {
               disabled={signOutMutation.isPending}
               onPress={signOutMutation.mutate}
             />
+            {isSignedIn && (
+              <ListRow
+                icon="trash-outline"
+                color="statusError"
+                title={t('me.deletion.title')}
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
+            )}
           </ListGroup>
         )}
         <AppText variant="label" color="contentTertiary" align="center">

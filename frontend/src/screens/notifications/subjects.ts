@@ -7,6 +7,8 @@ import { bookingKeys } from '../../queries/bookings';
 import { businessKeys } from '../../queries/business';
 import { chatKeys } from '../../queries/chatCache';
 import { paymentKeys } from '../../queries/payments';
+import { providerKeys } from '../../queries/providers';
+import { verificationKeys } from '../../queries/verification';
 import type { NotificationSubject } from '../../services/push';
 
 /** The queries that a notification about each subject makes stale. */
@@ -17,7 +19,7 @@ export const QUERY_KEYS_BY_SUBJECT: Record<SubjectType, QueryKey[]> = {
   event: [paymentKeys.all],
   thread: [chatKeys.all],
   earnings: [businessKeys.all],
-  verification: [businessKeys.all],
+  verification: [verificationKeys.all, businessKeys.all, providerKeys.all],
   account: [accountKeys.all],
 };
 
@@ -31,6 +33,8 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
       navigation.navigate('Thread', { userId: subjectId });
     } else if (subjectType === 'earnings') {
       navigation.navigate('Earnings');
+    } else if (subjectType === 'verification') {
+      navigation.navigate('Verification');
     } else {
       navigation.navigate('Home', { screen: 'Me' }, { pop: true });
     }

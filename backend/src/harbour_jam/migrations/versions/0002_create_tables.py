@@ -77,6 +77,60 @@ def upgrade() -> None:
         sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "document_viewed",
+                "verification_approved",
+                "verification_rejected",
+                "flag_dismissed",
+                "message_released",
+                "content_removed",
+                "user_suspended",
+                "user_reinstated",
+                "report_upheld",
+                "report_dismissed",
+                "payouts_exported",
+                "payout_paid",
+                "payout_failed",
+                "admin_granted",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_hkd", sa.Integer(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["admin_id"], ["users.id"], name=op.f("fk_audit_entries_admin_id")),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"], ["users.id"], name=op.f("fk_audit_entries_subject_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_action_created_at"),
+        "audit_entries",
+        ["action", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_subject_user_id_created_at"),
+        "audit_entries",
+        ["subject_user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "flags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -300,9 +354,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_read"),
     )
     op.create_index(
-        op.f("ix_notifications_user_id_sequence_number"),
+        op.f("ix_notifications_user_id_created_at"),
         "notifications",
-        ["user_id", "sequence_number"],
+        ["user_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -735,6 +789,78 @@ def upgrade() -> None:
         op.f("ix_thread_members_user_id_last_at"),
         "thread_members",
         ["user_id", "last_at"],
+        unique=False,
+    )
+    op.create_table(
+        "verification_submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "document_type",
+            sa.Enum(
+                "identity_card",
+                "passport",
+                "business_registration",
+                name="documenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("document_key", sa.Text(), nullable=True),
+        sa.Column("delete_document_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "replaced",
+                name="submissionstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum(
+                "unreadable",
+                "name_mismatch",
+                "expired",
+                "wrong_document",
+                "not_genuine",
+                name="rejectionreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("rejection_note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_verification_submissions_provider_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_submissions")),
+    )
+    op.create_index(
+        op.f("ix_verification_submissions_delete_document_at"),
+        "verification_submissions",
+        ["delete_document_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_verification_submissions_provider_id"),
+        "verification_submissions",
+        ["provider_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_verification_submissions_state_sequence_number"),
+        "verification_submissions",
+        ["state", "sequence_number"],
         unique=False,
     )
     op.create_table(
@@ -1281,6 +1407,7 @@ def downgrade() -> None:
     op.drop_table("bookings")
     op.drop_table("blackouts")
     op.drop_table("availability_rules")
+    op.drop_table("verification_submissions")
     op.drop_table("thread_members")
     op.drop_table("payouts")
     op.drop_table("payout_accounts")
@@ -1297,6 +1424,7 @@ def downgrade() -> None:
     op.drop_table("notification_preferences")
     op.drop_table("media_images")
     op.drop_table("flags")
+    op.drop_table("audit_entries")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("auth_sessions")

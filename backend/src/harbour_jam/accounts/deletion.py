@@ -1,0 +1,103 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, or_, update
+from sqlalchemy.orm import Session
+
+from harbour_jam.accounts.errors import DeletionBlockedError
+from harbour_jam.accounts.schemas import BlockerKind, DeletionBlocker
+from harbour_jam.audit.models import AuditEntry
+from harbour_jam.auth.models import AuthSession, SignInCode
+from harbour_jam.bookings.erasure import erase_user_bookings
+from harbour_jam.bookings.models import Booking
+from harbour_jam.bookings.queries import list_open_bookings
+from harbour_jam.business.erasure import erase_provider_data
+from harbour_jam.chat.administration import erase_user_messages
+from harbour_jam.gateways.storage import FileStorage
+from harbour_jam.media.deletion import erase_user_images
+from harbour_jam.moderation.models import Flag, FlagState
+from harbour_jam.notifications.inbox import erase_user_notifications
+from harbour_jam.payments.models import Payment, SavedCard
+from harbour_jam.payments.service import erase_payment_methods
+from harbour_jam.payouts.balances import calculate_unpaid_earnings_hkd
+from harbour_jam.providers.service import find_user_provider
+from harbour_jam.reviews.models import Review
+from harbour_jam.reviews.service import erase_user_reviews
+from harbour_jam.users.blocks import erase_user_blocks
+from harbour_jam.users.models import User, UserRole, UserStatus
+from harbour_jam.verification.submissions import erase_user_submissions
+
+# Other users see both in every locale. 匿名 is the same in both Chinese scripts.
+ERASED_NAME = "Anonymous 匿名"
+ERASED_TITLE = "—"
+
+
+def list_deletion_blockers(session: Session, *, user_id: UUID) -> list[DeletionBlocker]:
+    bookings = list_open_bookings(session, user_id=user_id)
+    client_booking_count = sum(booking.client_id == user_id for booking in bookings)
+    quantities = {
+        BlockerKind.CLIENT_BOOKINGS: client_booking_count,
+        BlockerKind.PROVIDER_BOOKINGS: len(bookings) - client_booking_count,
+        BlockerKind.EARNINGS: calculate_unpaid_earnings_hkd(session, user_id=user_id),
+    }
+    return [
+        DeletionBlocker(kind=kind, quantity=quantity)
+        for kind, quantity in quantities.items()
+        if quantity
+    ]
+
+
+def delete_user(session: Session, storage: FileStorage, *, user_id: UUID, now: datetime) -> None:
+    """Erase everything personal and revoke every token. Financial rows stay, anonymised."""
+    user = session.get_one(User, user_id, with_for_update={"key_share": True})
+    if blockers := list_deletion_blockers(session, user_id=user_id):
+        raise DeletionBlockedError(blocker_kinds=[blocker.kind for blocker in blockers])
+    erase_user_bookings(session, user_id=user_id, now=now)
+    erase_user_reviews(session, user_id=user_id)
+    erase_payment_methods(session, payer_id=user_id)
+    session.execute(delete(SavedCard).filter_by(user_id=user_id))
+    erase_provider_data(session, user_id=user_id)
+    _anonymize_sales(session, user_id=user_id)
+    erase_user_messages(session, user_id=user_id)
+    erase_user_blocks(session, user_id=user_id)
+    erase_user_notifications(session, user_id=user_id)
+    _anonymize_moderation_records(session, user_id=user_id, now=now)
+    _erase_identity(session, user)
+    erase_user_submissions(session, storage, user_id=user_id)
+    erase_user_images(session, storage, user_id=user_id)
+
+
+def _anonymize_sales(session: Session, *, user_id: UUID) -> None:
+    """Erase the titles and reviews in clients' records, which can contain the provider's name."""
+    if provider := find_user_provider(session, user_id=user_id):
+        provider.name = ERASED_NAME
+        session.execute(
+            update(Booking).filter_by(provider_id=provider.id).values(title=ERASED_TITLE)
+        )
+        session.execute(update(Payment).filter_by(payee_id=user_id).values(title=ERASED_TITLE))
+        session.execute(update(Review).filter_by(provider_id=provider.id).values(text=""))
+
+
+def _anonymize_moderation_records(session: Session, *, user_id: UUID, now: datetime) -> None:
+    session.execute(
+        update(Flag)
+        .where(or_(Flag.subject_user_id == user_id, Flag.reporter_id == user_id))
+        .values(note="")
+    )
+    session.execute(
+        update(Flag)
+        .filter_by(subject_user_id=user_id, state=FlagState.OPEN)
+        .values(state=FlagState.RESOLVED, resolved_at=now)
+    )
+    session.execute(update(AuditEntry).filter_by(subject_user_id=user_id).values(note=""))
+
+
+def _erase_identity(session: Session, user: User) -> None:
+    session.execute(delete(AuthSession).filter_by(email=user.email))
+    session.execute(delete(SignInCode).filter_by(email=user.email))
+    # The colon makes the value invalid as an address and as a handle, so nobody can enter it.
+    user.email = user.handle = f"deleted:{user.id}"
+    user.auth_id = uuid4()
+    user.display_name = ERASED_NAME
+    user.role = UserRole.CLIENT
+    user.status = UserStatus.DELETED

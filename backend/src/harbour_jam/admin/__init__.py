@@ -1,0 +1,1 @@
+"""The moderators' web pages, rendered on the server and mounted at /admin."""

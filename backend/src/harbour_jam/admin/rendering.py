@@ -1,0 +1,81 @@
+import secrets
+from collections.abc import Mapping
+from datetime import datetime
+from functools import partial
+from http import HTTPStatus
+from urllib.parse import urlencode
+
+from babel.dates import format_timedelta
+from fastapi import Request
+from fastapi.responses import HTMLResponse, RedirectResponse
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from harbour_jam.admin.security import CSRF_COOKIE, build_csrf_token, set_admin_cookie
+from harbour_jam.admin.texts import has_text, translate_text
+from harbour_jam.core.formatting import format_date_time, format_price
+from harbour_jam.core.hong_kong_time import HONG_KONG_TIMEZONE, get_local_date
+from harbour_jam.core.locale import Locale
+
+LOCALE_COOKIE = "admin_locale"
+LOCALE_NAMES = {Locale.EN: "English", Locale.ZH_HANT: "繁體", Locale.ZH_HANS: "简体"}
+
+_templates = Environment(
+    loader=PackageLoader("harbour_jam.admin"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+_templates.filters |= {
+    "price": format_price,
+    "local_date": get_local_date,
+    "timestamp": lambda value: f"{value.astimezone(HONG_KONG_TIMEZONE):%Y-%m-%d %H:%M:%S}",
+}
+
+
+def render_template(
+    request: Request,
+    template_name: str,
+    context: Mapping[str, object],
+    *,
+    default_locale: Locale = Locale.EN,
+    status_code: int = HTTPStatus.OK,
+) -> HTMLResponse:
+    settings = request.app.state.settings
+    chosen_locale = request.query_params.get("locale") or request.cookies.get(LOCALE_COOKIE)
+    locale = Locale(chosen_locale) if chosen_locale in LOCALE_NAMES else default_locale
+    csrf_nonce = request.cookies.get(CSRF_COOKIE) or secrets.token_urlsafe()
+    notice_key = f"notices.{request.query_params.get('notice')}"
+    html = _templates.get_template(template_name).render(
+        t=partial(translate_text, locale),
+        locale=locale,
+        locale_names=LOCALE_NAMES,
+        notice_key=notice_key if has_text(notice_key) else None,
+        csrf_token=build_csrf_token(request, settings, nonce=csrf_nonce),
+        build_query=partial(_build_query, request),
+        format_time=partial(format_date_time, locale=locale),
+        format_age=partial(_format_age, locale, request.app.state.gateways.get_current_time()),
+        **context,
+    )
+    response = HTMLResponse(html, status_code)
+    set_admin_cookie(response, settings, name=CSRF_COOKIE, value=csrf_nonce)
+    if chosen_locale:
+        set_admin_cookie(response, settings, name=LOCALE_COOKIE, value=locale)
+    return response
+
+
+def redirect_to_page(page_name: str, **parameters: object) -> RedirectResponse:
+    query = f"?{urlencode(parameters)}" if parameters else ""
+    return RedirectResponse(f"/admin/{page_name}{query}", HTTPStatus.SEE_OTHER)
+
+
+def _build_query(request: Request, /, **changes: object) -> str:
+    """Return the request's query string with changes applied. None removes a parameter."""
+    parameters = {**request.query_params, "notice": None, "locale": None, **changes}
+    return "?" + urlencode({name: value for name, value in parameters.items() if value is not None})
+
+
+def _format_age(locale: Locale, now: datetime, timestamp: datetime) -> str:
+    return format_timedelta(
+        timestamp - now, granularity="minute", add_direction=True, locale=locale.replace("-", "_")
+    )

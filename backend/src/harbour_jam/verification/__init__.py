@@ -1,0 +1,1 @@
+"""Identity documents, and the decisions that set the verified badge."""

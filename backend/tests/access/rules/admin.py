@@ -1,0 +1,25 @@
+from tests.access.rule_types import Audience, Rule
+
+RULES = {
+    "GET /admin/": Rule(Audience.ANYONE),
+    "GET /admin/sign-in": Rule(Audience.ANYONE),
+    "POST /admin/sign-in": Rule(Audience.ANYONE),
+    "POST /admin/sign-in/code": Rule(Audience.ANYONE),
+    "POST /admin/sign-out": Rule(Audience.SESSION),
+    "GET /admin/verifications": Rule(Audience.ADMIN),
+    "GET /admin/verifications/{submission_id}/document": Rule(Audience.ADMIN),
+    "POST /admin/verifications/{submission_id}": Rule(Audience.ADMIN),
+    "GET /admin/flags": Rule(Audience.ADMIN),
+    "GET /admin/flags/{flag_id}/images/{image_id}": Rule(Audience.ADMIN),
+    "POST /admin/flags/{flag_id}": Rule(Audience.ADMIN),
+    "GET /admin/users": Rule(Audience.ADMIN),
+    "POST /admin/users/{user_id}/suspend": Rule(Audience.ADMIN),
+    "POST /admin/users/{user_id}/reinstate": Rule(Audience.ADMIN),
+    "GET /admin/reports": Rule(Audience.ADMIN),
+    "POST /admin/reports/{report_id}": Rule(Audience.ADMIN),
+    "GET /admin/payouts": Rule(Audience.ADMIN),
+    "GET /admin/payouts/export": Rule(Audience.ADMIN),
+    "POST /admin/payouts/{payout_id}/paid": Rule(Audience.ADMIN),
+    "POST /admin/payouts/{payout_id}/failed": Rule(Audience.ADMIN),
+    "GET /admin/audit": Rule(Audience.ADMIN),
+}
