@@ -15,6 +15,7 @@ from harbour_jam.discovery.responses import build_provider_card
 from harbour_jam.discovery.schemas import SearchQuery, SearchResponse
 from harbour_jam.providers.models import Offering, Provider
 
+FIRST_BATCH_SIZE = 28
 MAX_BATCH_SIZE = 1000
 # Most providers are free within the first horizon, so few need a longer one.
 NEXT_START_HORIZONS = (timedelta(days=1), timedelta(days=8), timedelta(days=60))
@@ -90,9 +91,8 @@ def _find_free_matches(
     unchecked_ids = session.scalars(select_provider_ids(query)).all()
     page_end = query.offset + query.limit
     free_matches: list[Match] = []
-    # Calendars are checked only until the next page is known to exist. Each provider who is not
-    # free is replaced by two more candidates.
-    batch_size = page_end + 1
+    # Calendars are checked in growing batches, and only until the next page is known to exist.
+    batch_size = FIRST_BATCH_SIZE
     while unchecked_ids and len(free_matches) <= page_end:
         batch_ids, unchecked_ids = unchecked_ids[:batch_size], unchecked_ids[batch_size:]
         matches = _load_matches(session, query=query, provider_ids=batch_ids)
@@ -104,9 +104,8 @@ def _find_free_matches(
             viewer_id=viewer_id,
             now=now,
         )
-        free_batch = [match for match in matches if match.next_starts]
-        free_matches += free_batch
-        batch_size = min(2 * (batch_size - len(free_batch)), MAX_BATCH_SIZE)
+        free_matches += [match for match in matches if match.next_starts]
+        batch_size = min(2 * batch_size, MAX_BATCH_SIZE)
     return MatchPage(
         matches=free_matches[query.offset : page_end],
         total_count=len(free_matches),
