@@ -118,7 +118,7 @@ function NoticeCard({ reason, children }: { reason: string; children: ReactNode 
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'flex-end',
-    width: 290,
+    width: 318,
     maxWidth: '100%',
     paddingHorizontal: 14,
     paddingTop: 10,
