@@ -13,6 +13,18 @@ def test_threads_are_listed_by_latest_message(student, teacher, create_teacher, 
     assert [thread["lastMessage"]["text"] for thread in threads] == ["Third", "Second"]
 
 
+def test_thread_with_only_a_discarded_message_takes_no_position_in_a_page(
+    student, teacher, create_teacher, clock
+):
+    student.send_text(teacher, "Hello")
+    clock.advance_time(minutes=1)
+    student.client.delete(f"/messages/{student.send_text(create_teacher(), 'block')['id']}")
+
+    page = student.client.get("/threads", params={"limit": 1}).json()
+
+    assert [thread["lastMessage"]["text"] for thread in page["items"]] == ["Hello"]
+
+
 def test_provider_is_listed_under_its_profile_name(student, teacher):
     student.send_text(teacher, "Hello")
 

@@ -11,7 +11,7 @@ from harbour_jam.chat.delivery import deliver_message
 from harbour_jam.chat.events import emit_message
 from harbour_jam.chat.models import Message, MessageKind, MessageState
 from harbour_jam.chat.permissions import can_exchange_messages
-from harbour_jam.chat.threads import lock_message_thread
+from harbour_jam.chat.threads import hide_undelivered_message, lock_message_thread
 from harbour_jam.gateways.storage import FileStorage
 from harbour_jam.media.deletion import delete_image
 from harbour_jam.media.models import ImageState
@@ -80,7 +80,7 @@ def remove_message(session: Session, storage: FileStorage, *, message_id: UUID) 
     if message.state is MessageState.SENT:
         emit_message(session, message)
     else:
-        message.is_discarded = True
+        hide_undelivered_message(session, message)
     if image_id:
         delete_image(session, storage, image_id=image_id)
 

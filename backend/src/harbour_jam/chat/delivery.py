@@ -1,5 +1,6 @@
 """Turns pending messages into delivered or blocked ones. The caller holds the thread's lock."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import bindparam, func, literal, select
@@ -37,14 +38,27 @@ _PREVIOUS_TEXTS_QUERY = (
         Message.state == MessageState.SENT,
     )
     .order_by(Message.sequence)
+    # A new message is then inserted once, with its verdict, instead of inserted and updated.
+    .execution_options(autoflush=False)
 )
 
 
-def screen_pending_messages(
-    session: Session, moderator: Moderator, *, thread: Thread, now: datetime
+def list_pending_messages(session: Session, thread: Thread) -> Sequence[Message]:
+    if thread.screening_failure_count == 0:
+        return []
+    return session.scalars(_PENDING_MESSAGES_QUERY, {"thread_id": thread.id}).all()
+
+
+def screen_messages(
+    session: Session,
+    moderator: Moderator,
+    *,
+    thread: Thread,
+    messages: Sequence[Message],
+    now: datetime,
 ) -> None:
-    """Screen the thread's pending messages in order, up to the first that gets no verdict."""
-    for message in session.scalars(_PENDING_MESSAGES_QUERY, {"thread_id": thread.id}).all():
+    """Screen all pending messages of thread in order, up to the first that gets no verdict."""
+    for message in messages:
         try:
             reason = _find_block_reason(session, moderator, thread=thread, message=message)
         except ModeratorUnavailableError:
@@ -68,6 +82,7 @@ def deliver_message(session: Session, *, thread: Thread, message: Message, now: 
     recipient = thread.members[message.recipient_id]
     recipient.last_at = now
     recipient.unread_count += 1
+    session.flush()
     emit_message(session, message)
 
 
@@ -94,6 +109,7 @@ def _block_message(
     move_message_to_end(thread, message, now=now)
     message.state = MessageState.BLOCKED
     message.reason = reason
+    session.flush()
     emit_message(session, message)
     if reason in policy.IMMEDIATE_FLAG_REASONS:
         open_flag(

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
-from harbour_jam.chat.delivery import screen_pending_messages
+from harbour_jam.chat.delivery import list_pending_messages, screen_messages
 from harbour_jam.chat.models import Thread, ThreadMember
 from harbour_jam.chat.permissions import can_exchange_messages
 from harbour_jam.chat.threads import lock_thread
@@ -24,7 +24,10 @@ def retry_pending_messages(
             thread = lock_thread(session, user_id=user_id, peer_id=peer_id)
             assert thread is not None
             if can_exchange_messages(session, user_id=user_id, peer_id=peer_id):
-                screen_pending_messages(session, gateways.moderator, thread=thread, now=now)
+                messages = list_pending_messages(session, thread)
+                screen_messages(
+                    session, gateways.moderator, thread=thread, messages=messages, now=now
+                )
             else:
                 # The messages stay pending until the thread accepts another one.
                 thread.retry_at = None

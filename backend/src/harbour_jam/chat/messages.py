@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from harbour_jam.auth.rate_limits import enforce_send_limit
 from harbour_jam.chat import threads
-from harbour_jam.chat.delivery import screen_pending_messages
+from harbour_jam.chat.delivery import list_pending_messages, screen_messages
 from harbour_jam.chat.models import Message, MessageKind, MessageState
 from harbour_jam.chat.permissions import require_send_permission
 from harbour_jam.chat.policy import MESSAGE_LIMIT
@@ -60,9 +60,11 @@ def send_message(
     )
     if request.image_id:
         message.image = attach_chat_image(session, owner_id=sender_id, image_id=request.image_id)
+    pending_messages = [*list_pending_messages(session, thread), message]
     threads.move_message_to_end(thread, message, now=now)
     session.add(message)
-    screen_pending_messages(session, moderator, thread=thread, now=now)
+    screen_messages(session, moderator, thread=thread, messages=pending_messages, now=now)
+    session.flush()
     return message
 
 
@@ -70,7 +72,7 @@ def discard_message(session: Session, *, message_id: UUID, sender_id: UUID, now:
     message = _lock_blocked_message(session, message_id=message_id, sender_id=sender_id)
     if message.image_id and not message.is_discarded:
         detach_images(session, image_ids=[message.image_id], now=now)
-    message.is_discarded = True
+    threads.hide_undelivered_message(session, message)
 
 
 def request_review(

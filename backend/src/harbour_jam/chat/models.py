@@ -18,6 +18,7 @@ class Thread(Entity):
 
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     last_sequence: Mapped[int] = mapped_column(default=0)
+    # Zero only while no message is pending.
     screening_failure_count: Mapped[int] = mapped_column(default=0)
     # Set while the oldest pending message waits for the moderator.
     retry_at: Mapped[datetime | None] = mapped_column(index=True)
@@ -37,7 +38,7 @@ class ThreadMember(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     peer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id"), index=True)
-    # None until the user has sent or received a message, so a blocked one reveals no thread.
+    # The time of the newest message that the user can see. None hides the thread.
     last_at: Mapped[datetime | None]
     read_sequence: Mapped[int] = mapped_column(default=0)
     unread_count: Mapped[int] = mapped_column(default=0)

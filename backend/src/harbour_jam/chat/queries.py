@@ -1,15 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, true
+from sqlalchemy import any_, bindparam, func, select, true
 from sqlalchemy.orm import Session, aliased, contains_eager, joinedload, selectinload
 
 from harbour_jam.bookings.models import OPEN_STATUSES, Booking
 from harbour_jam.bookings.responses import build_booking_summary
-from harbour_jam.chat.models import Message, MessageState, ThreadMember
+from harbour_jam.chat.models import Message, ThreadMember
 from harbour_jam.chat.permissions import is_contact
 from harbour_jam.chat.responses import build_message_response, build_peer
 from harbour_jam.chat.schemas import MessagePage, Peer, ThreadResponse, ThreadSummary
+from harbour_jam.chat.threads import IS_VISIBLE_TO_MEMBER
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.core.pagination import Page, PageRequest
 from harbour_jam.providers.models import Provider
@@ -18,26 +19,35 @@ from harbour_jam.users.models import User, UserBlock, UserStatus
 
 MESSAGE_PAGE_SIZE = 30
 
-_IS_VISIBLE_TO_MEMBER = (Message.thread_id == ThreadMember.thread_id) & (
-    (Message.state == MessageState.SENT)
-    | ((Message.sender_id == ThreadMember.user_id) & ~Message.is_discarded)
-)
 # Joined laterally, this reads only the end of each thread from the index.
 _NEWEST_MESSAGES = aliased(
     Message,
     select(Message)
-    .where(_IS_VISIBLE_TO_MEMBER, Message.sequence < bindparam("before_sequence", 2**31 - 1))
+    .where(IS_VISIBLE_TO_MEMBER, Message.sequence < bindparam("before_sequence", 2**31 - 1))
     .order_by(Message.sequence.desc())
     .limit(bindparam("message_count"))
     .lateral(),
 )
 _PEER_QUERY = select(User, Provider).outerjoin_from(User, Provider, Provider.user_id == User.id)
+_THREAD_ORDER = (ThreadMember.last_at.desc(), ThreadMember.peer_id)
+# Selected before the joins, which a cached generic plan would otherwise run for every thread.
+_PAGE_PEER_IDS = (
+    select(ThreadMember.peer_id)
+    .where(ThreadMember.user_id == bindparam("user_id"), ThreadMember.last_at.is_not(None))
+    .order_by(*_THREAD_ORDER)
+    .offset(bindparam("offset"))
+    .limit(bindparam("limit"))
+    .scalar_subquery()
+)
 _THREADS_QUERY = (
     _PEER_QUERY.add_columns(ThreadMember.unread_count, _NEWEST_MESSAGES)
     .join(ThreadMember, ThreadMember.peer_id == User.id)
     .join(_NEWEST_MESSAGES, true())
-    .where(ThreadMember.user_id == bindparam("user_id"), ThreadMember.last_at.is_not(None))
-    .order_by(ThreadMember.last_at.desc(), ThreadMember.peer_id)
+    .where(
+        ThreadMember.user_id == bindparam("user_id"),
+        ThreadMember.peer_id == any_(func.array(_PAGE_PEER_IDS)),
+    )
+    .order_by(*_THREAD_ORDER)
     .options(selectinload(_NEWEST_MESSAGES.image))
 )
 _MESSAGES_QUERY = (
@@ -48,6 +58,9 @@ _MESSAGES_QUERY = (
     )
     .order_by(_NEWEST_MESSAGES.sequence.desc())
     .options(selectinload(_NEWEST_MESSAGES.image))
+)
+_UNREAD_COUNT_QUERY = select(func.sum(ThreadMember.unread_count)).where(
+    ThreadMember.user_id == bindparam("user_id")
 )
 _NEXT_BOOKING_QUERY = (
     select(Booking)
@@ -68,8 +81,8 @@ _NEXT_BOOKING_QUERY = (
 
 def list_threads(session: Session, *, user_id: UUID, page: PageRequest) -> Page[ThreadSummary]:
     rows = session.execute(
-        _THREADS_QUERY.offset(page.offset).limit(page.fetch_limit),
-        {"user_id": user_id, "message_count": 1},
+        _THREADS_QUERY,
+        {"user_id": user_id, "offset": page.offset, "limit": page.fetch_limit, "message_count": 1},
     )
     return page.build_page(
         [
@@ -85,8 +98,7 @@ def list_threads(session: Session, *, user_id: UUID, page: PageRequest) -> Page[
 
 
 def count_unread_messages(session: Session, *, user_id: UUID) -> int:
-    query = select(func.sum(ThreadMember.unread_count)).where(ThreadMember.user_id == user_id)
-    return session.scalar(query) or 0
+    return session.scalar(_UNREAD_COUNT_QUERY, {"user_id": user_id}) or 0
 
 
 def get_thread(session: Session, *, user_id: UUID, peer_id: UUID, now: datetime) -> ThreadResponse:

@@ -12,6 +12,10 @@ from harbour_jam.chat.schemas import ReadReceipt
 from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.gateways.commit_events import emit_after_commit
 
+IS_VISIBLE_TO_MEMBER = (Message.thread_id == ThreadMember.thread_id) & (
+    (Message.state == MessageState.SENT)
+    | ((Message.sender_id == ThreadMember.user_id) & ~Message.is_discarded)
+)
 _THREAD_QUERY = (
     select(Thread)
     .join(Thread.members)
@@ -59,6 +63,18 @@ def move_message_to_end(thread: Thread, message: Message, *, now: datetime) -> N
         message.sequence = thread.last_sequence
     message.posted_at = now
     thread.members[message.sender_id].last_at = now
+
+
+def hide_undelivered_message(session: Session, message: Message) -> None:
+    message.is_discarded = True
+    sender = session.get_one(ThreadMember, (message.sender_id, message.recipient_id))
+    sender.last_at = session.scalar(
+        select(Message.posted_at)
+        .filter_by(thread_id=message.thread_id)
+        .where(IS_VISIBLE_TO_MEMBER, ThreadMember.user_id == message.sender_id)
+        .order_by(Message.sequence.desc())
+        .limit(1)
+    )
 
 
 def mark_thread_read(session: Session, *, reader_id: UUID, peer_id: UUID, sequence: int) -> None:
