@@ -26,9 +26,9 @@ REQUESTED = define_booking_kind(
     tone=NotificationTone.WARNING,
     title=LocalizedText(en="New booking request", zh_hant="新的預約申請", zh_hans="新的预约申请"),
     body=LocalizedText(
-        en="{name} asked for {title}, {starts_at}. Reply by {deadline}.",
-        zh_hant="{name} 申請預約「{title}」，{starts_at}。請於 {deadline} 前回覆。",
-        zh_hans="{name} 申请预约“{title}”，{starts_at}。请在 {deadline} 前回复。",
+        en="{name} asked for {title}, {starts_at}. Reply by {reply_by}.",
+        zh_hant="{name} 申請預約「{title}」，{starts_at}。請於 {reply_by} 前回覆。",
+        zh_hans="{name} 申请预约“{title}”，{starts_at}。请在 {reply_by} 前回复。",
     ),
 )
 CONFIRMED = define_booking_kind(
@@ -106,9 +106,9 @@ RESCHEDULE_REQUESTED = define_booking_kind(
         en="Request to move a booking", zh_hant="新的改期申請", zh_hans="新的改期申请"
     ),
     body=LocalizedText(
-        en="{name} asked to move {title} from {starts_at} to {new_start}. Reply by {deadline}.",
-        zh_hant="{name} 申請將「{title}」由 {starts_at} 改至 {new_start}。請於 {deadline} 前回覆。",
-        zh_hans="{name} 申请把“{title}”从 {starts_at} 改到 {new_start}。请在 {deadline} 前回复。",
+        en="{name} asked to move {title} from {starts_at} to {new_start}. Reply by {reply_by}.",
+        zh_hant="{name} 申請將「{title}」由 {starts_at} 改至 {new_start}。請於 {reply_by} 前回覆。",
+        zh_hans="{name} 申请把“{title}”从 {starts_at} 改到 {new_start}。请在 {reply_by} 前回复。",
     ),
 )
 RESCHEDULE_REFUSED = define_booking_kind(
@@ -159,9 +159,9 @@ RENEWAL_DECLINED = define_booking_kind(
         en="Your booking needs another card", zh_hant="請更換付款方式", zh_hans="请更换支付方式"
     ),
     body=LocalizedText(
-        en="We couldn’t hold {price_hkd} for {title}. Use another card by {deadline} to keep it.",
-        zh_hant="未能為「{title}」預先授權 {price_hkd}。請於 {deadline} 前換卡，以保留預約。",
-        zh_hans="“{title}”的 {price_hkd} 预授权失败。请在 {deadline} 前换卡，以保留预约。",
+        en="We couldn’t hold {price_hkd} for {title}. Use another card by {pay_by} to keep it.",
+        zh_hant="未能為「{title}」預先授權 {price_hkd}。請於 {pay_by} 前換卡，以保留預約。",
+        zh_hans="“{title}”的 {price_hkd} 预授权失败。请在 {pay_by} 前换卡，以保留预约。",
     ),
 )
 CAPTURE_FAILED_FOR_CLIENT = define_booking_kind(

@@ -73,7 +73,8 @@ def _build_values(booking: Booking, *, other_name: str) -> dict[str, TemplateVal
         "title": booking.title,
         "starts_at": booking.starts_at,
         "new_start": (booking.reschedule or booking).starts_at,
-        "deadline": booking.payment_due_at or booking.request_expires_at or "",
+        "reply_by": booking.request_expires_at or "",
+        "pay_by": booking.payment_due_at or "",
         "price_hkd": booking.price_hkd,
         "refund_hkd": booking.price_hkd - get_total_hkd(booking),
     }

@@ -10,18 +10,20 @@ import PaymentErrorNotice from './PaymentErrorNotice';
 interface PaymentBarProps {
   action: ActionButtonProps;
   error: unknown;
+  /** Defaults to pressing action again. */
+  onRetry?: () => void;
   /** Says what action does with the user's money. */
   children: ReactNode;
 }
 
 /** The button of a screen that moves money, with the reason why it failed or is unavailable. */
-export default function PaymentBar({ action, error, children }: PaymentBarProps) {
+export default function PaymentBar({ action, error, onRetry = action.onPress, children }: PaymentBarProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
   return (
     <ActionBar>
-      <PaymentErrorNotice error={error} onRetry={action.onPress} />
+      <PaymentErrorNotice error={error} onRetry={onRetry} />
       {isOnline ? (
         children
       ) : (

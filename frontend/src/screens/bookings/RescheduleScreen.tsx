@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../api/errors';
@@ -55,7 +56,9 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
   const quoteQuery = useRescheduleQuoteQuery(booking.id, picker.slot?.start);
   const quote = quoteQuery.data;
   const paymentChoice = usePaymentChoice();
-  const { mutate, isPending, isSuccess, error } = useRescheduleMutation(booking.id);
+  const { mutate, isPending, isSuccess, error, variables } = useRescheduleMutation(booking.id);
+  const [wasCardDeclined, setWasCardDeclined] = useState(false);
+  const needsPaymentMethod = quote && quote.authorizationHKD > 0 && (quote.needsPaymentMethod || wasCardDeclined);
 
   function sendRequest(request: RescheduleRequest) {
     mutate(request, {
@@ -64,6 +67,9 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
         navigation.goBack();
       },
       onError(requestError) {
+        if (hasErrorCode(requestError, 'payment_declined')) {
+ setWasCardDeclined(true);
+}
         if (
           hasErrorCode(requestError, 'reschedule_price_changed', 'booking_payment_method_required')
         ) {
@@ -73,12 +79,7 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
     });
   }
 
-  function confirmQuote({
-    start,
-    priceHKD,
-    authorizationHKD,
-    needsPaymentMethod,
-  }: RescheduleQuote) {
+  function confirmQuote({ start, priceHKD, authorizationHKD }: RescheduleQuote) {
     if (needsPaymentMethod) {
       paymentChoice.requestPaymentMethod(authorizationHKD, (paymentMethod) =>
         sendRequest({ start, priceHKD, paymentMethod }),
@@ -116,7 +117,7 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
             isCompact
             skeleton={<BlocksSkeleton heights={[156]} isPadded={false} />}
           >
-            {({ needsPaymentMethod, refundTiers }) => (
+            {({ refundTiers }) => (
               <>
                 {needsPaymentMethod && <PaymentMethodPicker choice={paymentChoice} />}
                 <Card>
@@ -132,6 +133,8 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
       </ScrollContent>
       <PaymentBar
         error={paymentChoice.walletError ?? error}
+        // If the move took effect, its slot is no longer listed and has no quote.
+        onRetry={variables && (() => sendRequest(variables))}
         action={{
           label: t(`bookings.reschedule.${quote?.needsApproval ? 'request' : 'confirm'}`),
           disabled: !quote || quoteQuery.isFetching,
