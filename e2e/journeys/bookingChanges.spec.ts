@@ -1,3 +1,4 @@
+import { createReview, listBookings } from '../../frontend/src/api/generated';
 import { openBooking, openNotifiedBooking } from '../support/bookingSteps';
 import { expect, test } from '../support/fixtures';
 
@@ -9,10 +10,10 @@ test.describe('as a client', () => {
     await app.pressButton('Cancel');
     await expect(app.findText(/You pay nothing/)).toBeVisible();
     await app.setTime('2027-01-11T09:00:00+08:00');
-    await app.pressButton('Cancel booking');
+    await app.pressButton('Yes, cancel');
     await expect(app.findText(/you still pay HK\$200/)).toBeVisible();
 
-    await app.pressButton('Cancel booking');
+    await app.pressButton('Yes, cancel');
 
     await expect(app.findText('You cancelled this booking. Refund: HK$200.')).toBeVisible();
   });
@@ -72,6 +73,19 @@ test.describe('as a musician', () => {
     await app.pressButton('Accept');
 
     await expect(app.findText('Confirmed')).toBeVisible();
+  });
+
+  test('a reply appears under its review', async ({ app }) => {
+    const client = await app.createClientFor('jasonwong');
+    const [lesson] = (await listBookings({ client, query: { scope: 'past' } })).data.items;
+    await createReview({ client, body: { bookingId: lesson!.id, stars: 5 } });
+    await openNotifiedBooking(app, /New review/);
+    await app.pressButton('Reply to review');
+    await app.fillField('Your reply', 'See you next week!');
+
+    await app.pressButton('Post reply');
+
+    await expect(app.findText(/Reply from Carmen/)).toBeVisible();
   });
 
   test('a declined card is replaced', async ({ app }) => {

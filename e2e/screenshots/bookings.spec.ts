@@ -25,7 +25,7 @@ test('reschedule and cancel', async ({ app }) => {
   await app.pressControl('radio', '20:00');
   await app.captureScreenshot('booking-reschedule');
   await app.pressButton(t('common.back'));
-  await app.pressButton(t('bookings.cancel.action'));
+  await app.pressButton(t('bookings.cancel.shortAction'));
   await app.captureScreenshot('booking-cancel');
 });
 

@@ -45,7 +45,8 @@ def charge_booking(booking: Booking, *, amount_hkd: int, now: datetime) -> None:
     """Have the client end up paying amount_hkd, whatever has been authorised or captured."""
     booking.renew_authorization_at = None
     booking.capture_at = None
-    if not booking.payment.has_failed:
+    # A failure that has been reported is not reported again.
+    if amount_hkd > booking.payment.retained_hkd and not booking.payment.has_failed:
         booking.check_payment_at = now
     set_target(booking.payment, target_hkd=amount_hkd, now=now)
 

@@ -50,7 +50,8 @@ def reschedule_booking(
         if user_id == booking.client_id and _is_submitted(booking, request.starts_at):
             return
         require_action(booking, BookingAction.RESCHEDULE, user_id=user_id, now=now)
-        if _find_attempt(booking, request.starts_at) is None:
+        attempt = _find_attempt(booking, request.starts_at)
+        if attempt is None:
             quote = quote_reschedule(
                 session, gateway, booking, starts_at=request.starts_at, now=now
             )
@@ -58,25 +59,14 @@ def reschedule_booking(
                 raise PriceChangedError(
                     price_hkd=quote.price_hkd, expected_price_hkd=request.price_hkd
                 )
-            _start_attempt(session, booking, quote=quote, source=source, now=now)
-
-    settle_payment(session_factory, gateway, payment_id=booking.payment_id, now=now)
-
-    with session_factory.begin() as session:
-        # The booking may have been moved or cancelled during the gateway call.
-        booking = lock_booking(session, booking_id=booking_id, viewer_id=user_id, now=now)
-        if _is_submitted(booking, request.starts_at):
-            return
-        attempt = _find_attempt(booking, request.starts_at)
-        if attempt is None:
-            raise ActionNotAllowedError(booking_id=booking_id, action=BookingAction.RESCHEDULE)
-        authorization = attempt.authorization
-        if authorization is None or authorization.state is AuthorizationState.AUTHORIZED:
+            attempt = _start_attempt(session, booking, quote=quote, source=source, now=now)
+        needs_authorization = attempt.authorization is not None
+        if not needs_authorization:
             _submit_attempt(session, booking, attempt, now=now)
-        elif authorization.state is AuthorizationState.DECLINED:
-            discard_reschedule(booking, now=now)
-    if authorization:
-        require_authorized(authorization)
+    if needs_authorization:
+        _authorize_and_submit(
+            session_factory, gateway, booking, starts_at=request.starts_at, now=now
+        )
     settle_payment(session_factory, gateway, payment_id=booking.payment_id, now=now)
 
 
@@ -148,7 +138,7 @@ def _start_attempt(
     quote: RescheduleQuote,
     source: PaymentSource | None,
     now: datetime,
-) -> None:
+) -> Reschedule:
     """Hold the new time and request its authorisation, in place of any earlier attempt."""
     discard_reschedule(booking, now=now)
     session.flush()
@@ -184,6 +174,33 @@ def _start_attempt(
             role=AuthorizationRole.STANDBY,
             now=now,
         )
+    session.flush()
+    return booking.reschedule
+
+
+def _authorize_and_submit(
+    session_factory: sessionmaker[Session],
+    gateway: PaymentGateway,
+    booking: Booking,
+    *,
+    starts_at: datetime,
+    now: datetime,
+) -> None:
+    settle_payment(session_factory, gateway, payment_id=booking.payment_id, now=now)
+    with session_factory.begin() as session:
+        # The booking may have been moved or cancelled during the gateway call.
+        booking = lock_booking(session, booking_id=booking.id, viewer_id=None, now=now)
+        if _is_submitted(booking, starts_at):
+            return
+        attempt = _find_attempt(booking, starts_at)
+        if attempt is None or attempt.authorization is None:
+            raise ActionNotAllowedError(booking_id=booking.id, action=BookingAction.RESCHEDULE)
+        authorization = attempt.authorization
+        if authorization.state is AuthorizationState.AUTHORIZED:
+            _submit_attempt(session, booking, attempt, now=now)
+        elif authorization.state is AuthorizationState.DECLINED:
+            discard_reschedule(booking, now=now)
+    require_authorized(authorization)
 
 
 def _submit_attempt(

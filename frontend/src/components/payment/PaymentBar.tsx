@@ -17,7 +17,12 @@ interface PaymentBarProps {
 }
 
 /** The button of a screen that moves money, with the reason why it failed or is unavailable. */
-export default function PaymentBar({ action, error, onRetry = action.onPress, children }: PaymentBarProps) {
+export default function PaymentBar({
+  action,
+  error,
+  onRetry = action.onPress,
+  children,
+}: PaymentBarProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 

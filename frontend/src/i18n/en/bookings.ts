@@ -77,6 +77,7 @@ export default {
     refund: 'Sending refund',
     review: '14 days to review',
   },
+  stepIfAccepted: 'If accepted',
   stepPending: 'Pending',
   renewalNote: 'We keep your payment method to renew the hold nearer the date.',
   earning: {
@@ -105,7 +106,8 @@ export default {
     confirmDecline: 'Decline request',
   },
   cancel: {
-    action: 'Cancel',
+    action: 'Cancel booking',
+    shortAction: 'Cancel',
     title: 'Cancel this booking?',
     refund: {
       client: 'Your refund',
@@ -119,7 +121,7 @@ export default {
       byProvider: '{{name}} gets a full refund, and you earn nothing from this booking.',
     },
     keep: 'Keep it',
-    confirm: 'Cancel booking',
+    confirm: 'Yes, cancel',
     done: 'Booking cancelled',
   },
   reschedule: {

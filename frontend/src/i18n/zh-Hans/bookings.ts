@@ -78,6 +78,7 @@ export default {
     refund: '正在退款',
     review: '完成后 14 天内可评价',
   },
+  stepIfAccepted: '接受后',
   stepPending: '待处理',
   renewalNote: '我们会保存你的支付方式，以便在临近日期时重新预授权。',
   earning: {
@@ -107,6 +108,7 @@ export default {
   },
   cancel: {
     action: '取消预约',
+    shortAction: '取消预约',
     title: '取消该预约？',
     refund: {
       client: '你将获得退款',

@@ -78,6 +78,7 @@ export default {
     refund: '正在退款',
     review: '完成後 14 日內可評價',
   },
+  stepIfAccepted: '獲接受後',
   stepPending: '待處理',
   renewalNote: '我們會保留你的付款方式，以便在臨近日期時重新授權。',
   earning: {
@@ -107,6 +108,7 @@ export default {
   },
   cancel: {
     action: '取消預約',
+    shortAction: '取消預約',
     title: '取消此預約？',
     refund: {
       client: '你可獲退款',

@@ -17,6 +17,8 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
   const isOnline = useIsOnline();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
   const { id: bookingId, allowedActions, provider, roomId, serviceId } = booking;
+  const isCancelSecondary =
+    allowedActions.includes('reschedule') || allowedActions.includes('replace_payment_method');
 
   const buttonsByPriority: (ActionButtonProps & { action: BookingAction })[] = [
     {
@@ -52,7 +54,7 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
       action: 'cancel',
       variant: 'destructive',
       icon: 'close-circle-outline',
-      label: t('bookings.cancel.action'),
+      label: t(isCancelSecondary ? 'bookings.cancel.shortAction' : 'bookings.cancel.action'),
       onPress: () => setIsCancelSheetOpen(true),
     },
   ];

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BookingResponse } from '../../api/generated';
-import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
+import IconButton from '../../components/IconButton';
 import ProviderName from '../../components/ProviderName';
 import RingAvatar from '../../components/RingAvatar';
 import Row from '../../components/Row';
@@ -21,7 +21,7 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
   const { client, provider, isProviderView } = booking;
 
   return (
-    <Row wraps>
+    <Row>
       {isProviderView ? (
         <Row gap={spacing.compact} style={styles.identity}>
           <RingAvatar name={client.displayName} ringColor="accent" />
@@ -40,15 +40,15 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
             <Column grows>
               <ProviderName provider={provider} variant="bodyStrong" />
               <AppText variant="caption" color="contentSecondary" numberOfLines={1}>
-                {formatCategories({ ...provider, categories: provider.categories.slice(0, 1) })}
+                {formatCategories(provider)}
               </AppText>
             </Column>
           </Row>
         </Touchable>
       )}
-      <ActionButton
-        variant="tonal"
-        isCompact
+      <IconButton
+        backgroundColor="backgroundRaised"
+        size={20}
         icon="chatbubble-outline"
         label={t('chat.message')}
         onPress={() =>
@@ -60,6 +60,5 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
 }
 
 const styles = StyleSheet.create({
-  // The button moves to a line of its own rather than squeeze the name below this width.
-  identity: { flexBasis: 180, flexGrow: 1 },
+  identity: { flex: 1 },
 });

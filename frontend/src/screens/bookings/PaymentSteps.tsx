@@ -10,27 +10,33 @@ import Row from '../../components/Row';
 import { colors, spacing } from '../../constants/theme';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
-import { joinDetails } from '../../utils/text';
 
 interface Step {
   label: string;
-  at: string | null;
+  time: string;
+  amount?: string;
   isDone: boolean;
 }
 
 export default function PaymentSteps({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
-  const { formatPaymentMethod } = useFormatters();
+  const { formatDateTime, formatPaymentMethod } = useFormatters();
+  const hasMixedAmounts = booking.paymentSteps.some((step) => step.amountHKD !== booking.totalHKD);
+  const undatedCaption = t(
+    booking.status === 'requested' ? 'bookings.stepIfAccepted' : 'bookings.stepPending',
+  );
   const steps: Step[] = booking.paymentSteps.map(({ kind, amountHKD, at, isDone }) => ({
-    at,
+    label: t(`bookings.${isDone ? 'step' : 'plannedStep'}.${kind}`),
+    time: at ? formatDateTime(at) : undatedCaption,
+    amount: hasMixedAmounts ? formatPrice(amountHKD) : undefined,
     isDone,
-    label: joinDetails(
-      t(`bookings.${isDone ? 'step' : 'plannedStep'}.${kind}`),
-      amountHKD !== booking.totalHKD && formatPrice(amountHKD),
-    ),
   }));
   if (booking.completeAt && !booking.isProviderView) {
-    steps.push({ label: t('bookings.plannedStep.review'), at: booking.completeAt, isDone: false });
+    steps.push({
+      label: t('bookings.plannedStep.review'),
+      time: formatDateTime(booking.completeAt),
+      isDone: false,
+    });
   }
 
   return (
@@ -58,8 +64,11 @@ export default function PaymentSteps({ booking }: { booking: BookingResponse }) 
 }
 
 function StepRow({ step, isLast }: { step: Step; isLast: boolean }) {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const time = (
+    <AppText variant="caption" color="contentSecondary" isTabular>
+      {step.time}
+    </AppText>
+  );
 
   return (
     <Row accessible align="stretch">
@@ -71,18 +80,20 @@ function StepRow({ step, isLast }: { step: Step; isLast: boolean }) {
         />
         {!isLast && <View style={styles.connector} />}
       </Column>
-      <Row wraps gap={0} justify="space-between" style={[styles.text, !isLast && styles.spaced]}>
-        <AppText color={step.isDone ? 'contentPrimary' : 'contentSecondary'}>{step.label}</AppText>
-        <AppText variant="caption" color="contentSecondary" isTabular>
-          {step.at ? formatDateTime(step.at) : t('bookings.stepPending')}
-        </AppText>
-      </Row>
+      <Column grows style={!isLast && styles.spaced}>
+        <Row wraps justify="space-between">
+          <AppText color={step.isDone ? 'contentPrimary' : 'contentSecondary'}>
+            {step.label}
+          </AppText>
+          {step.amount ? <AppText>{step.amount}</AppText> : time}
+        </Row>
+        {step.amount && time}
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, backgroundColor: colors.outlineSubtle },
-  text: { flex: 1, columnGap: spacing.small },
   spaced: { paddingBottom: spacing.compact },
 });

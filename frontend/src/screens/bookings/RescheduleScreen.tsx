@@ -58,7 +58,8 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
   const paymentChoice = usePaymentChoice();
   const { mutate, isPending, isSuccess, error, variables } = useRescheduleMutation(booking.id);
   const [wasCardDeclined, setWasCardDeclined] = useState(false);
-  const needsPaymentMethod = quote && quote.authorizationHKD > 0 && (quote.needsPaymentMethod || wasCardDeclined);
+  const needsPaymentMethod =
+    quote && quote.authorizationHKD > 0 && (quote.needsPaymentMethod || wasCardDeclined);
 
   function sendRequest(request: RescheduleRequest) {
     mutate(request, {
@@ -68,8 +69,8 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
       },
       onError(requestError) {
         if (hasErrorCode(requestError, 'payment_declined')) {
- setWasCardDeclined(true);
-}
+          setWasCardDeclined(true);
+        }
         if (
           hasErrorCode(requestError, 'reschedule_price_changed', 'booking_payment_method_required')
         ) {
