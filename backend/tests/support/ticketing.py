@@ -18,8 +18,18 @@ def build_event_times(start):
     return {"start": starts_at.isoformat(), "end": (starts_at + timedelta(hours=3)).isoformat()}
 
 
+def build_event_body():
+    return {
+        "title": "Indie Night",
+        "capacity": 150,
+        "entryTypes": [build_entry_type()],
+        "isPublished": True,
+        **build_event_times("01-23 20:00"),
+    }
+
+
 class VenueDriver:
-    """A venue with a signed-in client. Its events run on 23 January, 20:00 to 23:00."""
+    """A venue with a signed-in client."""
 
     def __init__(self, factory, create_client):
         self.user = factory.create_user(role=UserRole.VENUE)
@@ -27,13 +37,7 @@ class VenueDriver:
         self.client = create_client(self.user)
 
     def request_event(self, **fields):
-        defaults = {
-            "id": uuid4(),
-            "title": "Indie Night",
-            "capacity": 150,
-            "entryTypes": [build_entry_type()],
-        }
-        return self.edit_event(defaults | build_event_times("01-23 20:00"), **fields)
+        return self.edit_event(build_event_body() | {"id": uuid4()}, **fields)
 
     def create_event(self, **fields):
         return self.request_event(**fields).raise_for_status().json()

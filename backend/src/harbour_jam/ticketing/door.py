@@ -64,7 +64,7 @@ def list_attendees(
         holder_ids = _search_holders(session, event_id=event_id, search_text=search_text)
         query = query.where(Ticket.holder_id.in_(holder_ids))
     return session.scalars(
-        query.order_by(func.lower(User.display_name), User.id, Ticket.sequence_number)
+        query.order_by(func.lower(User.display_name), User.id, Ticket.id)
         .offset(page.offset)
         .limit(page.fetch_limit)
     ).all()

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -28,14 +28,12 @@ def hold_tickets(
     require_sale_allowed(session, event, buyer_id=buyer_id, now=now)
     # An expired order must lose its status before its tickets are sold again, because a
     # confirmation that began before the expiry may still be waiting for the gateway.
-    release_orders(session, event, Order.expires_at <= now, now=now)
-    previous_order = session.scalar(
-        select(Order).filter_by(event_id=event_id, buyer_id=buyer_id, status=OrderStatus.HELD)
-    )
-    if previous_order:
-        if {item.entry_type_id: item.quantity for item in previous_order.items} == quantities:
-            return previous_order
-        _release_order(session, previous_order, now=now)
+    is_replaceable = (Order.expires_at <= now) | (Order.buyer_id == buyer_id)
+    for held_order in _list_held_orders(session, event, is_replaceable):
+        held_quantities = {item.entry_type_id: item.quantity for item in held_order.items}
+        if held_order.expires_at > now and held_quantities == quantities:
+            return held_order
+        _release_order(session, held_order, now=now)
     order = Order(
         event=event,
         buyer_id=buyer_id,
@@ -76,13 +74,18 @@ def release_orders(
     session: Session, event: Event, *conditions: ColumnElement[bool], now: datetime
 ) -> None:
     """Release the held orders of a locked event that match conditions."""
-    held_orders = session.scalars(
+    for order in _list_held_orders(session, event, *conditions):
+        _release_order(session, order, now=now)
+
+
+def _list_held_orders(
+    session: Session, event: Event, *conditions: ColumnElement[bool]
+) -> Sequence[Order]:
+    return session.scalars(
         select(Order)
         .where(Order.event_id == event.id, Order.status == OrderStatus.HELD, *conditions)
         .execution_options(populate_existing=True)
-    )
-    for order in held_orders.all():
-        _release_order(session, order, now=now)
+    ).all()
 
 
 def _release_order(session: Session, order: Order, *, now: datetime) -> None:

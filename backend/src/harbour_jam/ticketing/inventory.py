@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.ticketing.models import (
@@ -17,6 +17,23 @@ from harbour_jam.ticketing.models import (
     OrderItem,
     OrderStatus,
     Ticket,
+)
+
+_SOLD_COUNTS_QUERY = (
+    select(Ticket.event_id, Ticket.entry_type_id, func.count(), func.count(Ticket.used_at))
+    .where(Ticket.event_id.in_(bindparam("event_ids")), Ticket.status.in_(SOLD_STATUSES))
+    .group_by(Ticket.event_id, Ticket.entry_type_id)
+)
+_HELD_COUNTS_QUERY = (
+    select(Order.event_id, OrderItem.entry_type_id, func.sum(OrderItem.quantity))
+    .join(Order.items)
+    .where(
+        Order.event_id.in_(bindparam("event_ids")),
+        Order.status == OrderStatus.HELD,
+        Order.expires_at > bindparam("now"),
+        Order.buyer_id.is_distinct_from(bindparam("viewer_id")),
+    )
+    .group_by(Order.event_id, OrderItem.entry_type_id)
 )
 
 
@@ -52,24 +69,13 @@ def load_inventories(
 ) -> list[Inventory]:
     """Return one inventory per event, in order. Tickets that viewer_id holds count as free."""
     inventories = {event.id: Inventory(event) for event in events}
+    parameters = {"event_ids": list(inventories), "now": now, "viewer_id": viewer_id}
     for event_id, entry_type_id, sold_count, admitted_count in session.execute(
-        select(Ticket.event_id, Ticket.entry_type_id, func.count(), func.count(Ticket.used_at))
-        .where(Ticket.event_id.in_(inventories), Ticket.status.in_(SOLD_STATUSES))
-        .group_by(Ticket.event_id, Ticket.entry_type_id)
+        _SOLD_COUNTS_QUERY, parameters
     ):
         inventories[event_id].sold_counts[entry_type_id] = sold_count
         inventories[event_id].admitted_count += admitted_count
-    for event_id, entry_type_id, held_count in session.execute(
-        select(Order.event_id, OrderItem.entry_type_id, func.sum(OrderItem.quantity))
-        .join(Order.items)
-        .where(
-            Order.event_id.in_(inventories),
-            Order.status == OrderStatus.HELD,
-            Order.expires_at > now,
-            Order.buyer_id.is_distinct_from(viewer_id),
-        )
-        .group_by(Order.event_id, OrderItem.entry_type_id)
-    ):
+    for event_id, entry_type_id, held_count in session.execute(_HELD_COUNTS_QUERY, parameters):
         inventories[event_id].held_counts[entry_type_id] = held_count
     return list(inventories.values())
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.availability.models import Reservation
@@ -147,7 +147,6 @@ class Ticket(Entity):
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
     entry_type_id: Mapped[UUID] = mapped_column(ForeignKey("entry_types.id"), index=True)
     holder_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     code: Mapped[str] = mapped_column(unique=True)
     status: Mapped[TicketStatus]
     # The user who received the replacement of a transferred ticket.

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from harbour_jam.media.schemas import build_photo
+from harbour_jam.media.schemas import build_first_photo
 from harbour_jam.providers.schemas import build_provider_summary
 from harbour_jam.ticketing import policy
 from harbour_jam.ticketing.inventory import Inventory
@@ -24,7 +24,7 @@ def build_event_summary(event: Event) -> EventSummary:
         id=event.id,
         status=event.status,
         title=event.title,
-        photo=build_photo(event.image_id) if event.image_id else None,
+        photo=build_first_photo([event.image_id] if event.image_id else event.venue.photo_ids),
         starts_at=event.starts_at,
         ends_at=event.ends_at,
         venue=build_provider_summary(event.venue),
@@ -64,6 +64,7 @@ def build_venue_event_response(
     return VenueEventResponse(
         **dict(build_event_summary(event)),
         description=event.description,
+        image_id=event.image_id,
         room_id=event.room_id,
         sale_state=_get_sale_state(inventory, now=now),
         capacity=event.capacity,

@@ -95,6 +95,8 @@ class SaleState(StrEnum):
 
 
 class EventSummary(ApiModel):
+    """photo is the venue's if the event has no image."""
+
     id: UUID
     status: EventStatus
     title: str
@@ -137,6 +139,7 @@ class VenueEventResponse(EventSummary):
     """An event as its venue sees it. grossHKD is the total of its confirmed orders."""
 
     description: str
+    image_id: UUID | None
     room_id: UUID | None
     sale_state: SaleState
     capacity: int

@@ -60,7 +60,7 @@ def list_own_tickets(
     usable_start = case((build_usable_condition(now), Event.starts_at))
     return session.scalars(
         _TICKETS_QUERY.where(Ticket.holder_id == holder_id)
-        .order_by(usable_start, Event.starts_at.desc(), Event.id, Ticket.sequence_number)
+        .order_by(usable_start, Event.starts_at.desc(), Event.id, Ticket.id)
         .offset(page.offset)
         .limit(page.fetch_limit)
     ).all()
@@ -70,6 +70,6 @@ def list_order_tickets(session: Session, *, order_id: UUID, holder_id: UUID) -> 
     """Omits the tickets that other users received by transfer, whose codes are secret."""
     return session.scalars(
         _TICKETS_QUERY.where(Ticket.order_id == order_id, Ticket.holder_id == holder_id).order_by(
-            Ticket.sequence_number
+            Ticket.id
         )
     ).all()

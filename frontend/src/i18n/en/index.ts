@@ -8,7 +8,9 @@ import codes from './codes';
 import common, { commonErrors } from './common';
 import dashboard from './dashboard';
 import discover from './discover';
+import door from './door';
 import earnings, { earningsErrors } from './earnings';
+import events from './events';
 import form from './form';
 import library from './library';
 import me, { meErrors } from './me';
@@ -24,6 +26,7 @@ import slots, { slotsErrors } from './slots';
 import terms from './terms';
 import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
+import venueEvents from './venueEvents';
 import verification, { verificationErrors } from './verification';
 
 export default {
@@ -36,7 +39,9 @@ export default {
   common,
   dashboard,
   discover,
+  door,
   earnings,
+  events,
   form,
   library,
   me,
@@ -52,6 +57,7 @@ export default {
   terms,
   tickets,
   tuner,
+  venueEvents,
   verification,
   errors: {
     ...authErrors,

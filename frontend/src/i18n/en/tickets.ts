@@ -19,4 +19,51 @@ export const ticketsErrors = {
   self_transfer: 'That’s your own handle. Enter your friend’s.',
 };
 
-export default {};
+export default {
+  title: 'Tickets',
+  ticket: 'Ticket',
+  ticketNumber: 'Ticket {{number}}',
+  count_one: '{{count}} ticket',
+  count_other: '{{count}} tickets',
+  segment: {
+    mine: 'My tickets',
+    whatsOn: 'What’s on',
+  },
+  upcoming: 'Ready to use',
+  history: 'History',
+  emptyTitle: 'No tickets yet',
+  emptyMessage: 'Tickets you buy or receive are kept here, and open offline too.',
+  emptyAction: 'See what’s on',
+  date: 'Date',
+  starts: 'Starts',
+  entry: 'Entry',
+  holder: 'Holder',
+  qrCode: 'QR code to show at the door',
+  state: {
+    valid: 'Valid',
+    used: 'Used',
+    transferred: 'Transferred',
+    refunded: 'Refunded',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+  },
+  stateMessage: {
+    used: 'Checked in on {{time}}.',
+    transferred: '{{name}} has this ticket now. Your QR code no longer works.',
+    refunded: 'The venue cancelled this order. Any payment goes back to the buyer.',
+    cancelled: 'This event was cancelled. Any payment goes back to the buyer.',
+  },
+  transfer: {
+    title: 'Transfer ticket',
+    offline: 'Reconnect to transfer',
+    note: '<strong>Can’t make it?</strong> Transfer this ticket to a friend’s handle until {{time}} on {{date}}. They get a new QR code and this one stops working.',
+    closedNote:
+      '<strong>Transfers have closed.</strong> They end 1 hour before the start. Show this QR code at the door.',
+    handle: 'Your friend’s handle',
+    handleHint: 'They can find it at the top of their Me tab.',
+    continue: 'Continue',
+    warning: 'Your QR code stops working at once, and you can’t undo this.',
+    confirm: 'Confirm transfer',
+    done: 'Ticket sent to {{name}}',
+  },
+};

@@ -9,7 +9,9 @@ import codes from './codes';
 import common, { commonErrors } from './common';
 import dashboard from './dashboard';
 import discover from './discover';
+import door from './door';
 import earnings, { earningsErrors } from './earnings';
+import events from './events';
 import form from './form';
 import library from './library';
 import me, { meErrors } from './me';
@@ -25,6 +27,7 @@ import slots, { slotsErrors } from './slots';
 import terms from './terms';
 import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
+import venueEvents from './venueEvents';
 import verification, { verificationErrors } from './verification';
 
 export default {
@@ -37,7 +40,9 @@ export default {
   common,
   dashboard,
   discover,
+  door,
   earnings,
+  events,
   form,
   library,
   me,
@@ -53,6 +58,7 @@ export default {
   terms,
   tickets,
   tuner,
+  venueEvents,
   verification,
   errors: {
     ...authErrors,

@@ -19,4 +19,49 @@ export const ticketsErrors = {
   self_transfer: '這是你自己的用戶名稱，請輸入朋友的用戶名稱。',
 } satisfies Translation<typeof english.ticketsErrors>;
 
-export default {} satisfies Translation<typeof english.default>;
+export default {
+  title: '門票',
+  ticket: '門票',
+  ticketNumber: '門票 {{number}}',
+  count_other: '{{count}} 張門票',
+  segment: {
+    mine: '我的門票',
+    whatsOn: '最新活動',
+  },
+  upcoming: '可使用',
+  history: '過往紀錄',
+  emptyTitle: '暫時未有門票',
+  emptyMessage: '你購買或收到的門票會存放在這裏，離線也能開啟。',
+  emptyAction: '查看最新活動',
+  date: '日期',
+  starts: '開始',
+  entry: '票種',
+  holder: '持票人',
+  qrCode: '入場二維碼',
+  state: {
+    valid: '有效',
+    used: '已使用',
+    transferred: '已轉讓',
+    refunded: '已退款',
+    cancelled: '已取消',
+    expired: '已過期',
+  },
+  stateMessage: {
+    used: '已於 {{time}} 入場。',
+    transferred: '門票已轉讓給 {{name}}，原有二維碼已失效。',
+    refunded: '場地已取消此訂單，已付款項會退回購票人。',
+    cancelled: '活動已取消，已付款項會退回購票人。',
+  },
+  transfer: {
+    title: '轉讓門票',
+    offline: '連線後方可轉讓',
+    note: '<strong>未能出席？</strong>你可於{{date}} {{time}} 或之前，憑用戶名稱把門票轉讓給朋友。對方會收到新的二維碼，此二維碼隨即失效。',
+    closedNote: '<strong>已截止轉讓。</strong>轉讓於活動開始前 1 小時截止，入場時請出示此二維碼。',
+    handle: '朋友的用戶名稱',
+    handleHint: '對方可在「我的」分頁頂部找到。',
+    continue: '繼續',
+    warning: '你的二維碼會即時失效，轉讓後不能撤回。',
+    confirm: '確認轉讓',
+    done: '門票已轉讓給 {{name}}',
+  },
+} satisfies Translation<typeof english.default>;

@@ -1,0 +1,48 @@
+import type * as english from '../en/events';
+import type { Translation } from '../types';
+
+export default {
+  title: '活动',
+  event: '活动详情',
+  manage: '管理活动',
+  about: '活动介绍',
+  viewImage: '查看活动图片',
+  emptyTitle: '近期暂无活动',
+  emptyMessage: '场地方开票后，演出就会显示在这里。',
+  free: '免费',
+  fromPrice: '{{price}} 起',
+  remaining_other: '剩余 {{count}} 张',
+  orderLimit: '每单最多购买 {{max}} 张。',
+  chooseTickets: '请选择门票',
+  getTickets: '立即订票',
+  saleState: {
+    draft: '草稿',
+    on_sale: '售票中',
+    sold_out: '售罄',
+    ended: '已结束',
+    cancelled: '已取消',
+  },
+  notOnSale: {
+    draft: '草稿仅你可见，发布后即开始售票。',
+    sold_out: '门票已售罄。未完成支付的门票会重新开售，请稍后再来看看。',
+    ended: '活动已结束。',
+    cancelled: '活动已取消，所有购票人都将获得全额退款。',
+  },
+  checkout: {
+    holding: '正在为你保留门票',
+    refused: '无法保留门票',
+    backToEvent: '返回活动',
+    expired: '已超时',
+    holdAgain: '重新保留门票',
+    policyTitle: '如果行程有变',
+    transferPolicy: '{{time}} 前可把门票转赠给朋友。',
+    refundPolicy: '门票售出后不可退票。如场地方取消活动，你将获得全额退款。',
+    chargeNote: '将立即扣款，无其他手续费。',
+    freeNote: '无需支付。',
+    pay: '支付 {{price}}',
+    confirmFree: '确认领取',
+    confirmedTitle: '出票成功',
+    confirmedMessage_other: '你的 {{count}} 张门票已出票，离线也能打开。',
+    viewTickets_other: '查看门票',
+  },
+} satisfies Translation<typeof english.default>;

@@ -1,0 +1,48 @@
+import type * as english from '../en/events';
+import type { Translation } from '../types';
+
+export default {
+  title: '活動',
+  event: '活動詳情',
+  manage: '管理活動',
+  about: '活動簡介',
+  viewImage: '查看活動圖片',
+  emptyTitle: '暫時未有活動',
+  emptyMessage: '場地開售後，活動便會在這裏顯示。',
+  free: '免費',
+  fromPrice: '{{price}} 起',
+  remaining_other: '尚餘 {{count}} 張',
+  orderLimit: '每張訂單最多 {{max}} 張門票。',
+  chooseTickets: '請選擇門票',
+  getTickets: '訂票',
+  saleState: {
+    draft: '草稿',
+    on_sale: '發售中',
+    sold_out: '售罄',
+    ended: '已結束',
+    cancelled: '已取消',
+  },
+  notOnSale: {
+    draft: '草稿只有你看得到，發佈後即開始售票。',
+    sold_out: '門票已售罄。未完成付款的門票會重新發售，請稍後再查看。',
+    ended: '活動已結束。',
+    cancelled: '活動已取消，所有購票人均獲全額退款。',
+  },
+  checkout: {
+    holding: '正為你保留門票',
+    refused: '未能保留門票',
+    backToEvent: '返回活動',
+    expired: '付款時限已過',
+    holdAgain: '重新保留門票',
+    policyTitle: '如行程有變',
+    transferPolicy: '可於 {{time}} 或之前把門票轉讓給朋友。',
+    refundPolicy: '門票售出後不可取消。如場地取消活動，你會獲全額退款。',
+    chargeNote: '總額會即時扣款，不另收手續費。',
+    freeNote: '毋須付款。',
+    pay: '付款 {{price}}',
+    confirmFree: '確認領取',
+    confirmedTitle: '門票已確認',
+    confirmedMessage_other: '你的 {{count}} 張門票已備妥，離線也能開啟。',
+    viewTickets_other: '查看門票',
+  },
+} satisfies Translation<typeof english.default>;
