@@ -3,6 +3,7 @@
 from datetime import datetime, time, timedelta
 from uuid import uuid4
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session, sessionmaker
 
 from dev.demo.users import get_demo_user
@@ -11,6 +12,8 @@ from harbour_jam.business.calendar.schemas import TimeBlockRequest
 from harbour_jam.business.calendar.time_blocks import save_time_block
 from harbour_jam.core.hong_kong_time import combine_local_time, get_local_date
 from harbour_jam.gateways.container import Gateways
+from harbour_jam.notifications.kinds import SubjectType
+from harbour_jam.notifications.models import Notification
 from harbour_jam.payouts import service as payouts
 from harbour_jam.payouts.jobs import create_weekly_payouts
 from harbour_jam.payouts.models import PayoutAccount
@@ -79,6 +82,12 @@ def seed_payouts(session_factory: sessionmaker[Session], gateways: Gateways, now
                 else:
                     payouts.record_payout_paid(session, payout_id=payout.id, now=run_time)
     create_weekly_payouts(session_factory, gateways, now)
+    with session_factory.begin() as session:
+        session.execute(
+            update(Notification)
+            .where(Notification.subject_type == SubjectType.EARNINGS)
+            .values(is_read=True, email_due_at=None)
+        )
 
 
 def _get_provider(session: Session, handle: str) -> Provider:

@@ -59,7 +59,7 @@ export default function EditorForm<Values extends FieldValues, Output>({
         mutation={mutation}
         fieldLabels={fieldLabels}
         hasFieldErrors={Object.keys(errors).length > 0}
-        disabled={photoField?.isUploading}
+        disabledReason={photoField?.isUploading ? t('form.uploadingHint') : undefined}
         onPress={form.handleSubmit((values) => onSubmit(values))}
       />
       <UnsavedChangesGuard

@@ -38,12 +38,11 @@ export default function PhotoGrid({
   const { photos, uploads } = field;
   const remainingCount = maxCount - photos.length - uploads.length;
   const uploadError = uploads.find(({ error }) => error)?.error;
-  const idleHint = photos.length > 1 ? t('form.reorderHint') : t('form.screeningHint');
 
   return (
     <FieldGroup
       label={label}
-      hint={field.isUploading ? t('form.uploadingHint') : idleHint}
+      hint={t(photos.length > 1 ? 'form.reorderHint' : 'form.screeningHint')}
       error={uploadError ? formatError(uploadError) : undefined}
     >
       <Row gap={0} wraps style={styles.grid}>

@@ -14,6 +14,8 @@ interface SaveBarProps {
   fieldLabels?: Record<string, string>;
   hasFieldErrors?: boolean;
   disabled?: boolean;
+  /** Disables the button, and says why. */
+  disabledReason?: string;
   onPress: () => void;
 }
 
@@ -24,11 +26,13 @@ export default function SaveBar({
   fieldLabels,
   hasFieldErrors,
   disabled,
+  disabledReason,
   onPress,
 }: SaveBarProps) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
   const isOnline = useIsOnline();
+  const warning = isOnline ? disabledReason : t('form.offlineReason');
 
   function getErrorMessage(): string {
     if (hasFieldErrors) {
@@ -41,16 +45,20 @@ export default function SaveBar({
 
   return (
     <ActionBar>
-      {!isOnline && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t('form.offlineReason')} />
+      {warning !== undefined && (
+        <Notice
+          tone="warning"
+          icon={isOnline ? 'time-outline' : 'cloud-offline-outline'}
+          message={warning}
+        />
       )}
-      {isOnline && (hasFieldErrors || Boolean(mutation.error)) && (
+      {!warning && (hasFieldErrors || Boolean(mutation.error)) && (
         <Notice tone="error" icon="alert-circle" message={getErrorMessage()} />
       )}
       <ActionButton
         label={label ?? t('form.saveChanges')}
         isLoading={mutation.isPending}
-        disabled={disabled || !isOnline}
+        disabled={disabled || Boolean(warning)}
         onPress={onPress}
       />
     </ActionBar>

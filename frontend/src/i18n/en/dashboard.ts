@@ -11,7 +11,7 @@ export default {
   noRequestsMessage: 'New requests appear here, the most urgent first.',
   newRequest: 'New request',
   moveRequest: 'Reschedule request',
-  movedFrom: 'Now {{period}}',
+  movedFrom: 'Instead of {{period}}',
   hoursToReply: '{{hours}} h {{minutes}} min to reply',
   minutesToReply: '{{minutes}} min to reply',
   expired: 'Expired',

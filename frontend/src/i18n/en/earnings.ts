@@ -24,7 +24,7 @@ export default {
   breakdown: '{{gross}} − {{fee}} fee',
   cleared: 'Cleared',
   clearsOn: 'Clears {{date}}',
-  onHold: 'On hold',
+  onHold: 'Not cleared yet',
   payout: 'Payout',
   state: {
     pending: 'Pending',
@@ -34,7 +34,7 @@ export default {
   failedMessage: 'It didn’t reach •••• {{last4}}, so it went back to your balance.',
   balance: 'Balance',
   balanceHint: 'Clears 48 hours after each session. Paid out weekly.',
-  nextPayout: 'Next payout: {{price}} on {{date}}',
+  nextPayout: '{{price}} pays out on {{date}}',
   needsVerification: 'Payouts start once your identity is verified.',
   verify: 'Verify',
   needsAccount: 'Add a bank account to get paid.',
@@ -53,7 +53,7 @@ export default {
   account: 'Payout account',
   accountMessage:
     'We pay by bank transfer to a Hong Kong dollar account. A payout that is already pending keeps its account.',
-  currentAccount: 'Current account',
+  currentAccount: 'Payouts go here now',
   holderName: 'Account holder',
   holderNameHint: 'Exactly as your bank writes it.',
   bankCode: 'Bank code',

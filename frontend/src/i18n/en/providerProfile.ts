@@ -5,6 +5,7 @@ export default {
   preview: 'Preview as a client',
   continue: 'Continue',
   create: 'Create my profile',
+  created: 'Your profile is ready',
   stepTitle: {
     kind: 'What do you offer?',
     categories: 'Pick your categories',

@@ -37,7 +37,7 @@ export default {
   failedMessage: '款项未能转入 •••• {{last4}}，已退回你的余额。',
   balance: '余额',
   balanceHint: '每次服务结束 48 小时后入账，每周结算。',
-  nextPayout: '下次结算：{{date}} {{price}}',
+  nextPayout: '{{date}}结算 {{price}}',
   needsVerification: '完成身份认证后才能结算。',
   verify: '去认证',
   needsAccount: '添加银行账户以便收款。',

@@ -8,6 +8,7 @@ export default {
   preview: '以客户视角预览',
   continue: '继续',
   create: '创建主页',
+  created: '你的主页已创建',
   stepTitle: {
     kind: '你提供什么？',
     categories: '选择类别',

@@ -37,7 +37,7 @@ export default {
   failedMessage: '款項未能存入 •••• {{last4}}，已退回你的結餘。',
   balance: '結餘',
   balanceHint: '每節完結 48 小時後入賬，每星期發放。',
-  nextPayout: '下次發放：{{date}}{{price}}',
+  nextPayout: '{{date}}發放 {{price}}',
   needsVerification: '完成身份驗證後才會發放款項。',
   verify: '驗證',
   needsAccount: '加入銀行戶口以收取款項。',

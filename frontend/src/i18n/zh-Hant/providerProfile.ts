@@ -8,6 +8,7 @@ export default {
   preview: '以客人身份預覽',
   continue: '繼續',
   create: '建立檔案',
+  created: '你的檔案已建立',
   stepTitle: {
     kind: '你提供甚麼？',
     categories: '選擇類別',

@@ -46,7 +46,7 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
                 verified && payoutAccount && nextPayoutHKD > 0
                   ? t('earnings.nextPayout', {
                       price: formatPrice(nextPayoutHKD),
-                      date: formatDate(nextPayoutDate),
+                      date: formatDate(nextPayoutDate, 'monthDay'),
                     })
                   : t('earnings.balanceHint')
               }

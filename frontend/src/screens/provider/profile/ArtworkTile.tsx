@@ -56,7 +56,8 @@ export default function ArtworkTile({
     >
       <Image source={ARTWORK[subject]} style={StyleSheet.absoluteFill} />
       <LinearGradient
-        colors={[colors.transparent, colors.scrim, colors.scrim]}
+        colors={[colors.transparent, colors.scrim, colors.backgroundCard]}
+        locations={[0, 0.35, 1]}
         style={styles.caption}
       >
         <Column grows>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ProviderKind } from '../../../api/generated';
 import ActionBar from '../../../components/ActionBar';
@@ -68,6 +69,7 @@ export default function BecomeProviderScreen({ navigation }: RootScreenProps<'Be
           mutation={createMutation}
           fieldLabels={getScreenedFieldLabels(t, kind)}
           saveLabel={t('providerProfile.create')}
+          savedMessage={t('providerProfile.created')}
           onSubmit={(values) =>
             createMutation.mutate({ ...values, kind, photoIds: photoField.photoIds })
           }
@@ -78,7 +80,7 @@ export default function BecomeProviderScreen({ navigation }: RootScreenProps<'Be
         </EditorForm>
       ) : (
         <>
-          <ScrollContent key={step}>
+          <ScrollContent key={step} contentContainerStyle={styles.tiles}>
             <StepHeading step={step} />
             <Row gap={spacing.compact} align="stretch" wraps>
               {step === 'kind'
@@ -134,3 +136,7 @@ function StepHeading({ step }: { step: Step }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { gap: spacing.medium, paddingTop: spacing.tiny },
+});

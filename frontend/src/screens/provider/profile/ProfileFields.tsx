@@ -45,6 +45,8 @@ export default function ProfileFields({ kind, photoField, requestError }: Profil
         hint={t(`providerProfile.${kind}.addressHint`)}
         autoComplete="street-address"
         maxLength={MAX_SHORT_TEXT_LENGTH}
+        multiline
+        style={styles.address}
       />
       <FormField
         {...fieldProps}
@@ -76,5 +78,6 @@ export default function ProfileFields({ kind, photoField, requestError }: Profil
 }
 
 const styles = StyleSheet.create({
+  address: { minHeight: 68 },
   bio: { minHeight: 132 },
 });
