@@ -39,12 +39,17 @@ def list_provider_bookings(
     session: Session, *, provider_id: UUID, scope: BookingScope, page: PageRequest, now: datetime
 ) -> Sequence[Booking]:
     is_upcoming = build_upcoming_condition(now=now)
-    query = SUMMARY_QUERY.where(Booking.provider_id == provider_id)
-    if scope is BookingScope.UPCOMING:
-        query = query.where(is_upcoming).order_by(Booking.starts_at, Booking.id)
-    else:
-        query = query.where(~is_upcoming).order_by(Booking.starts_at.desc(), Booking.id)
-    return session.scalars(query.offset(page.offset).limit(page.fetch_limit)).all()
+    is_past_scope = scope is BookingScope.PAST
+    ordering = (Booking.starts_at.desc() if is_past_scope else Booking.starts_at.asc(), Booking.id)
+    # The page is chosen before any join, so that its cost does not grow with the history.
+    page_ids = (
+        select(Booking.id)
+        .where(Booking.provider_id == provider_id, ~is_upcoming if is_past_scope else is_upcoming)
+        .order_by(*ordering)
+        .offset(page.offset)
+        .limit(page.fetch_limit)
+    )
+    return session.scalars(SUMMARY_QUERY.where(Booking.id.in_(page_ids)).order_by(*ordering)).all()
 
 
 def list_requests(
