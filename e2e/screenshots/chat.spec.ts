@@ -1,3 +1,4 @@
+import { blockUser, getAccount } from '../../frontend/src/api/generated';
 import { blockOtherUser, openMessageMenu, openThread, sendPhoto, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 
@@ -41,6 +42,20 @@ test('reporting and blocking', async ({ app }) => {
   await app.openTab('me');
   await app.pressButton(t('safety.blockedUsers'));
   await app.captureScreenshot('blocked-users');
+});
+
+test('a message that cannot be sent', async ({ app }) => {
+  await app.signInAs('Client');
+  await openThread(app, 'Marcus Ho');
+  await expect(app.findText('Single mix session')).toBeVisible();
+  const account = await getAccount({ client: await app.createClientFor('jasonwong') });
+  await blockUser({
+    client: await app.createClientFor('marcusho'),
+    path: { user_id: account.data.id },
+  });
+  await sendText(app, 'The stems are ready.');
+  await expect(app.findText(app.t('common.retry'))).toBeVisible();
+  await app.captureScreenshot('chat-send-failed');
 });
 
 test('before the first message', async ({ app }) => {

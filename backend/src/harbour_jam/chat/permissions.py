@@ -7,10 +7,14 @@ from harbour_jam.bookings.models import Booking
 from harbour_jam.chat.errors import MessagingNotAllowedError
 from harbour_jam.chat.models import ThreadMember
 from harbour_jam.providers.models import Provider
-from harbour_jam.users.blocks import list_blocker_ids, require_not_blocked
+from harbour_jam.users.blocks import BLOCKER_IDS_QUERY, require_not_blocked
 from harbour_jam.users.models import User, UserStatus
 
-_STATUS_QUERY = select(User.status).where(User.id == bindparam("user_id"))
+_HAS_INACTIVE_USER = exists().where(
+    User.id.in_([bindparam("user_id"), bindparam("other_user_id")]),
+    User.status != UserStatus.ACTIVE,
+)
+_CAN_EXCHANGE_QUERY = select(~_HAS_INACTIVE_USER & ~BLOCKER_IDS_QUERY.exists())
 
 
 def is_contact(session: Session, *, user_id: UUID, peer_id: UUID) -> bool:
@@ -31,21 +35,14 @@ def is_contact(session: Session, *, user_id: UUID, peer_id: UUID) -> bool:
 
 def can_exchange_messages(session: Session, *, user_id: UUID, peer_id: UUID) -> bool:
     """Return whether both accounts are active and neither has blocked the other."""
-    return (
-        _is_active(session, user_id)
-        and _is_active(session, peer_id)
-        and not list_blocker_ids(session, user_id=user_id, other_user_id=peer_id)
-    )
+    parameters = {"user_id": user_id, "other_user_id": peer_id}
+    return session.scalars(_CAN_EXCHANGE_QUERY, parameters).one()
 
 
 def require_send_permission(session: Session, *, sender_id: UUID, recipient_id: UUID) -> None:
-    if not (
-        is_contact(session, user_id=sender_id, peer_id=recipient_id)
-        and _is_active(session, recipient_id)
-    ):
+    if not is_contact(session, user_id=sender_id, peer_id=recipient_id):
         raise MessagingNotAllowedError(recipient_id=recipient_id)
-    require_not_blocked(session, user_id=sender_id, other_user_id=recipient_id)
-
-
-def _is_active(session: Session, user_id: UUID) -> bool:
-    return session.scalar(_STATUS_QUERY, {"user_id": user_id}) is UserStatus.ACTIVE
+    if not can_exchange_messages(session, user_id=sender_id, peer_id=recipient_id):
+        # A block has an error of its own.
+        require_not_blocked(session, user_id=sender_id, other_user_id=recipient_id)
+        raise MessagingNotAllowedError(recipient_id=recipient_id)

@@ -9,7 +9,7 @@ from harbour_jam.core.errors import InvalidInputError, NotFoundError
 from harbour_jam.users.errors import UserBlockedError
 from harbour_jam.users.models import User, UserBlock
 
-_BLOCKER_IDS_QUERY = select(UserBlock.blocker_id).where(
+BLOCKER_IDS_QUERY = select(UserBlock.blocker_id).where(
     UserBlock.blocker_id.in_([bindparam("user_id"), bindparam("other_user_id")]),
     UserBlock.blocked_id.in_([bindparam("user_id"), bindparam("other_user_id")]),
 )
@@ -18,7 +18,7 @@ _BLOCKER_IDS_QUERY = select(UserBlock.blocker_id).where(
 def list_blocker_ids(session: Session, *, user_id: UUID, other_user_id: UUID) -> list[UUID]:
     """Return the id of each of the two users who has blocked the other."""
     parameters = {"user_id": user_id, "other_user_id": other_user_id}
-    return list(session.scalars(_BLOCKER_IDS_QUERY, parameters))
+    return list(session.scalars(BLOCKER_IDS_QUERY, parameters))
 
 
 def require_not_blocked(session: Session, *, user_id: UUID, other_user_id: UUID) -> None:

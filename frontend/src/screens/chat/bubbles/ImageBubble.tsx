@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import PhotoViewer from '../../../components/PhotoViewer';
 import RemotePhoto from '../../../components/RemotePhoto';
+import { colors } from '../../../constants/theme';
 import { isUnsent, isWaiting } from '../threadItems';
 import BubbleFrame, { type BubbleProps } from './BubbleFrame';
 
@@ -31,7 +33,7 @@ export default function ImageBubble({ item, onOpenMenu }: BubbleProps) {
         aria-label={t('chat.kind.image')}
         onOpenMenu={onOpenMenu}
         onPress={() => setIsViewerOpen(Boolean(photo))}
-        style={{ backgroundColor: 'transparent' }}
+        style={styles.frame}
       >
         {localImage ? (
           <Image source={localImage.uri} style={style} />
@@ -45,3 +47,7 @@ export default function ImageBubble({ item, onOpenMenu }: BubbleProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { backgroundColor: colors.transparent },
+});
