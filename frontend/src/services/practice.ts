@@ -4,6 +4,8 @@ export interface AnalysisServices {
   decoder: AudioDecoder;
   loadModel(name: ModelName): Promise<ModelSession>;
   totalMemoryBytes: number;
+  /** Stops the screen lock from suspending an analysis, until the returned function is called. */
+  keepAwake?(): () => void;
 }
 
 export interface PracticeServices extends AnalysisServices {

@@ -26,7 +26,7 @@ export default {
   storageUsed_other: '{{count}} 首歌曲 · 占用 {{size}}',
   bpm: '{{bpm}} BPM',
   chords: '和弦',
-  stems: '4 条音轨',
+  stems: '4 音轨',
   notAnalysed: '尚未分析',
   analyse: '分析',
   restart: '重新分析',

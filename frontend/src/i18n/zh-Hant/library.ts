@@ -26,7 +26,7 @@ export default {
   storageUsed_other: '{{count}} 首歌曲 · 佔用 {{size}}',
   bpm: '{{bpm}} BPM',
   chords: '和弦',
-  stems: '4 條音軌',
+  stems: '4 音軌',
   notAnalysed: '尚未分析',
   analyse: '分析',
   restart: '重新分析',

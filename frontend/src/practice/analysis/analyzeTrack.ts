@@ -32,6 +32,7 @@ export async function analyzeTrack(
     saveChanges({ ...results, stages, sizeBytes: services.files.getSizeBytes(track.id) });
   }
 
+  const allowSleep = services.keepAwake?.();
   for (const stage of ANALYSIS_STAGES) {
     if (stages[stage] === 'done' || signal.aborted) continue;
     const reportProgress = (fraction: number) => {
@@ -51,6 +52,7 @@ export async function analyzeTrack(
       }
     }
   }
+  allowSleep?.();
   return stages;
 }
 

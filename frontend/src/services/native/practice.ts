@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { totalMemory } from 'expo-device';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as onnxRuntime from 'onnxruntime-react-native';
 import { decodeAudioData, getAudioDuration } from 'react-native-audio-api';
 
@@ -9,6 +10,8 @@ import { createModelSession, wrapAudioBuffer } from '../practiceAdapters';
 import { pickAudioFile } from './audioPicker';
 import { MODEL_ASSETS } from './modelAssets';
 import { getPracticeFile, practiceFiles } from './practiceFiles';
+
+const KEEP_AWAKE_TAG = 'analysis';
 
 export const practiceServices: PracticeServices = {
   files: practiceFiles,
@@ -27,6 +30,11 @@ export const practiceServices: PracticeServices = {
     // In a release build this resolves to the bundled file and uses no network.
     const { localUri } = await Asset.fromModule(MODEL_ASSETS[name]).downloadAsync();
     return createModelSession(onnxRuntime, name, decodeURI(localUri!));
+  },
+
+  keepAwake() {
+    void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
   },
 
   pickAudioFile,

@@ -25,7 +25,12 @@ export default function AnalysisProgressBar({ progress }: { progress: AnalysisPr
         )}
       </Row>
       <View>
-        <ProgressBar aria-label={label} progress={progress.fraction} style={styles.bar} />
+        <ProgressBar
+          aria-label={label}
+          progress={progress.fraction}
+          animatedValue={progress.fraction}
+          style={styles.bar}
+        />
       </View>
     </Column>
   );

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import AppText from '../../../components/AppText';
@@ -79,7 +78,7 @@ export default function LibraryScreen() {
   return (
     <Screen>
       <HomeAppBar />
-      <FlashList
+      <FlatList
         data={listTracks(tracks, searchText, order)}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => (
@@ -99,7 +98,6 @@ export default function LibraryScreen() {
           )
         }
         ListFooterComponent={<StorageFooter tracks={tracks} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -11,7 +11,9 @@ import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { MIN_SEPARATION_MEMORY_BYTES } from '../../../practice/analysis/separateStems';
 import { findAnalysisProblem, type Track } from '../../../practice/library/track';
+import { useServices } from '../../../services/context';
 import { useLibrary } from '../../../store/libraryStore';
 import AnalysisProgressBar from './AnalysisProgressBar';
 import { describeTrack } from './labels';
@@ -31,12 +33,15 @@ export default function TrackRow({ track, onOpenOptions }: TrackRowProps) {
   const progress = useLibrary((library) => library.progressByTrackId[track.id]);
   const analyzeTrack = useLibrary((library) => library.analyzeTrack);
   const cancelAnalysis = useLibrary((library) => library.cancelAnalysis);
+  const { totalMemoryBytes } = useServices().practice;
   const isNarrow = useWindowDimensions().width < MIN_INLINE_ACTION_WIDTH;
 
-  const problem = findAnalysisProblem(track);
+  const problem = !progress && findAnalysisProblem(track);
   const isActionInline = !useIsLargeText() && !isNarrow && !problem;
-  const isAnalysed = Object.values(track.stages).every((state) => state === 'done');
-  const analyseButton = !progress && !isAnalysed && (
+  const { music, stems } = track.stages;
+  const bestStemsState = totalMemoryBytes < MIN_SEPARATION_MEMORY_BYTES ? 'needsMemory' : 'done';
+  const canAnalyse = music !== 'done' || stems !== bestStemsState;
+  const analyseButton = !progress && canAnalyse && (
     <ActionButton
       isCompact
       variant="text"
@@ -78,7 +83,7 @@ export default function TrackRow({ track, onOpenOptions }: TrackRowProps) {
           onPress={progress ? () => cancelAnalysis(track.id) : onOpenOptions}
         />
       </Row>
-      {!isActionInline && analyseButton && (
+      {!isActionInline && (
         <Row justify="space-between" style={styles.actionLine} stacksOnLargeText>
           {problem && (
             <IconText icon="alert-circle" iconColor="statusWarning" color="statusWarning">
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.small,
   },
   analyseButton: {
+    minWidth: 72,
     borderRadius: radii.full,
     borderColor: colors.accent,
     backgroundColor: colors.accentContainer,

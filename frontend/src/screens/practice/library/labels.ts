@@ -29,6 +29,6 @@ export function describeResumePoint(t: TFunction, track: Track): string {
   const { loopBars, positionSec } = track.resumePoint;
   const position = loopBars
     ? t(loopBars.first === loopBars.last ? 'library.loopBar' : 'library.loopBars', loopBars)
-    : [positionSec, track.durationSec].map(formatMinutesAndSeconds).join(' / ');
+    : formatMinutesAndSeconds(positionSec);
   return joinDetails(formatTempo(t, track), position);
 }
