@@ -3,6 +3,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from dev.demo.booking_outcomes import seed_booking_outcomes, seed_pending_changes
 from dev.demo.bookings import seed_upcoming_bookings
 from dev.demo.business import seed_calendars, seed_payouts
+from dev.demo.events import seed_events
 from dev.demo.flags import seed_flags
 from dev.demo.history import seed_booking_history
 from dev.demo.inboxes import seed_inbox_states
@@ -20,6 +21,7 @@ SEED_STEPS = (
     seed_upcoming_bookings,
     seed_pending_changes,
     seed_calendars,
+    seed_events,
     seed_payouts,
     seed_threads,
     seed_verifications,

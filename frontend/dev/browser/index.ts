@@ -6,6 +6,7 @@ import { restoreBrowserFiles } from '../practice/browserFiles';
 import { browserPlayerServices } from '../practice/browserPlayer';
 import { browserPracticeServices } from '../practice/browserPractice';
 import { browserImages } from './images';
+import { browserScanner } from './scanner';
 
 /** Stand-ins that let the app run in a browser, for previews and end-to-end tests. */
 const browserServices: DeviceServices = {
@@ -14,6 +15,7 @@ const browserServices: DeviceServices = {
   images: browserImages,
   practice: browserPracticeServices,
   player: browserPlayerServices,
+  scanner: browserScanner,
   copyText: (text) => navigator.clipboard.writeText(text),
   getLanguageTags: () => [...navigator.languages],
   subscribeToConnectivity(listener) {

@@ -5,6 +5,7 @@ import { useAccountLocaleSync } from '../queries/account';
 import UpcomingBookingsPrefetcher from '../screens/bookings/UpcomingBookingsPrefetcher';
 import ChatListener from '../screens/chat/ChatListener';
 import NotificationListener from '../screens/notifications/NotificationListener';
+import TicketsPrefetcher from '../screens/tickets/TicketsPrefetcher';
 import { useSessionStore } from '../store/sessionStore';
 import RootStack from './RootStack';
 import { accountScreens } from './routes/account';
@@ -15,6 +16,7 @@ import { homeScreen } from './routes/home';
 import { playerScreens } from './routes/player';
 import { profileScreens } from './routes/profiles';
 import { providerScreens } from './routes/provider';
+import { ticketScreens } from './routes/tickets';
 
 /** The session decides which screens exist. The first that exists is the one shown. */
 export default function RootNavigator() {
@@ -41,12 +43,14 @@ export default function RootNavigator() {
             {chatScreens}
             {profileScreens}
             {providerScreens}
+            {ticketScreens}
           </>
         )}
         {termsScreen}
       </RootStack.Navigator>
       {status === 'signedIn' && <NotificationListener />}
       {status === 'signedIn' && <UpcomingBookingsPrefetcher />}
+      {status === 'signedIn' && <TicketsPrefetcher />}
       {status === 'signedIn' && <ChatListener />}
     </NavigationContainer>
   );

@@ -8,6 +8,7 @@ import type { HomeRoutes } from './routes/home';
 import type { PlayerRoutes } from './routes/player';
 import type { ProfileRoutes } from './routes/profiles';
 import type { ProviderRoutes } from './routes/provider';
+import type { TicketRoutes } from './routes/tickets';
 
 export type RootStackParamList = AccountRoutes &
   AuthRoutes &
@@ -16,7 +17,8 @@ export type RootStackParamList = AccountRoutes &
   HomeRoutes &
   PlayerRoutes &
   ProfileRoutes &
-  ProviderRoutes;
+  ProviderRoutes &
+  TicketRoutes;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -4,6 +4,7 @@ import type { ImageService } from './images';
 import type { PlayerServices } from './player';
 import type { PracticeServices } from './practice';
 import type { PushGateway } from './push';
+import type { ScannerService } from './scanner';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -37,6 +38,7 @@ export interface DeviceServices {
   images: ImageService;
   practice: PracticeServices;
   player: PlayerServices;
+  scanner: ScannerService;
   copyText(text: string): Promise<unknown>;
   /** Returns BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];

@@ -7,26 +7,29 @@ import HomeAppBar from '../../components/HomeAppBar';
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import { spacing } from '../../constants/theme';
+import TicketList from '../tickets/TicketList';
 import BookingList from './BookingList';
+
+const SEGMENTS = [...Object.values(BookingScope), 'tickets'] as const;
 
 export default function BookingsScreen() {
   const { t } = useTranslation();
-  const [scope, setScope] = useState<BookingScope>('upcoming');
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('upcoming');
 
   return (
     <Screen>
       <HomeAppBar />
       <View style={styles.segments}>
         <SegmentedControl
-          options={Object.values(BookingScope).map((value) => ({
+          options={SEGMENTS.map((value) => ({
             value,
-            label: t(`bookings.scope.${value}`),
+            label: t(value === 'tickets' ? 'tickets.title' : `bookings.scope.${value}`),
           }))}
-          value={scope}
-          onChange={setScope}
+          value={segment}
+          onChange={setSegment}
         />
       </View>
-      <BookingList key={scope} scope={scope} />
+      {segment === 'tickets' ? <TicketList /> : <BookingList key={segment} scope={segment} />}
     </Screen>
   );
 }

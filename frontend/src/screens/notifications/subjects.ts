@@ -6,17 +6,19 @@ import { accountKeys } from '../../queries/account';
 import { bookingKeys } from '../../queries/bookings';
 import { businessKeys } from '../../queries/business';
 import { chatKeys } from '../../queries/chatCache';
+import { eventKeys } from '../../queries/events';
 import { paymentKeys } from '../../queries/payments';
 import { providerKeys } from '../../queries/providers';
+import { ticketKeys } from '../../queries/tickets';
 import { verificationKeys } from '../../queries/verification';
 import type { NotificationSubject } from '../../services/push';
 
 /** The queries that a notification about each subject makes stale. */
 export const QUERY_KEYS_BY_SUBJECT: Record<SubjectType, QueryKey[]> = {
   booking: [bookingKeys.all, chatKeys.details, paymentKeys.all, businessKeys.all],
-  ticket: [],
-  tickets: [paymentKeys.all],
-  event: [paymentKeys.all],
+  ticket: [ticketKeys.all],
+  tickets: [ticketKeys.all, paymentKeys.all],
+  event: [eventKeys.all, ticketKeys.all, paymentKeys.all],
   thread: [chatKeys.all],
   earnings: [businessKeys.all],
   verification: [verificationKeys.all, businessKeys.all, providerKeys.all],
@@ -31,6 +33,12 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
       navigation.navigate('BookingDetail', { bookingId: subjectId });
     } else if (subjectType === 'thread' && subjectId) {
       navigation.navigate('Thread', { userId: subjectId });
+    } else if (subjectType === 'ticket' && subjectId) {
+      navigation.navigate('Ticket', { ticketId: subjectId });
+    } else if (subjectType === 'event' && subjectId) {
+      navigation.navigate('Event', { eventId: subjectId });
+    } else if (subjectType === 'tickets') {
+      navigation.navigate('Tickets', { segment: 'mine' });
     } else if (subjectType === 'earnings') {
       navigation.navigate('Earnings');
     } else if (subjectType === 'verification') {

@@ -11,13 +11,18 @@ import ScrollContent from '../../components/ScrollContent';
 import StateView from '../../components/StateView';
 import UnderlineTabs from '../../components/UnderlineTabs';
 import { spacing } from '../../constants/theme';
+import { eventKeys } from '../../queries/events';
 import { providerKeys, useProviderQuery } from '../../queries/providers';
+import EventsTab from '../events/EventsTab';
 import AboutTab from './AboutTab';
 import ProfileHeader from './ProfileHeader';
 import ProfileToolbar from './ProfileToolbar';
 import ReviewsTab from './ReviewsTab';
 
-const TABS = ['book', 'about', 'reviews'] as const;
+const TABS = {
+  musician: ['book', 'about', 'reviews'],
+  venue: ['book', 'events', 'about', 'reviews'],
+} as const;
 /** The scroll offset at which content starts to pass under the toolbar. */
 const TOOLBAR_SCROLL_THRESHOLD = 40;
 
@@ -32,14 +37,16 @@ export default function ProfileLayout({ provider, children, actionBar }: Profile
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const providerQuery = useProviderQuery(provider.id);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('book');
+  const [tab, setTab] = useState<(typeof TABS.venue)[number]>('book');
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <Screen>
       <ScrollContent
         onRefresh={() =>
-          queryClient.invalidateQueries({ queryKey: providerKeys.profile(provider.id) })
+          queryClient.invalidateQueries({
+            queryKey: tab === 'events' ? eventKeys.all : providerKeys.profile(provider.id),
+          })
         }
         onScroll={(event) =>
           setIsScrolled(event.nativeEvent.contentOffset.y > TOOLBAR_SCROLL_THRESHOLD)
@@ -52,7 +59,10 @@ export default function ProfileLayout({ provider, children, actionBar }: Profile
             <StaleDataBanner query={providerQuery} />
           </View>
           <UnderlineTabs
-            options={TABS.map((value) => ({ value, label: t(`profile.tabs.${value}`) }))}
+            options={TABS[provider.kind].map((value) => ({
+              value,
+              label: t(value === 'events' ? 'events.title' : `profile.tabs.${value}`),
+            }))}
             value={tab}
             onChange={setTab}
           />
@@ -61,6 +71,7 @@ export default function ProfileLayout({ provider, children, actionBar }: Profile
           (children ?? (
             <StateView isCompact icon="calendar-outline" title={t('profile.notBookable')} />
           ))}
+        {tab === 'events' && <EventsTab venueId={provider.id} />}
         {tab === 'about' && <AboutTab provider={provider} />}
         {tab === 'reviews' && <ReviewsTab provider={provider} />}
       </ScrollContent>

@@ -8,6 +8,7 @@ import { haptics } from './haptics';
 import { images } from './images';
 import { playerServices } from './player';
 import { practiceServices } from './practice';
+import { scanner } from './scanner';
 
 // The default reachability check polls a third-party host. Only the link status is needed.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -18,6 +19,7 @@ export const deviceServices: DeviceServices = {
   images,
   practice: practiceServices,
   player: playerServices,
+  scanner,
   copyText: setStringAsync,
   getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
   // isConnected is null while unknown, which must not disable the app.

@@ -36,6 +36,20 @@ export default function Shortcuts({ kind }: { kind: ProviderKind }) {
         label={t('providerProfile.title')}
         onPress={() => navigation.navigate('ProfileEditor')}
       />
+      {kind === 'venue' && (
+        <>
+          <Shortcut
+            icon="ticket-outline"
+            label={t('events.title')}
+            onPress={() => navigation.navigate('VenueEvents')}
+          />
+          <Shortcut
+            icon="scan-outline"
+            label={t('door.title')}
+            onPress={() => navigation.navigate('CheckIn')}
+          />
+        </>
+      )}
     </Row>
   );
 }

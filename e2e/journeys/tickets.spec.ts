@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+
+import { checkInTicket, listEvents } from '../../frontend/src/api/generated';
+import { expect, test } from '../support/fixtures';
+import {
+  decodeQrCode,
+  denyCameraPermission,
+  enterRecipient,
+  fetchTicket,
+  INDIE_NIGHT,
+  LOFT_SESSIONS,
+  openTicket,
+  openVenueShortcut,
+  openWhatsOn,
+  scanCode,
+} from '../support/ticketSteps';
+
+test('the door accepts the QR code in a screenshot of a new ticket', async ({ app, page }) => {
+  await app.signInAs('Client');
+  await openWhatsOn(app);
+  await app.pressButton(LOFT_SESSIONS);
+  await app.pressButton('Get tickets');
+  await app.pressButton('Pay HK$120');
+  await app.pressButton('View ticket');
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
+
+  const code = decodeQrCode(await page.screenshot());
+
+  const { event } = await fetchTicket(app, 'jasonwong', LOFT_SESSIONS);
+  const response = await checkInTicket({
+    client: await app.createClientFor('block9'),
+    path: { event_id: event.id },
+    body: { code, scanId: randomUUID() },
+  });
+  expect(response.data.outcome).toBe('admitted');
+});
+
+test('a transfer removes the QR code and gives the recipient a valid ticket', async ({
+  app,
+  page,
+}) => {
+  await app.signInAs('Client');
+  await openTicket(app, INDIE_NIGHT);
+
+  await app.pressButton('Transfer ticket');
+  await enterRecipient(app, '@CarmenLeung');
+  await app.pressButton('Confirm transfer');
+
+  await expect(app.findText('Transferred')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'QR code' })).toHaveCount(0);
+  expect(await fetchTicket(app, 'carmenleung', INDIE_NIGHT)).toMatchObject({ status: 'valid' });
+});
+
+test('a ticket that was never opened shows its code after an offline restart', async ({
+  app,
+  page,
+}) => {
+  const { code } = await fetchTicket(app, 'jasonwong', INDIE_NIGHT);
+  await app.signInAs('Client');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(code);
+  await page.route(/\/tickets/, (route) => route.abort());
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+
+  await page.reload();
+  await openTicket(app, INDIE_NIGHT);
+
+  expect(decodeQrCode(await page.screenshot())).toBe(code);
+});
+
+test('leaving checkout returns the held tickets to sale', async ({ app }) => {
+  const client = await app.createClientFor('kayiu');
+  const fetchRemainingCount = async () =>
+    (await listEvents({ client })).data.items[0]?.remainingCount;
+  await app.signInAs('Client');
+  await openWhatsOn(app);
+  await app.pressButton(LOFT_SESSIONS);
+  await app.pressButton('Get tickets');
+  await expect.poll(fetchRemainingCount).toBe(4);
+
+  await app.pressButton('Close');
+
+  await expect.poll(fetchRemainingCount).toBe(5);
+});
+
+test('a venue publishes an event that buyers then find', async ({ app, page }) => {
+  await openVenueShortcut(app, 'Events');
+  await app.pressButton('New event');
+  await app.fillField('Event name', 'Harbour Blues');
+  await app.pressButton('Choose a date');
+  await page.getByRole('dialog').getByText('9', { exact: true }).click();
+  await app.fillField('Capacity', '１５０');
+  await app.fillField('Entry type', 'Standing');
+  await app.fillField('Price (HK$)', '$220');
+  await app.fillField('Quota', '150');
+
+  await app.pressControl('radio', 'Put on sale');
+  await app.pressButton('Publish event');
+
+  await expect(app.findText('No tickets sold yet')).toBeVisible();
+  const response = await listEvents({ client: await app.createClientFor('kayiu') });
+  expect(response.data.items[0]).toMatchObject({
+    title: 'Harbour Blues',
+    priceHKD: 220,
+    remainingCount: 150,
+  });
+});
+
+test('a scan whose answer was lost is admitted on retry', async ({ app, page }) => {
+  const { code } = await fetchTicket(app, 'wingsze', LOFT_SESSIONS);
+  await openVenueShortcut(app, 'Check-in');
+  await page.route('**/check-ins', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
+  await scanCode(app, code);
+  await app.pressButton('Retry');
+
+  await expect(app.findText('1 of 7 checked in')).toBeVisible();
+});
+
+test('without the camera, the door admits by name', async ({ app, page }) => {
+  await denyCameraPermission(app);
+  await openVenueShortcut(app, 'Check-in');
+  await expect(app.findText('Scanning needs the camera')).toBeVisible();
+
+  await app.findText('Name').click();
+  await app.fillField('Search', '陈芷晴');
+  await expect(page.getByRole('button', { name: 'Admit' })).toHaveCount(2);
+  await app.pressButton('Admit');
+
+  await expect(app.findText('1 / 7')).toBeVisible();
+});

@@ -1,0 +1,105 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode, isOutcomeUnknown } from '../../../api/errors';
+import type { OrderResponse } from '../../../api/generated';
+import AppText from '../../../components/AppText';
+import HoldCountdown from '../../../components/payment/HoldCountdown';
+import PaymentBar from '../../../components/payment/PaymentBar';
+import PaymentMethodPicker from '../../../components/payment/PaymentMethodPicker';
+import { usePaymentChoice } from '../../../components/payment/usePaymentChoice';
+import ScrollContent from '../../../components/ScrollContent';
+import StateView from '../../../components/StateView';
+import { showToast } from '../../../components/ToastHost';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { formatPrice } from '../../../i18n/formatters';
+import type { RootScreenProps } from '../../../navigation/types';
+import { useConfirmOrderMutation } from '../../../queries/events';
+import { useServices } from '../../../services/context';
+import OrderSummary from './OrderSummary';
+
+interface OrderFormProps {
+  order: OrderResponse;
+  /** On the phone's clock. */
+  expiresAtMs: number;
+  onHoldAgain: () => void;
+}
+
+export default function OrderForm({ order, expiresAtMs, onHoldAgain }: OrderFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootScreenProps<'TicketCheckout'>['navigation']>();
+  const { haptics } = useServices();
+  const paymentChoice = usePaymentChoice();
+  const {
+    mutate: confirmOrder,
+    data: tickets,
+    isPending,
+    error,
+  } = useConfirmOrderMutation(order.id);
+  const remainingSec = Math.max(0, (expiresAtMs - useCurrentTime(1000)) / 1000);
+  const isFree = order.totalHKD === 0;
+  const price = formatPrice(order.totalHKD);
+
+  usePreventRemove(isPending, () => showToast('info', t('payment.inProgress')));
+  useEffect(() => {
+    if (tickets?.[0]) {
+      haptics.playSuccess();
+      navigation.replace('OrderResult', {
+        firstTicketId: tickets[0].id,
+        ticketCount: tickets.length,
+      });
+    }
+  }, [haptics, navigation, tickets]);
+
+  function submitOrder() {
+    const options = { onError: haptics.playError };
+    if (isFree) {
+      confirmOrder({}, options);
+    } else {
+      paymentChoice.requestPaymentMethod(order.totalHKD, (paymentMethod) =>
+        confirmOrder({ paymentMethod }, options),
+      );
+    }
+  }
+
+  // While the tickets may have been issued, only the server can say that the hold has ended.
+  const mayBeConfirmed = isPending || tickets !== undefined || isOutcomeUnknown(error);
+  if (hasErrorCode(error, 'order_expired') || (remainingSec === 0 && !mayBeConfirmed)) {
+    return (
+      <StateView
+        icon="timer-outline"
+        tone="warning"
+        title={t('events.checkout.expired')}
+        message={t('errors.order_expired')}
+        action={{ label: t('events.checkout.holdAgain'), onPress: onHoldAgain }}
+      />
+    );
+  }
+  return (
+    <>
+      <ScrollContent>
+        <HoldCountdown
+          label={t('events.checkout.holding')}
+          remainingSec={remainingSec}
+          durationSec={order.holdDurationSec}
+        />
+        <OrderSummary order={order} />
+        {!isFree && <PaymentMethodPicker choice={paymentChoice} />}
+      </ScrollContent>
+      <PaymentBar
+        error={paymentChoice.walletError ?? error}
+        action={{
+          icon: isFree ? 'ticket' : 'lock-closed',
+          label: isFree ? t('events.checkout.confirmFree') : t('events.checkout.pay', { price }),
+          isLoading: isPending || paymentChoice.isBusy,
+          onPress: submitOrder,
+        }}
+      >
+        <AppText variant="caption" color="contentSecondary" align="center">
+          {t(isFree ? 'events.checkout.freeNote' : 'events.checkout.chargeNote')}
+        </AppText>
+      </PaymentBar>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { VenueEventResponse } from '../../../api/generated';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import { showToast } from '../../../components/ToastHost';
+import { formatPrice } from '../../../i18n/formatters';
+import { useCancelEventMutation, useDeleteDraftMutation } from '../../../queries/venueEvents';
+
+interface EventRemovalSheetProps {
+  event: VenueEventResponse;
+  onClose: () => void;
+}
+
+/** Deletes a draft or cancels a published event, then leaves the event's screen. */
+export default function EventRemovalSheet({ event, onClose }: EventRemovalSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mutations = { delete: useDeleteDraftMutation(), cancel: useCancelEventMutation() };
+  const operation = event.status === 'draft' ? 'delete' : 'cancel';
+  const mutation = mutations[operation];
+
+  function leaveScreen() {
+    showToast('success', t(`venueEvents.${operation}.done`));
+    onClose();
+    navigation.goBack();
+  }
+
+  return (
+    <ConfirmSheet
+      title={t(`venueEvents.${operation}.title`)}
+      message={
+        event.grossHKD > 0
+          ? t('venueEvents.cancel.refundMessage', { price: formatPrice(event.grossHKD) })
+          : t(`venueEvents.${operation}.message`)
+      }
+      closeLabel={t('venueEvents.keep')}
+      error={mutation.error}
+      action={{
+        variant: 'destructive',
+        label: t(`venueEvents.${operation}.action`),
+        isLoading: mutation.isPending,
+        onPress: () => mutation.mutate(event.id, { onSuccess: leaveScreen }),
+      }}
+      onClose={onClose}
+    />
+  );
+}
