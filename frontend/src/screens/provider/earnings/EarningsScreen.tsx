@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { BusinessResponse } from '../../../api/generated';
+import type { BusinessResponse, PayoutResponse } from '../../../api/generated';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
+import ListSectionTitle from '../../../components/ListSectionTitle';
 import PagedList from '../../../components/PagedList';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { BlocksSkeleton } from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import { spacing } from '../../../constants/theme';
+import { useFormatters } from '../../../i18n/useFormatters';
 import { useRefreshBusiness } from '../../../queries/business';
 import { usePayoutsQuery, useSalesQuery } from '../../../queries/earnings';
 import BusinessScreen from '../BusinessScreen';
@@ -32,6 +34,7 @@ export default function EarningsScreen() {
 
 function EarningsLists({ business }: { business: BusinessResponse }) {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('sales');
   const salesQuery = useSalesQuery();
   const payoutsQuery = usePayoutsQuery();
@@ -59,18 +62,23 @@ function EarningsLists({ business }: { business: BusinessResponse }) {
     ),
   };
 
-  return listName === 'sales' ? (
-    <PagedList {...listProps} query={salesQuery} renderItem={(sale) => <SaleCard sale={sale} />} />
-  ) : (
-    <PagedList
-      {...listProps}
-      query={payoutsQuery}
-      renderItem={(payout) => (
+  function renderPayout(payout: PayoutResponse, previousPayout: PayoutResponse | undefined) {
+    const month = formatDate(payout.payoutDate, 'monthAndYear');
+    const previousMonth = previousPayout && formatDate(previousPayout.payoutDate, 'monthAndYear');
+    return (
+      <>
+        <ListSectionTitle title={month} previousTitle={previousMonth} />
         <Card>
           <PayoutRow payout={payout} />
         </Card>
-      )}
-    />
+      </>
+    );
+  }
+
+  return listName === 'sales' ? (
+    <PagedList {...listProps} query={salesQuery} renderItem={(sale) => <SaleCard sale={sale} />} />
+  ) : (
+    <PagedList {...listProps} query={payoutsQuery} renderItem={renderPayout} />
   );
 }
 

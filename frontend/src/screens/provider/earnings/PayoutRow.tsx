@@ -25,7 +25,7 @@ export default function PayoutRow({ payout }: { payout: PayoutResponse }) {
     <Column gap={spacing.tiny}>
       <Row stacksOnLargeText>
         <AppText variant="caption" color="contentSecondary" grows>
-          {joinDetails(t('earnings.payout'), formatDate(payout.payoutDate))}
+          {joinDetails(t('earnings.payout'), formatDate(payout.payoutDate, 'monthDay'))}
         </AppText>
         <Row>
           <StatusTag
