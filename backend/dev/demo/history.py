@@ -9,6 +9,8 @@ from sqlalchemy.orm import Session, selectinload, sessionmaker
 
 from dev.demo.review_texts import get_review_texts
 from dev.demo.users import CLIENT_NAMES, get_demo_user
+from harbour_jam.availability.periods import Period
+from harbour_jam.availability.pricing import calculate_price_hkd
 from harbour_jam.bookings.checkout import generate_reference
 from harbour_jam.bookings.models import Booking, BookingStatus
 from harbour_jam.core.hong_kong_time import combine_local_time, get_local_date
@@ -22,7 +24,7 @@ from harbour_jam.payments.models import (
 from harbour_jam.payments.operations import OperationResult, add_operation, record_result
 from harbour_jam.payments.service import create_payment
 from harbour_jam.providers.models import Offering, Provider
-from harbour_jam.providers.policy import calculate_price_hkd, resolve_duration
+from harbour_jam.providers.policy import resolve_duration
 from harbour_jam.reviews.models import Review
 from harbour_jam.reviews.service import recompute_rating
 from harbour_jam.users.models import User
@@ -91,7 +93,7 @@ def add_completed_booking(
         starts_at=starts_at,
         ends_at=starts_at + duration,
         title=offering.name,
-        price_hkd=calculate_price_hkd(offering, duration=duration),
+        price_hkd=calculate_price_hkd(offering, period=Period(starts_at, starts_at + duration)),
         location_type=offering.location_type,
         created_at=booked_at,
     )

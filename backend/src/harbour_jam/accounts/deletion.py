@@ -12,6 +12,7 @@ from harbour_jam.bookings.erasure import erase_user_bookings
 from harbour_jam.bookings.models import Booking
 from harbour_jam.bookings.queries import list_open_bookings
 from harbour_jam.business.erasure import erase_provider_data
+from harbour_jam.calendar_feed.tokens import delete_feed_token
 from harbour_jam.chat.administration import erase_user_messages
 from harbour_jam.gateways.storage import FileStorage
 from harbour_jam.media.deletion import erase_user_images
@@ -59,6 +60,7 @@ def delete_user(session: Session, storage: FileStorage, *, user_id: UUID, now: d
     erase_provider_data(session, user_id=user_id)
     _anonymize_sales(session, user_id=user_id)
     erase_user_messages(session, user_id=user_id)
+    delete_feed_token(session, user_id=user_id)
     erase_user_blocks(session, user_id=user_id)
     erase_user_notifications(session, user_id=user_id)
     _anonymize_moderation_records(session, user_id=user_id, now=now)

@@ -6,6 +6,7 @@ from harbour_jam.auth.router import router as auth_router
 from harbour_jam.availability.router import router as availability_router
 from harbour_jam.bookings.router import router as bookings_router
 from harbour_jam.business.router import router as business_router
+from harbour_jam.calendar_feed.router import router as calendar_feed_router
 from harbour_jam.chat.router import router as chat_router
 from harbour_jam.chat.safety_router import router as safety_router
 from harbour_jam.discovery.router import router as discovery_router
@@ -25,6 +26,7 @@ ROUTERS = (
     bookings_router,
     business_router,
     chat_router,
+    calendar_feed_router,
     configuration_router,
     discovery_router,
     health_router,

@@ -1,6 +1,8 @@
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
+
+from harbour_jam.core.hong_kong_time import combine_local_time
 
 
 class Period(NamedTuple):
@@ -15,6 +17,14 @@ class Period(NamedTuple):
 
     def overlaps_period(self, other: "Period") -> bool:
         return self.starts_at < other.ends_at and other.starts_at < self.ends_at
+
+
+def build_daily_period(local_date: date, start_time: time, end_time: time) -> Period:
+    """An end_time that is not after start_time is on the next day."""
+    end_date = local_date if end_time > start_time else local_date + timedelta(days=1)
+    return Period(
+        combine_local_time(local_date, start_time), combine_local_time(end_date, end_time)
+    )
 
 
 def merge_periods(periods: Iterable[Period]) -> list[Period]:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from typing import NamedTuple
 
-from harbour_jam.availability.periods import Period, subtract_periods
+from harbour_jam.availability.periods import Period, build_daily_period, subtract_periods
 from harbour_jam.core.hong_kong_time import HONG_KONG_TIMEZONE, combine_local_time
 
 MIN_LEAD_TIME = timedelta(hours=2)
@@ -89,11 +89,7 @@ def list_openings(rules: Sequence[WeeklyRule], first_date: date, last_date: date
         for rule in rules:
             if rule.weekday != weekday:
                 continue
-            end_date = local_date if rule.end_time > rule.start_time else local_date + ONE_DAY
-            period = Period(
-                combine_local_time(local_date, rule.start_time),
-                combine_local_time(end_date, rule.end_time),
-            )
+            period = build_daily_period(local_date, rule.start_time, rule.end_time)
             openings.append(Opening(period, timedelta(minutes=rule.slot_min)))
     return openings
 

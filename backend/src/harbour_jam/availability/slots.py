@@ -5,11 +5,12 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from harbour_jam.availability.calendars import load_calendars
+from harbour_jam.availability.periods import Period
 from harbour_jam.availability.policy import MAX_LEAD_TIME, ONE_DAY, list_dates, list_slot_starts
+from harbour_jam.availability.pricing import calculate_prices_hkd
 from harbour_jam.availability.schemas import DateRangeQuery, Slot, SlotDay, SlotsResponse
 from harbour_jam.core.hong_kong_time import get_local_date
 from harbour_jam.providers.models import Offering
-from harbour_jam.providers.policy import calculate_price_hkd
 
 
 def list_slots(
@@ -36,13 +37,13 @@ def list_slots(
             calendar, duration=duration, first_date=first_date, last_date=last_date, now=now
         )
 
-    price_hkd = calculate_price_hkd(offering, duration=duration)
     last_date = query.date + ONE_DAY * (query.days - 1)
     starts = list_starts(query.date, last_date)
     days = {day: SlotDay(date=day, slots=[]) for day in list_dates(query.date, last_date)}
-    for start in starts:
-        slot = Slot(starts_at=start, ends_at=start + duration, price_hkd=price_hkd)
-        days[start.date()].slots.append(slot)
+    periods = [Period(start, start + duration) for start in starts]
+    prices_hkd = calculate_prices_hkd(offering, periods=periods)
+    for (start, end), price_hkd in zip(periods, prices_hkd, strict=True):
+        days[start.date()].slots.append(Slot(starts_at=start, ends_at=end, price_hkd=price_hkd))
 
     next_free_date = None
     if not starts:

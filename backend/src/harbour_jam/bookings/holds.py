@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.availability.periods import Period
+from harbour_jam.availability.pricing import calculate_price_hkd
 from harbour_jam.availability.reservations import hold_slot, lock_resource
 from harbour_jam.bookings.errors import SelfBookingError, TooManyHoldsError
 from harbour_jam.bookings.models import Hold
@@ -12,7 +13,7 @@ from harbour_jam.bookings.policy import HOLD_DURATION, MAX_HOLD_COUNT
 from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.payments.service import lock_payment, set_target
 from harbour_jam.providers.models import Offering
-from harbour_jam.providers.policy import calculate_price_hkd, resolve_duration
+from harbour_jam.providers.policy import resolve_duration
 from harbour_jam.providers.service import get_bookable_offering
 from harbour_jam.users.blocks import require_not_blocked
 
@@ -57,7 +58,7 @@ def create_hold(
         reservation=reservation,
         starts_at=period.starts_at,
         ends_at=period.ends_at,
-        price_hkd=calculate_price_hkd(offering, duration=period.duration),
+        price_hkd=calculate_price_hkd(offering, period=period),
         expires_at=expires_at,
     )
     session.add(hold)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from harbour_jam.availability import slots
 from harbour_jam.availability.periods import Period
+from harbour_jam.availability.pricing import calculate_price_hkd
 from harbour_jam.availability.reservations import require_free_slot
 from harbour_jam.availability.schemas import DateRangeQuery, SlotsResponse
 from harbour_jam.bookings.charges import estimate_charge_plan, get_charge_plan
@@ -14,7 +15,6 @@ from harbour_jam.bookings.models import Booking
 from harbour_jam.bookings.refunds import build_refund_tiers
 from harbour_jam.bookings.schemas import RescheduleQuote
 from harbour_jam.gateways.payments import PaymentGateway
-from harbour_jam.providers.policy import calculate_price_hkd
 
 
 def list_reschedule_slots(
@@ -52,7 +52,7 @@ def quote_reschedule(
         now=now,
         ignored_reservation_ids=_list_reservation_ids(booking),
     )
-    price_hkd = calculate_price_hkd(booking.offering, duration=period.duration)
+    price_hkd = calculate_price_hkd(booking.offering, period=period)
     authorization_hkd = _calculate_authorization_hkd(
         booking, starts_at=starts_at, price_hkd=price_hkd, now=now
     )

@@ -6,6 +6,8 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session, sessionmaker
 
+from harbour_jam.availability.periods import Period
+from harbour_jam.availability.pricing import PriceSegment, list_price_segments, sum_segments_hkd
 from harbour_jam.bookings import policy
 from harbour_jam.bookings.actions import find_reschedule_refusal, list_allowed_actions
 from harbour_jam.bookings.charges import get_total_hkd
@@ -40,6 +42,7 @@ def build_hold_response(hold: Hold, *, plan: policy.ChargePlan, now: datetime) -
         starts_at=hold.starts_at,
         ends_at=hold.ends_at,
         price_hkd=hold.price_hkd,
+        price_segments=_list_quoted_segments(hold),
         location_type=offering.location_type,
         instant_booking=offering.instant_booking,
         refund_tiers=build_refund_tiers(
@@ -132,6 +135,15 @@ def _build_earning(booking: Booking) -> BookingEarning:
         net_hkd=gross_hkd - fee_hkd,
         payable_at=booking.payment.payable_at,
     )
+
+
+def _list_quoted_segments(hold: Hold) -> list[PriceSegment]:
+    """Return the hourly prices of a room's session, unless they no longer explain its price."""
+    if not isinstance(hold.offering, Room):
+        return []
+    period = Period(hold.starts_at, hold.ends_at)
+    segments = list_price_segments(hold.offering, period=period)
+    return segments if sum_segments_hkd(segments, period=period) == hold.price_hkd else []
 
 
 def _get_visible_address(booking: Booking) -> str | None:

@@ -97,6 +97,12 @@ class RescheduleQuote(ApiModel):
     refund_tiers: list[RefundTier]
 
 
+class PriceSegmentResponse(ApiModel):
+    starts_at: datetime
+    ends_at: datetime
+    hourly_hkd: int
+
+
 class HoldResponse(ApiModel):
     """The quote for a held slot.
 
@@ -114,6 +120,7 @@ class HoldResponse(ApiModel):
     starts_at: datetime
     ends_at: datetime
     price_hkd: int
+    price_segments: list[PriceSegmentResponse]
     location_type: LocationType
     instant_booking: bool
     refund_tiers: list[RefundTier]

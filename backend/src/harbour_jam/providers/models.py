@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.core.database import Entity
@@ -71,6 +72,8 @@ class Offering(Entity):
     name: Mapped[str]
     # Per session for a service, per hour for a room.
     price_hkd: Mapped[int]
+    # A room's PriceRule objects as JSON. They are always read and replaced together.
+    price_rules: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     location_type: Mapped[LocationType] = mapped_column(default=LocationType.PROVIDER)
     access_instructions: Mapped[str] = mapped_column(default="")
     photo_ids: Mapped[list[UUID]] = mapped_column(default=list)

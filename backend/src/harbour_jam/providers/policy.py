@@ -17,10 +17,3 @@ def resolve_duration(offering: Offering, *, hours: int | None = None) -> timedel
             problem=f"{hours} is outside the range {offering.min_hours}-{offering.max_hours}",
         )
     return timedelta(hours=hours)
-
-
-def calculate_price_hkd(offering: Offering, *, duration: timedelta) -> int:
-    if isinstance(offering, Room):
-        return offering.price_hkd * (duration // timedelta(hours=1))
-    # A moved booking keeps its duration even if that of the service has been edited.
-    return offering.price_hkd * duration // resolve_duration(offering)

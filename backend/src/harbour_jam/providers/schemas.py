@@ -15,6 +15,7 @@ from harbour_jam.providers.codes import (
     RoomType,
 )
 from harbour_jam.providers.models import Provider, Room
+from harbour_jam.providers.price_rules import PriceRule
 
 MAX_SESSION_HOURS = 24
 
@@ -70,6 +71,7 @@ class RoomResponse(ApiModel):
     capacity: int
     amenities: list[Amenity]
     hourly_hkd: int
+    price_rules: list[PriceRule]
     min_hours: int
     max_hours: int
     instant_booking: bool
@@ -101,6 +103,7 @@ def build_room_response(room: Room) -> RoomResponse:
         capacity=room.capacity,
         amenities=room.amenities,
         hourly_hkd=room.price_hkd,
+        price_rules=room.price_rules,
         min_hours=room.min_hours,
         max_hours=room.max_hours,
         instant_booking=room.instant_booking,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Slot } from '../../api/generated';
 import { type ColorName, colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { formatTime } from '../../i18n/formatters';
+import { formatPrice, formatTime } from '../../i18n/formatters';
 import { useServices } from '../../services/context';
 import AppText from '../AppText';
 import Row from '../Row';
@@ -24,10 +24,11 @@ export default function SlotGrid({
 }: SlotGridProps) {
   const { haptics } = useServices();
   const width = useIsLargeText() ? '50%' : '25%';
+  const hasVaryingPrices = new Set(slots.map((slot) => slot.priceHKD)).size > 1;
 
   return (
     <Row role="radiogroup" gap={0} wraps style={styles.grid}>
-      {slots.map(({ start }) => {
+      {slots.map(({ start, priceHKD }) => {
         const isSelected = start === selectedStart;
         return (
           <View key={start} style={[styles.cell, { width }]}>
@@ -50,6 +51,11 @@ export default function SlotGrid({
               >
                 {formatTime(start)}
               </AppText>
+              {hasVaryingPrices && (
+                <AppText variant="micro" color={isSelected ? 'onAccent' : 'contentSecondary'}>
+                  {formatPrice(priceHKD)}
+                </AppText>
+              )}
             </Touchable>
           </View>
         );

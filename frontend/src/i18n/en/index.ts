@@ -2,6 +2,7 @@ import type { ErrorCode } from '../../api/errors';
 import auth, { authErrors } from './auth';
 import bookings, { bookingsErrors } from './bookings';
 import calendar, { calendarErrors } from './calendar';
+import calendarFeed from './calendarFeed';
 import chat, { chatErrors } from './chat';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
@@ -19,6 +20,7 @@ import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
 import payment, { paymentErrors } from './payment';
 import player from './player';
+import prices from './prices';
 import profile from './profile';
 import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
@@ -33,6 +35,7 @@ export default {
   auth,
   bookings,
   calendar,
+  calendarFeed,
   chat,
   checkout,
   codes,
@@ -50,6 +53,7 @@ export default {
   offerings,
   payment,
   player,
+  prices,
   profile,
   providerProfile,
   safety,

@@ -3,6 +3,7 @@ import type { Translation } from '../types';
 import auth, { authErrors } from './auth';
 import bookings, { bookingsErrors } from './bookings';
 import calendar, { calendarErrors } from './calendar';
+import calendarFeed from './calendarFeed';
 import chat, { chatErrors } from './chat';
 import checkout, { checkoutErrors } from './checkout';
 import codes from './codes';
@@ -20,6 +21,7 @@ import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
 import payment, { paymentErrors } from './payment';
 import player from './player';
+import prices from './prices';
 import profile from './profile';
 import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
@@ -34,6 +36,7 @@ export default {
   auth,
   bookings,
   calendar,
+  calendarFeed,
   chat,
   checkout,
   codes,
@@ -51,6 +54,7 @@ export default {
   offerings,
   payment,
   player,
+  prices,
   profile,
   providerProfile,
   safety,

@@ -1,3 +1,4 @@
+import CalendarFeedScreen from '../../screens/me/CalendarFeedScreen';
 import CardsScreen from '../../screens/me/CardsScreen';
 import DeleteAccountScreen from '../../screens/me/DeleteAccountScreen';
 import EditAccountScreen from '../../screens/me/EditAccountScreen';
@@ -8,6 +9,7 @@ import VerificationScreen from '../../screens/verification/VerificationScreen';
 import RootStack from '../RootStack';
 
 export type AccountRoutes = {
+  CalendarFeed: undefined;
   Cards: undefined;
   DeleteAccount: undefined;
   EditAccount: undefined;
@@ -19,6 +21,7 @@ export type AccountRoutes = {
 
 export const accountScreens = (
   <>
+    <RootStack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <RootStack.Screen name="Cards" component={CardsScreen} />
     <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <RootStack.Screen name="EditAccount" component={EditAccountScreen} />

@@ -7,6 +7,7 @@ import EarningsScreen from '../../screens/provider/earnings/EarningsScreen';
 import PayoutAccountScreen from '../../screens/provider/earnings/PayoutAccountScreen';
 import OfferingEditorScreen from '../../screens/provider/offerings/OfferingEditorScreen';
 import OfferingsScreen from '../../screens/provider/offerings/OfferingsScreen';
+import PriceRulesScreen from '../../screens/provider/prices/PriceRulesScreen';
 import BecomeProviderScreen from '../../screens/provider/profile/BecomeProviderScreen';
 import ProfileEditorScreen from '../../screens/provider/profile/ProfileEditorScreen';
 import ScheduleScreen from '../../screens/provider/schedule/ScheduleScreen';
@@ -23,6 +24,7 @@ export type ProviderRoutes = {
   ProviderOfferings: undefined;
   /** Without parameters it adds a service or room. */
   OfferingEditor: { offeringId: string } | undefined;
+  PriceRules: { offeringId: string };
   ProfileEditor: undefined;
   Earnings: undefined;
   PayoutAccount: undefined;
@@ -39,6 +41,7 @@ export const providerScreens = (
     <RootStack.Screen name="ProviderSchedule" component={ScheduleScreen} />
     <RootStack.Screen name="ProviderOfferings" component={OfferingsScreen} />
     <RootStack.Screen name="OfferingEditor" component={OfferingEditorScreen} />
+    <RootStack.Screen name="PriceRules" component={PriceRulesScreen} />
     <RootStack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
     <RootStack.Screen name="Earnings" component={EarningsScreen} />
     <RootStack.Screen name="PayoutAccount" component={PayoutAccountScreen} />

@@ -13,6 +13,7 @@ import { radii, spacing } from '../../constants/theme';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
+import PriceBreakdown from './PriceBreakdown';
 
 export default function CheckoutSummary({ purchase }: { purchase: HoldResponse | BookingSummary }) {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export default function CheckoutSummary({ purchase }: { purchase: HoldResponse |
         </Column>
       </Row>
       <Divider />
+      {'priceSegments' in purchase && <PriceBreakdown segments={purchase.priceSegments} />}
       <Row>
         <AppText variant="bodyStrong" grows>
           {t('checkout.total')}

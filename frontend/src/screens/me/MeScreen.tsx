@@ -69,6 +69,13 @@ export default function MeScreen() {
           )}
           {isSignedIn && (
             <ListRow
+              icon="calendar-outline"
+              title={t('calendarFeed.title')}
+              onPress={() => navigation.navigate('CalendarFeed')}
+            />
+          )}
+          {isSignedIn && (
+            <ListRow
               icon="ban-outline"
               title={t('safety.blockedUsers')}
               onPress={() => navigation.navigate('BlockedUsers')}

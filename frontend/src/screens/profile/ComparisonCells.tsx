@@ -10,6 +10,7 @@ import { SkeletonBlock } from '../../components/Skeleton';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatPrice, formatTime } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
 import { useSlotsQuery } from '../../queries/providers';
 
 interface CellProps {
@@ -47,6 +48,7 @@ export function PriceCell({
   isSelected,
 }: CellProps & { rooms: RoomResponse[]; isSelected: boolean }) {
   const { t } = useTranslation();
+  const pricesHkd = [room, ...room.priceRules].map(({ hourlyHKD }) => hourlyHKD);
   const isLowest = rooms.every((other) => other === room || room.hourlyHKD < other.hourlyHKD);
 
   return (
@@ -54,6 +56,12 @@ export function PriceCell({
       <AppText variant="price" color={isSelected ? 'accent' : 'contentPrimary'}>
         {formatPrice(room.hourlyHKD)}
       </AppText>
+      {room.priceRules.length > 0 && (
+        <AppText
+          variant="micro"
+          color="contentSecondary"
+        >{`${formatPrice(Math.min(...pricesHkd))}–${Math.max(...pricesHkd)}`}</AppText>
+      )}
       {isLowest && (
         <AppText variant="micro" color="statusSuccess">
           {t('profile.lowest')}
@@ -90,6 +98,7 @@ export function NextFreeCell({
   date,
 }: CellProps & { providerId: string; date: string }) {
   const { t } = useTranslation();
+  const { formatPeriodDuration } = useFormatters();
   const slotsQuery = useSlotsQuery(providerId, { roomId: room.id, date });
 
   if (!slotsQuery.data) {
@@ -105,9 +114,15 @@ export function NextFreeCell({
   }
   const slot = slotsQuery.data.days[0]?.slots[0];
   return slot ? (
-    <AppText variant="bodyStrong" color="statusSuccess" isTabular>
-      {formatTime(slot.start)}
-    </AppText>
+    <>
+      <AppText variant="bodyStrong" color="statusSuccess" isTabular>
+        {formatTime(slot.start)}
+      </AppText>
+      <AppText variant="labelStrong">{formatPrice(slot.priceHKD)}</AppText>
+      <AppText variant="label" color="contentSecondary">
+        {formatPeriodDuration(slot)}
+      </AppText>
+    </>
   ) : (
     <AppText variant="label" color="contentSecondary" align="center">
       {t('slots.fullyBooked')}

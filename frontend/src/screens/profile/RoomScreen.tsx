@@ -23,6 +23,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useProviderQuery } from '../../queries/providers';
 import AmenityTags from './AmenityTags';
 import BookingBar from './BookingBar';
+import PriceRuleList from './PriceRuleList';
 import RoomHeading from './RoomHeading';
 
 export default function RoomScreen({ route }: RootScreenProps<'Room'>) {
@@ -90,6 +91,7 @@ function RoomBooking({ provider, room, initialDate, initialStart }: RoomBookingP
           />
         </ListGroup>
         <SlotPicker picker={picker} />
+        <PriceRuleList room={room} />
       </ScrollContent>
       <BookingBar
         provider={provider}

@@ -2,18 +2,16 @@ import datetime as dt
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, model_validator
+from pydantic import Field, model_validator
 
 from harbour_jam.availability.models import ReservationKind
 from harbour_jam.bookings.schemas import BookingSummary
 from harbour_jam.core.schemas import ApiModel
-from harbour_jam.core.types import CalendarDate, ShortText, Timestamp
+from harbour_jam.core.types import CalendarDate, ClockTime, ShortText, Timestamp
 
 MAX_RULE_COUNT = 7 * 8
 MAX_BLOCKED_DATE_COUNT = 1000
 MAX_TIME_BLOCK_DURATION = dt.timedelta(hours=24)
-
-ClockTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 
 
 class WeeklyHours(ApiModel):

@@ -131,6 +131,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "calendar_feeds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_calendar_feeds_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("token", name=op.f("uq_calendar_feeds_token")),
+    )
+    op.create_table(
         "flags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -687,6 +695,7 @@ def upgrade() -> None:
         ),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column("price_rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "location_type",
             sa.Enum(
@@ -1423,6 +1432,7 @@ def downgrade() -> None:
     op.drop_table("notification_preferences")
     op.drop_table("media_images")
     op.drop_table("flags")
+    op.drop_table("calendar_feeds")
     op.drop_table("audit_entries")
     op.drop_table("users")
     op.drop_table("sign_in_codes")

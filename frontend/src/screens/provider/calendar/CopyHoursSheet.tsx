@@ -6,8 +6,8 @@ import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
 import Checkbox from '../../../components/Checkbox';
 import Column from '../../../components/Column';
+import { useWeekdayFormatter } from '../../../hooks/useWeekdayFormatter';
 import { toggleItem } from '../../../utils/lists';
-import { useWeekdayFormatter } from './useWeekdayFormatter';
 import { WEEKDAYS } from './weeklyHours';
 
 interface CopyHoursSheetProps {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { colors, LARGE_FONT_SCALE, radii, spacing } from '../../../constants/theme';
+import { useWeekdayFormatter } from '../../../hooks/useWeekdayFormatter';
 import { calculateDurationMin, parseClockTime } from '../../../utils/clockTimes';
-import { useWeekdayFormatter } from './useWeekdayFormatter';
 import { countOpenMinutes, type WeeklyRange } from './weeklyHours';
 
 const TRACK_HEIGHT = 52;

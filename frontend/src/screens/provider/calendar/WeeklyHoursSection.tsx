@@ -12,8 +12,8 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../constants/theme';
+import { useWeekdayFormatter } from '../../../hooks/useWeekdayFormatter';
 import CopyHoursSheet from './CopyHoursSheet';
-import { useWeekdayFormatter } from './useWeekdayFormatter';
 import WeekdayColumn from './WeekdayColumn';
 import {
   addRange,

@@ -66,6 +66,13 @@ export default function OfferingCard({ offering, onRemove }: OfferingCardProps) 
           label={t('offerings.hours')}
           onPress={() => navigation.navigate('ProviderCalendar', params)}
         />
+        {isRoom(offering) && (
+          <LinkButton
+            icon="pricetag-outline"
+            label={t('prices.link')}
+            onPress={() => navigation.navigate('PriceRules', params)}
+          />
+        )}
         <LinkButton
           icon="trash-outline"
           color="contentSecondary"

@@ -1,5 +1,5 @@
-import { useFormatters } from '../../../i18n/useFormatters';
-import { addLocalDays } from '../../../utils/dates';
+import { useFormatters } from '../i18n/useFormatters';
+import { addLocalDays } from '../utils/dates';
 
 const ANY_SUNDAY = '2027-01-03';
 

@@ -1,0 +1,1 @@
+"""A private iCalendar address with a user's bookings and tickets."""
