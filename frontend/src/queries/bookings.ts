@@ -31,6 +31,7 @@ import {
   withdrawReschedule,
 } from '../api/generated';
 import type { Client } from '../api/generated/client';
+import { businessKeys } from './business';
 import { persistedQueryOptions } from './offlineCache';
 import { listPageItems, offsetPagination } from './pagination';
 import { providerKeys } from './providers';
@@ -176,6 +177,7 @@ export function useInvalidateBookings(): () => void {
 
   return () => {
     queryClient.invalidateQueries({ queryKey: bookingKeys.all });
+    queryClient.invalidateQueries({ queryKey: businessKeys.all });
     queryClient.invalidateQueries({ queryKey: providerKeys.all });
   };
 }
