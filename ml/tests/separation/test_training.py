@@ -20,11 +20,11 @@ def cache_directory(tmp_path):
 
 def test_a_step_lowers_the_loss_of_its_batch(cache_directory):
     trainer, cache = Trainer(), load_cache(cache_directory)
-    initial_loss, gradients = trainer.compute_gradients(cache, 128, Random(0))
+    initial_loss, gradients = trainer.compute_gradients(cache, Random(0))
 
     trainer.apply_gradients([gradients], progress=0)
 
-    assert trainer.compute_gradients(cache, 128, Random(0))[0] < initial_loss
+    assert trainer.compute_gradients(cache, Random(0))[0] < initial_loss
 
 
 def test_training_resumes_from_the_checkpoint(cache_directory):

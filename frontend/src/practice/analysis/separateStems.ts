@@ -5,8 +5,8 @@ import { STEM_NAMES, type Track } from '../library/track';
 import { withModel } from './withModel';
 
 // separation.onnx reads CHUNK_FRAME_COUNT frames and separates the first STRIDE_FRAME_COUNT.
-const CHUNK_FRAME_COUNT = 259 * 1024;
-const STRIDE_FRAME_COUNT = 129 * 1024;
+const CHUNK_FRAME_COUNT = 131 * 1024;
+const STRIDE_FRAME_COUNT = 65 * 1024;
 /** The graph fades in from its empty first state, so the first chunk starts before the track. */
 const LEAD_IN_FRAME_COUNT = CHUNK_FRAME_COUNT - STRIDE_FRAME_COUNT;
 

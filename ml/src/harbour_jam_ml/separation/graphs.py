@@ -11,7 +11,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from harbour_jam_ml.separation.fourier import RADIX, ROW_COUNT, MatrixFourierTransform, sort_bins
-from harbour_jam_ml.separation.network import extract_features
+from harbour_jam_ml.separation.network import CHUNK_FRAME_COUNT, extract_features
 from harbour_jam_ml.separation.spectrum import (
     BAND_COUNT,
     BAND_WIDTHS,
@@ -28,10 +28,9 @@ PCM_FULL_SCALE = 16_384
 SAMPLES_PER_PEAK = 882
 PEAKS_PER_BLOCK = 250
 
-CHUNK_FRAME_COUNT = 256
 # The stride is odd, so a frame meets the network's pooling at a different phase in each of its
 # two chunks, and the cross-fade averages two less correlated estimates.
-STRIDE_FRAME_COUNT = 129
+STRIDE_FRAME_COUNT = 65
 OVERLAP_FRAME_COUNT = CHUNK_FRAME_COUNT - STRIDE_FRAME_COUNT
 HOPS_PER_FRAME = FFT_SIZE // HOP_SIZE
 CHUNK_SAMPLE_COUNT = (CHUNK_FRAME_COUNT + HOPS_PER_FRAME - 1) * HOP_SIZE
@@ -111,16 +110,18 @@ class ChunkSeparator(nn.Module):
         """Return the overlap-added mid and side of each filtered stem."""
         channels = coefficients.reshape(ROW_COUNT, 2, CHUNK_FRAME_COUNT, 2, RADIX)
         mid, side = channels[:, :, :STRIDE_FRAME_COUNT].unbind(1)
-        band_to_bins = (self.band_indices[:, None] == torch.arange(BAND_COUNT)[:, None]).float()
         signals = []
         # One channel at a time, so that the intermediate tensors stay in the processor's cache.
         for stem_filters in filters:
-            mid_gain, side_gain, cross_gain = (
-                (band_gains @ band_to_bins)[:, :, None] for band_gains in stem_filters
-            )
+            mid_gain, side_gain, cross_gain = map(self._spread_gains, stem_filters)
             signals.append(self._overlap_add(mid_gain * mid + cross_gain * side))
             signals.append(self._overlap_add(side_gain * side + cross_gain * mid))
         return torch.cat(signals).reshape(FILTERED_STEM_COUNT, 2, -1)
+
+    def _spread_gains(self, band_gains: Tensor) -> Tensor:
+        """Repeat gains of shape (frame, band) for each coefficient."""
+        gains = band_gains.T.index_select(0, self.band_indices.flatten())
+        return gains.reshape(ROW_COUNT, RADIX, -1).transpose(1, 2)[:, :, None]
 
     def _overlap_add(self, coefficients: Tensor) -> Tensor:
         frames = self.fourier.restore_frames(coefficients) * self.synthesis_window

@@ -36,5 +36,5 @@ def compute_loss(filters: Tensor, batch: Example) -> Tensor:
     squared = error_power.mean((2, 3)) / total_power.mean((2, 3))
     absolute = (error_power + 1e-4 * total_power).sqrt().mean((2, 3))
     absolute = absolute / total_power.sqrt().mean((2, 3))
-    losses = 6 * torch.log10(squared + ERROR_FLOOR) + 4 * torch.log10(absolute**2 + ERROR_FLOOR)
+    losses = 8 * torch.log10(squared + ERROR_FLOOR) + 2 * torch.log10(absolute**2 + ERROR_FLOOR)
     return (losses * batch.loss_weights).mean()

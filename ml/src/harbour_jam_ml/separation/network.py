@@ -19,6 +19,8 @@ from harbour_jam_ml.separation.spectrum import (
 )
 
 FEATURE_COUNT = 8
+CHUNK_FRAME_COUNT = 128
+"""The context in training and in the app: 3 s."""
 
 _PHASE_ADVANCE = 2 * math.pi * torch.arange(LOW_BIN_COUNT) * HOP_SIZE / FFT_SIZE
 PHASE_ADVANCE = torch.stack([_PHASE_ADVANCE.cos(), _PHASE_ADVANCE.sin()])[None, :, None]
@@ -132,4 +134,7 @@ class SeparationNetwork(nn.Module):
         fine = self.fine_decoder(fine + self.medium_to_fine(medium))
         logits = self.output_layer(fine).contiguous().unflatten(1, (len(STEM_NAMES), 3))
         direct, crossed = logits.split([2, 1], dim=2)
-        return torch.cat([direct.softmax(1), 0.1 * (crossed - crossed.mean(1, keepdim=True))], 2)
+        # A softmax, written out because ONNX Runtime's operator is slow over a short outer axis.
+        shares = (direct - direct.detach().amax(1, keepdim=True)).exp()
+        cross_gains = 0.1 * (crossed - crossed.mean(1, keepdim=True))
+        return torch.cat([shares / shares.sum(1, keepdim=True), cross_gains], dim=2)

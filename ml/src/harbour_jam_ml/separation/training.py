@@ -15,7 +15,7 @@ from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 from harbour_jam_ml.separation.corpus import load_cache
 from harbour_jam_ml.separation.loss import compute_loss
 from harbour_jam_ml.separation.mixtures import draw_batch
-from harbour_jam_ml.separation.network import SeparationNetwork, extract_features
+from harbour_jam_ml.separation.network import CHUNK_FRAME_COUNT, SeparationNetwork, extract_features
 from harbour_jam_ml.separation.optimizer import Muon
 from harbour_jam_ml.separation.spectrum import Spectrum
 
@@ -27,11 +27,7 @@ WARMUP_STEP_COUNT = 40
 DECAY_FRACTION = 0.75
 CHECKPOINT_INTERVAL_SEC = 60
 
-# Short crops give more mixtures per second; the last part of the run adapts to longer context.
-WORKER_FRAME_COUNT = 512
-SHORT_CROP_FRAME_COUNT = 128
-LONG_CROP_FRAME_COUNT = 256
-LONG_CROP_PROGRESS = 0.9
+WORKER_BATCH_SIZE = 4
 
 
 class Trainer:
@@ -53,11 +49,12 @@ class Trainer:
         self.elapsed_sec = 0.0
 
     def compute_gradients(
-        self, cache: dict[str, list[Spectrum]], frame_count: int, rng: Random
+        self, cache: dict[str, list[Spectrum]], rng: Random
     ) -> tuple[float, tuple[Tensor, ...]]:
         torch.set_flush_denormal(True)
-        batch_size = WORKER_FRAME_COUNT // frame_count
-        batch = draw_batch(cache, batch_size=batch_size, frame_count=frame_count, rng=rng)
+        batch = draw_batch(
+            cache, batch_size=WORKER_BATCH_SIZE, frame_count=CHUNK_FRAME_COUNT, rng=rng
+        )
         filters = self.network(extract_features(Spectrum(batch.low_bins, batch.high_covariance)))
         loss = compute_loss(filters, batch)
         return loss.item(), torch.autograd.grad(loss, self.parameters)
@@ -123,10 +120,7 @@ def train_network(
             losses: list[float] = []
             while trainer.elapsed_sec < checkpoint_sec:
                 progress = trainer.elapsed_sec / duration_sec
-                is_long = progress > LONG_CROP_PROGRESS
-                frame_count = LONG_CROP_FRAME_COUNT if is_long else SHORT_CROP_FRAME_COUNT
-                compute_gradients = partial(trainer.compute_gradients, cache, frame_count)
-                results = list(executor.map(compute_gradients, rngs))
+                results = list(executor.map(partial(trainer.compute_gradients, cache), rngs))
                 trainer.apply_gradients([gradients for _, gradients in results], progress)
                 losses.extend(loss for loss, _ in results)
                 trainer.elapsed_sec = time.monotonic() - started_at
