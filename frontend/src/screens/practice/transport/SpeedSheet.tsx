@@ -11,7 +11,7 @@ import { usePlayer, usePlayerSetting } from '../../../store/playerStore';
 import { formatSpeed } from '../player/labels';
 import ValueSlider from '../player/ValueSlider';
 
-const PRESET_PERCENTS = [50, 75, 100, 125, 150];
+const PRESET_PERCENTS = [50, 75, 100, 125];
 
 export default function SpeedSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

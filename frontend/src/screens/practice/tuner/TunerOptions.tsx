@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
-import Icon, { type IconName } from '../../../components/Icon';
+import type { IconName } from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
+import MenuButton from '../../../components/MenuButton';
 import OptionSheet from '../../../components/OptionSheet';
 import Row from '../../../components/Row';
 import Stepper from '../../../components/Stepper';
-import Touchable from '../../../components/Touchable';
-import { colors, radii, spacing } from '../../../constants/theme';
 import {
   MAX_A4_HZ,
   MIN_A4_HZ,
@@ -82,31 +79,3 @@ export default function TunerOptions() {
     </Row>
   );
 }
-
-interface MenuButtonProps {
-  icon?: IconName;
-  label: string;
-  onPress: () => void;
-}
-
-function MenuButton({ icon, label, onPress }: MenuButtonProps) {
-  return (
-    <Touchable aria-label={label} hitSlop={spacing.tiny} onPress={onPress} style={styles.menu}>
-      {icon && <Icon name={icon} color="accent" />}
-      <AppText variant="captionStrong">{label}</AppText>
-      <Icon name="chevron-down" size={14} />
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  menu: {
-    minHeight: 36,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.compact,
-    borderRadius: radii.full,
-    backgroundColor: colors.backgroundCard,
-  },
-});
