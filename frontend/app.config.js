@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const permissionTexts = require('./permissionTexts.json');
+
 const BACKGROUND_COLOR = '#000000';
 
 // Absolute, because the development project in dev/ reuses this configuration.
@@ -18,9 +20,11 @@ module.exports = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: resolveAsset('icon.png'),
+  locales: permissionTexts,
   ios: {
     bundleIdentifier: 'hk.harbourjam.app',
     config: { usesNonExemptEncryption: false },
+    infoPlist: permissionTexts.en.ios,
   },
   android: {
     package: 'hk.harbourjam.app',
@@ -29,21 +33,8 @@ module.exports = {
   },
   plugins: [
     require.resolve('./plugins/withoutPracticeBackup'),
-    [
-      'expo-audio',
-      {
-        microphonePermission:
-          'The tuner listens to your instrument. The sound stays on this phone.',
-        enableBackgroundPlayback: false,
-      },
-    ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Harbour Jam uses the photos you choose in messages and profiles.',
-        cameraPermission: 'Harbour Jam uses the camera to take photos and to scan tickets.',
-      },
-    ],
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    'expo-image-picker',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

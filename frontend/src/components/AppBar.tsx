@@ -10,6 +10,8 @@ import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
 
+export const APP_BAR_HEIGHT = 52;
+
 interface AppBarProps {
   title?: ReactNode;
   /** Replaces the back button. Null leaves its space empty. */
@@ -53,6 +55,6 @@ export default function AppBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 52, paddingHorizontal: 6 },
+  bar: { minHeight: APP_BAR_HEIGHT, paddingHorizontal: 6 },
   side: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { spacing, type Tone } from '../constants/theme';
+import { APP_BAR_HEIGHT } from './AppBar';
 import type { IconName } from './Icon';
 import Notice from './Notice';
 
@@ -18,7 +19,7 @@ export function showToast(type: keyof typeof TOAST_CONFIG, message: string): voi
 }
 
 export default function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.small} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + APP_BAR_HEIGHT} />;
 }
 
 function createToastRenderer(tone: Tone, icon: IconName): ToastConfig[string] {
