@@ -45,9 +45,9 @@ def require_free_slot(
         now=now,
         ignored_reservation_ids=ignored_reservation_ids,
     )[offering.id]
-    if _is_listed(calendar, period=period, now=now):
+    if is_listed(calendar, period=period, now=now):
         return
-    if _is_listed(replace(calendar, busy_periods=()), period=period, now=now):
+    if is_listed(replace(calendar, busy_periods=()), period=period, now=now):
         raise SlotTakenError(resource_id=offering.resource_id, starts_at=period.starts_at)
     raise SlotNotOfferedError(offering_id=offering.id, starts_at=period.starts_at)
 
@@ -102,7 +102,7 @@ def delete_replaceable_holds(
     session.flush()
 
 
-def _is_listed(calendar: Calendar, *, period: Period, now: datetime) -> bool:
+def is_listed(calendar: Calendar, *, period: Period, now: datetime) -> bool:
     start_date = get_local_date(period.starts_at)
     return period.starts_at in list_slot_starts(
         calendar, duration=period.duration, first_date=start_date, last_date=start_date, now=now

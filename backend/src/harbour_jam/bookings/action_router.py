@@ -31,6 +31,7 @@ from harbour_jam.bookings.schemas import (
     RescheduleQuote,
     RescheduleRequest,
 )
+from harbour_jam.bookings.series.payments import share_payment_method
 from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.core.types import Timestamp
 from harbour_jam.gateways.dependencies import RequestTime
@@ -184,6 +185,8 @@ def replace_payment_method(
         method=body.payment_method,
         now=now,
     )
+    with session_factory.begin() as session:
+        share_payment_method(session, booking_id=booking_id, now=now)
     return load_booking_response(session_factory, booking_id=booking_id, viewer_id=user.id, now=now)
 
 

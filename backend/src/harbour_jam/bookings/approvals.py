@@ -15,9 +15,11 @@ from harbour_jam.bookings.actions import BookingAction, require_action
 from harbour_jam.bookings.deadlines import lock_booking
 from harbour_jam.bookings.errors import ActionNotAllowedError
 from harbour_jam.bookings.models import Booking, BookingEvent, BookingStatus
-from harbour_jam.bookings.notifications import notify_client, notify_event
+from harbour_jam.bookings.notifications import notify_client
 from harbour_jam.bookings.rescheduling import apply_reschedule
-from harbour_jam.bookings.scheduling import close_booking, discard_reschedule, schedule_booking
+from harbour_jam.bookings.scheduling import discard_reschedule, schedule_booking
+from harbour_jam.bookings.series.notifications import notify_shared_event
+from harbour_jam.bookings.series.occurrences import close_request, lock_request
 from harbour_jam.bookings.transitions import apply_event
 
 
@@ -31,13 +33,10 @@ def accept_request(
     if booking.pending_reschedule:
         apply_reschedule(session, booking, booking.pending_reschedule, now=now)
         return booking
-    if booking.reservation is None:
-        # A concurrent checkout with a later clock reading found the request expired.
-        raise SlotTakenError(resource_id=booking.offering.resource_id, starts_at=starts_at)
-    booking.reservation.expires_at = None
-    apply_event(booking, BookingEvent.ACCEPTED)
-    schedule_booking(booking, now=now)
-    notify_event(session, booking, BookingEvent.ACCEPTED, now=now)
+    requested_bookings = lock_request(session, booking)
+    for requested_booking in requested_bookings:
+        _confirm_booking(requested_booking, now=now)
+    notify_shared_event(session, requested_bookings, BookingEvent.ACCEPTED, now=now)
     return booking
 
 
@@ -53,10 +52,17 @@ def decline_request(
         discard_reschedule(booking, now=now)
         notify_client(session, booking, kinds.RESCHEDULE_REFUSED, now=now)
     else:
-        close_booking(
-            session, booking, BookingEvent.DECLINED, refund_hkd=booking.price_hkd, now=now
-        )
+        close_request(session, booking, BookingEvent.DECLINED, now=now)
     return booking
+
+
+def _confirm_booking(booking: Booking, *, now: datetime) -> None:
+    if booking.reservation is None:
+        # A concurrent checkout with a later clock reading found the request expired.
+        raise SlotTakenError(resource_id=booking.offering.resource_id, starts_at=booking.starts_at)
+    booking.reservation.expires_at = None
+    apply_event(booking, BookingEvent.ACCEPTED)
+    schedule_booking(booking, now=now)
 
 
 def _is_confirmed_for(booking: Booking, starts_at: datetime) -> bool:

@@ -11,11 +11,14 @@ from harbour_jam.availability.reservations import convert_hold_to_booking, requi
 from harbour_jam.bookings import holds
 from harbour_jam.bookings.charges import estimate_charge_plan
 from harbour_jam.bookings.errors import AddressRequiredError, HoldExpiredError
-from harbour_jam.bookings.models import Booking, BookingStatus, Hold
-from harbour_jam.bookings.notifications import notify_new_booking
+from harbour_jam.bookings.models import Booking, BookingStatus, HeldOccurrence, Hold
 from harbour_jam.bookings.policy import calculate_request_deadline
 from harbour_jam.bookings.scheduling import schedule_booking
 from harbour_jam.bookings.schemas import ConfirmRequest
+from harbour_jam.bookings.series.errors import SeriesChangedError
+from harbour_jam.bookings.series.holds import are_starts_held
+from harbour_jam.bookings.series.notifications import notify_new_bookings
+from harbour_jam.bookings.series.payments import create_later_payment
 from harbour_jam.core.random_codes import generate_readable_code
 from harbour_jam.gateways.payments import PaymentGateway
 from harbour_jam.payments.models import AuthorizationState, Payment
@@ -64,13 +67,14 @@ def _pay_for_hold(
 ) -> None:
     if hold.offering.location_type is LocationType.CLIENT and not request.client_address:
         raise AddressRequiredError(offering_id=hold.offering_id)
+    later_starts = request.later_starts
     charge_plan = estimate_charge_plan(gateway, starts_at=hold.starts_at, now=now)
     source = resolve_source(
         session_factory,
         gateway,
         user_id=hold.client_id,
         method=request.payment_method,
-        must_be_reusable=charge_plan.renew_authorization_at is not None,
+        must_be_reusable=charge_plan.renew_authorization_at is not None or bool(later_starts),
     )
     with session_factory.begin() as session:
         locked_hold = holds.lock_hold(session, hold=hold)
@@ -79,6 +83,8 @@ def _pay_for_hold(
         require_not_blocked(
             session, user_id=hold.client_id, other_user_id=hold.offering.provider.user_id
         )
+        if not are_starts_held(session, locked_hold, later_starts=later_starts, now=now):
+            raise SeriesChangedError(hold_id=hold.id)
         payment = _start_payment(session, hold=locked_hold, source=source, now=now)
 
     payment = settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
@@ -88,8 +94,12 @@ def _pay_for_hold(
         # The hold may have been confirmed, released or taken over during the gateway call.
         locked_hold = holds.lock_hold(session, hold=hold)
         payment = lock_payment(session, payment_id=payment.id)
-        if locked_hold and _is_bookable(locked_hold):
-            _save_booking(session, hold=locked_hold, payment=payment, request=request, now=now)
+        if (
+            locked_hold
+            and _is_bookable(locked_hold)
+            and are_starts_held(session, locked_hold, later_starts=later_starts, now=now)
+        ):
+            _save_bookings(session, hold=locked_hold, payment=payment, request=request, now=now)
         elif locked_hold:
             holds.release_hold(session, hold=locked_hold, now=now)
     if payment.settle_at is not None:
@@ -119,25 +129,51 @@ def _start_payment(
     return payment
 
 
-def _save_booking(
+def _save_bookings(
     session: Session, *, hold: Hold, payment: Payment, request: ConfirmRequest, now: datetime
 ) -> None:
-    assert hold.reservation is not None
+    bookings = [_add_booking(session, hold, slot=hold, payment=payment, request=request, now=now)]
+    for occurrence in hold.later_occurrences:
+        if occurrence.starts_at in request.later_starts:
+            later_payment = create_later_payment(session, first_payment=payment, now=now)
+            bookings.append(
+                _add_booking(
+                    session, hold, slot=occurrence, payment=later_payment, request=request, now=now
+                )
+            )
+            # Deleting the hold deletes the reservations that its occurrences still have.
+            occurrence.reservation = None
+    session.delete(hold)
+    session.flush()
+    notify_new_bookings(session, bookings, now=now)
+
+
+def _add_booking(
+    session: Session,
+    hold: Hold,
+    *,
+    slot: Hold | HeldOccurrence,
+    payment: Payment,
+    request: ConfirmRequest,
+    now: datetime,
+) -> Booking:
+    assert slot.reservation is not None
     offering = hold.offering
     is_at_client = offering.location_type is LocationType.CLIENT
     booking = Booking(
-        id=hold.id,
+        id=slot.id,
+        series_id=hold.id if request.later_starts else None,
         reference=generate_reference(),
         client_id=hold.client_id,
         provider_id=offering.provider_id,
         offering_id=offering.id,
-        reservation=hold.reservation,
+        reservation=slot.reservation,
         payment=payment,
         status=BookingStatus.CONFIRMED if offering.instant_booking else BookingStatus.REQUESTED,
-        starts_at=hold.starts_at,
-        ends_at=hold.ends_at,
+        starts_at=slot.starts_at,
+        ends_at=slot.ends_at,
         title=offering.name,
-        price_hkd=hold.price_hkd,
+        price_hkd=slot.price_hkd,
         location_type=offering.location_type,
         note=request.note,
         client_address=request.client_address if is_at_client else "",
@@ -147,13 +183,11 @@ def _save_booking(
         schedule_booking(booking, now=now)
     else:
         booking.request_expires_at = calculate_request_deadline(
-            starts_at=booking.starts_at, requested_at=now
+            starts_at=hold.starts_at, requested_at=now
         )
-    convert_hold_to_booking(hold.reservation, expires_at=booking.request_expires_at)
+    convert_hold_to_booking(slot.reservation, expires_at=booking.request_expires_at)
     session.add(booking)
-    session.delete(hold)
-    session.flush()
-    notify_new_booking(session, booking, now=now)
+    return booking
 
 
 def _raise_lost_hold_error(

@@ -18,6 +18,7 @@ from harbour_jam.bookings.models import DEADLINE_COLUMNS, Booking, BookingEvent
 from harbour_jam.bookings.notifications import notify_client, notify_event, notify_provider
 from harbour_jam.bookings.policy import PAYMENT_DUE_LEAD_TIME
 from harbour_jam.bookings.scheduling import close_booking, discard_reschedule
+from harbour_jam.bookings.series.occurrences import close_request
 from harbour_jam.bookings.transitions import apply_event
 from harbour_jam.moderation.flags import open_flag
 from harbour_jam.moderation.models import FlagReason, FlagTarget
@@ -73,7 +74,7 @@ def _expire_request(session: Session, booking: Booking, now: datetime) -> None:
         discard_reschedule(booking, now=now)
         notify_client(session, booking, kinds.RESCHEDULE_REFUSED, now=now)
     else:
-        close_booking(session, booking, BookingEvent.EXPIRED, refund_hkd=booking.price_hkd, now=now)
+        close_request(session, booking, BookingEvent.EXPIRED, now=now)
 
 
 def _expire_reschedule_hold(session: Session, booking: Booking, now: datetime) -> None:

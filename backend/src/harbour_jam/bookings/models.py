@@ -34,6 +34,28 @@ class Hold(Entity):
     offering: Mapped[Offering] = relationship()
     reservation: Mapped[Reservation | None] = relationship()
     payment: Mapped[Payment | None] = relationship()
+    later_occurrences: Mapped[list["HeldOccurrence"]] = relationship(
+        cascade="all, delete-orphan", order_by="HeldOccurrence.starts_at"
+    )
+
+
+class HeldOccurrence(Entity):
+    """A later week of a hold that repeats weekly."""
+
+    __tablename__ = "held_occurrences"
+
+    hold_id: Mapped[UUID] = mapped_column(ForeignKey("holds.id"), index=True)
+    # None once another checkout has deleted the reservation, or a booking has taken it over.
+    reservation_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("reservations.id", ondelete="SET NULL"), unique=True
+    )
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    price_hkd: Mapped[int]
+
+    reservation: Mapped[Reservation | None] = relationship(
+        cascade="save-update, delete", lazy="joined"
+    )
 
 
 class BookingStatus(StrEnum):
@@ -86,6 +108,7 @@ class Booking(Entity):
             postgresql_where=text("request_expires_at IS NOT NULL"),
         ),
         Index(None, "next_deadline_at", postgresql_where=text("next_deadline_at IS NOT NULL")),
+        Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
     )
 
     # A short code that people quote to each other and to support.
@@ -98,6 +121,8 @@ class Booking(Entity):
         ForeignKey("reservations.id", ondelete="SET NULL"), unique=True
     )
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), unique=True)
+    # The id of the first booking of a weekly series. None for a single booking.
+    series_id: Mapped[UUID | None]
     status: Mapped[BookingStatus]
     # What caused status. None while the booking has the status that checkout gave it.
     last_event: Mapped[BookingEvent | None]
@@ -136,6 +161,11 @@ class Booking(Entity):
     payment: Mapped[Payment] = relationship()
     reschedule: Mapped["Reschedule | None"] = relationship(cascade="all, delete-orphan")
     problem_report: Mapped["ProblemReport | None"] = relationship(back_populates="booking")
+    series_bookings: Mapped[list["Booking"]] = relationship(
+        primaryjoin="Booking.series_id == remote(foreign(Booking.series_id))",
+        order_by="Booking.starts_at",
+        viewonly=True,
+    )
 
     @property
     def pending_reschedule(self) -> "Reschedule | None":

@@ -40,7 +40,12 @@ def notify_event(session: Session, booking: Booking, event: BookingEvent, *, now
 
 
 def notify_client(
-    session: Session, booking: Booking, kind: NotificationKind, *, now: datetime
+    session: Session,
+    booking: Booking,
+    kind: NotificationKind,
+    *,
+    now: datetime,
+    **extra_values: TemplateValue,
 ) -> None:
     notify_user(
         session,
@@ -48,13 +53,18 @@ def notify_client(
         user_id=booking.client_id,
         named_user_id=booking.provider.user_id,
         subject_id=booking.id,
-        values=_build_values(booking, other_name=booking.provider.name),
+        values=_build_values(booking, other_name=booking.provider.name) | extra_values,
         now=now,
     )
 
 
 def notify_provider(
-    session: Session, booking: Booking, kind: NotificationKind, *, now: datetime
+    session: Session,
+    booking: Booking,
+    kind: NotificationKind,
+    *,
+    now: datetime,
+    **extra_values: TemplateValue,
 ) -> None:
     notify_user(
         session,
@@ -62,7 +72,7 @@ def notify_provider(
         user_id=booking.provider.user_id,
         named_user_id=booking.client_id,
         subject_id=booking.id,
-        values=_build_values(booking, other_name=booking.client.display_name),
+        values=_build_values(booking, other_name=booking.client.display_name) | extra_values,
         now=now,
     )
 

@@ -35,7 +35,8 @@ def replace_payment_method(
         gateway,
         user_id=user_id,
         method=method,
-        must_be_reusable=booking.renew_authorization_at is not None,
+        must_be_reusable=booking.renew_authorization_at is not None
+        or booking.series_id is not None,
     )
     with session_factory.begin() as session:
         booking = lock_booking(session, booking_id=booking_id, viewer_id=user_id, now=now)

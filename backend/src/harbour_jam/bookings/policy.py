@@ -5,6 +5,9 @@ from datetime import datetime, timedelta
 HOLD_DURATION = timedelta(minutes=10)
 MAX_HOLD_COUNT = 3
 
+MIN_WEEK_COUNT = 2
+MAX_WEEK_COUNT = 26
+
 REQUEST_LIFETIME = timedelta(hours=24)
 REQUEST_CUTOFF_BEFORE_START = timedelta(hours=1)
 ACCESS_INSTRUCTIONS_LEAD_TIME = timedelta(hours=24)

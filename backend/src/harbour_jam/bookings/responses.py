@@ -71,6 +71,7 @@ def build_booking_summary(booking: Booking) -> BookingSummary:
         price_hkd=booking.price_hkd,
         request_expires_at=booking.request_expires_at,
         pending_reschedule=booking.pending_reschedule,
+        series_id=booking.series_id,
     )
 
 
@@ -122,6 +123,7 @@ def _build_booking_response(booking: Booking, *, viewer_id: UUID, now: datetime)
         complete_at=booking.complete_at,
         reviewed_at=booking.reviewed_at,
         problem=booking.problem_report,
+        occurrences=booking.series_bookings if booking.series_id else [],
         created_at=booking.created_at,
     )
 

@@ -17,6 +17,7 @@ from harbour_jam.bookings.schemas import (
     HoldRequest,
     HoldResponse,
 )
+from harbour_jam.bookings.series.router import router as series_router
 from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.core.pagination import Page, Pagination
 from harbour_jam.gateways.dependencies import AppGateways, RequestTime
@@ -25,6 +26,7 @@ from harbour_jam.payments.dependencies import RequiredPaymentGateway
 
 router = APIRouter(tags=["bookings"])
 router.include_router(action_router)
+router.include_router(series_router)
 
 
 @router.post("/bookings", status_code=HTTPStatus.CREATED)

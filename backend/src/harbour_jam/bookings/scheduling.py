@@ -26,6 +26,13 @@ def close_booking(
     session: Session, booking: Booking, event: BookingEvent, *, refund_hkd: int, now: datetime
 ) -> None:
     """End a booking with a refund: free its slot, settle its money and tell both sides."""
+    close_booking_silently(session, booking, event, refund_hkd=refund_hkd, now=now)
+    notify_event(session, booking, event, now=now)
+
+
+def close_booking_silently(
+    session: Session, booking: Booking, event: BookingEvent, *, refund_hkd: int, now: datetime
+) -> None:
     apply_event(booking, event)
     discard_reschedule(booking, now=now)
     for column_name in DEADLINE_COLUMNS:
@@ -35,7 +42,6 @@ def close_booking(
         booking.reservation = None
     charge_booking(booking, amount_hkd=booking.price_hkd - refund_hkd, now=now)
     schedule_payout(booking)
-    notify_event(session, booking, event, now=now)
 
 
 def discard_reschedule(booking: Booking, *, now: datetime) -> None:

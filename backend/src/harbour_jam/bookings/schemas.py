@@ -1,10 +1,14 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
+
+from pydantic import Field
 
 from harbour_jam.availability.schemas import Slot
 from harbour_jam.bookings.actions import BookingAction, RescheduleRefusal
 from harbour_jam.bookings.models import BookingEvent, BookingStatus, ProblemReason, ProblemState
+from harbour_jam.bookings.policy import MAX_WEEK_COUNT
 from harbour_jam.core.schemas import ApiModel
 from harbour_jam.core.types import LongText, ShortText, Timestamp
 from harbour_jam.media.schemas import Photo
@@ -24,9 +28,12 @@ class HoldRequest(OfferingSelection):
 
 
 class ConfirmRequest(ApiModel):
+    """laterStarts lists the later weeks of a series that the client saw as free."""
+
     payment_method: PaymentMethod
     note: LongText = ""
     client_address: ShortText = ""
+    later_starts: Annotated[list[Timestamp], Field(max_length=MAX_WEEK_COUNT - 1)] = []
 
 
 class AnswerRequest(ApiModel):
@@ -144,6 +151,7 @@ class BookingSummary(ApiModel):
     price_hkd: int
     request_expires_at: datetime | None
     pending_reschedule: Slot | None
+    series_id: UUID | None
 
 
 class PaymentStepKind(StrEnum):
@@ -154,6 +162,8 @@ class PaymentStepKind(StrEnum):
 
 
 class BookingPaymentState(StrEnum):
+    # A later occurrence of a series, before its first successful authorisation.
+    SCHEDULED = "scheduled"
     AUTHORIZED = "authorized"
     CAPTURED = "captured"
     VOIDED = "voided"
@@ -187,6 +197,11 @@ class BookingProblem(ApiModel):
     state: ProblemState
 
 
+class SeriesOccurrence(Slot):
+    id: UUID
+    status: BookingStatus
+
+
 class BookingResponse(BookingSummary):
     is_provider_view: bool
     allowed_actions: list[BookingAction]
@@ -213,4 +228,6 @@ class BookingResponse(BookingSummary):
     complete_at: datetime | None
     reviewed_at: datetime | None
     problem: BookingProblem | None
+    # Every booking of the series, this one included. Empty for a single booking.
+    occurrences: list[SeriesOccurrence]
     created_at: datetime

@@ -30,8 +30,10 @@ def get_payment_state(booking: Booking) -> BookingPaymentState:
         return BookingPaymentState.REFUNDED
     if booking.payment.retained_hkd > 0:
         return BookingPaymentState.CAPTURED
-    is_voided = get_total_hkd(booking) == 0 and booking.payment.settle_at is None
-    return BookingPaymentState.VOIDED if is_voided else BookingPaymentState.AUTHORIZED
+    if get_total_hkd(booking) == 0 and booking.payment.settle_at is None:
+        return BookingPaymentState.VOIDED
+    is_authorized = any(authorization.processor_id for authorization in authorizations)
+    return BookingPaymentState.AUTHORIZED if is_authorized else BookingPaymentState.SCHEDULED
 
 
 def _generate_finished_steps(payment: Payment) -> Iterator[PaymentStep]:

@@ -25,6 +25,7 @@ import prices from './prices';
 import profile from './profile';
 import providerProfile from './providerProfile';
 import safety, { safetyErrors } from './safety';
+import series, { seriesErrors } from './series';
 import slots, { slotsErrors } from './slots';
 import terms from './terms';
 import tickets, { ticketsErrors } from './tickets';
@@ -58,6 +59,7 @@ export default {
   profile,
   providerProfile,
   safety,
+  series,
   slots,
   terms,
   tickets,
@@ -77,6 +79,7 @@ export default {
     ...offeringsErrors,
     ...paymentErrors,
     ...safetyErrors,
+    ...seriesErrors,
     ...slotsErrors,
     ...ticketsErrors,
     ...verificationErrors,

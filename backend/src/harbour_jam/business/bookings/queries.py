@@ -2,8 +2,8 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.orm import Session, aliased, selectinload
 
 from harbour_jam.availability.periods import Period
 from harbour_jam.bookings.models import OPEN_STATUSES, Booking, BookingStatus
@@ -57,7 +57,8 @@ def list_requests(
 ) -> Sequence[Booking]:
     """Return the bookings that await the provider's answer, the most urgent first."""
     return session.scalars(
-        SUMMARY_QUERY.where(Booking.provider_id == provider_id, Booking.request_expires_at > now)
+        SUMMARY_QUERY.where(Booking.provider_id == provider_id, _build_request_condition(now))
+        .options(selectinload(Booking.series_bookings))
         .order_by(Booking.request_expires_at, Booking.starts_at, Booking.id)
         .offset(page.offset)
         .limit(page.fetch_limit)
@@ -67,9 +68,19 @@ def list_requests(
 def count_requests(session: Session, *, provider_id: UUID, now: datetime) -> int:
     return session.scalars(
         select(func.count()).where(
-            Booking.provider_id == provider_id, Booking.request_expires_at > now
+            Booking.provider_id == provider_id, _build_request_condition(now)
         )
     ).one()
+
+
+def _build_request_condition(now: datetime) -> ColumnElement[bool]:
+    """A requested series is one request, which its earliest occurrence represents."""
+    earlier = aliased(Booking)
+    return (Booking.request_expires_at > now) & ~exists().where(
+        earlier.series_id == Booking.series_id,
+        earlier.status == BookingStatus.REQUESTED,
+        earlier.starts_at < Booking.starts_at,
+    )
 
 
 def _build_ends_after_condition(timestamp: datetime) -> ColumnElement[bool]:

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
-from harbour_jam.bookings.models import Booking
+from harbour_jam.availability.schemas import Slot
+from harbour_jam.bookings.models import Booking, BookingStatus
 from harbour_jam.bookings.responses import build_booking_summary
 from harbour_jam.bookings.schemas import BookingScope, BookingSummary
 from harbour_jam.business.bookings import queries
@@ -46,9 +47,23 @@ def list_provider_bookings(
 
 
 def _build_request(booking: Booking) -> BookingRequest:
-    price_hkd = (booking.pending_reschedule or booking).price_hkd
+    slots = _list_requested_slots(booking)
     return BookingRequest(
         **dict(build_booking_summary(booking)),
-        net_hkd=price_hkd - calculate_fee_hkd(retained_hkd=price_hkd),
+        slots=slots,
+        total_hkd=sum(slot.price_hkd for slot in slots),
+        net_hkd=sum(
+            slot.price_hkd - calculate_fee_hkd(retained_hkd=slot.price_hkd) for slot in slots
+        ),
         note=booking.note,
     )
+
+
+def _list_requested_slots(booking: Booking) -> list[Slot]:
+    if booking.pending_reschedule or booking.series_id is None:
+        return [Slot.model_validate(booking.pending_reschedule or booking)]
+    return [
+        Slot.model_validate(occurrence)
+        for occurrence in booking.series_bookings
+        if occurrence.status is BookingStatus.REQUESTED
+    ]

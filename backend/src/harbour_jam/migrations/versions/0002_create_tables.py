@@ -917,6 +917,7 @@ def upgrade() -> None:
         sa.Column("offering_id", sa.Uuid(), nullable=False),
         sa.Column("reservation_id", sa.Uuid(), nullable=True),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column(
             "status",
             sa.Enum(
@@ -1029,6 +1030,13 @@ def upgrade() -> None:
         "bookings",
         ["provider_id", "starts_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_series_id"),
+        "bookings",
+        ["series_id"],
+        unique=False,
+        postgresql_where=sa.text("series_id IS NOT NULL"),
     )
     op.create_table(
         "events",
@@ -1170,6 +1178,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_types")),
     )
     op.create_index(op.f("ix_entry_types_event_id"), "entry_types", ["event_id"], unique=False)
+    op.create_table(
+        "held_occurrences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hold_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hold_id"], ["holds.id"], name=op.f("fk_held_occurrences_hold_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_held_occurrences_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_held_occurrences")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_held_occurrences_reservation_id")),
+    )
+    op.create_index(
+        op.f("ix_held_occurrences_hold_id"), "held_occurrences", ["hold_id"], unique=False
+    )
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1408,6 +1439,7 @@ def downgrade() -> None:
     op.drop_table("problem_reports")
     op.drop_table("orders")
     op.drop_table("ledger_entries")
+    op.drop_table("held_occurrences")
     op.drop_table("entry_types")
     op.drop_table("holds")
     op.drop_table("gateway_operations")
