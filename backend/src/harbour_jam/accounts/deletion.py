@@ -24,6 +24,11 @@ from harbour_jam.payouts.balances import calculate_unpaid_earnings_hkd
 from harbour_jam.providers.service import find_user_provider
 from harbour_jam.reviews.models import Review
 from harbour_jam.reviews.service import erase_user_reviews
+from harbour_jam.ticketing.administration import (
+    count_valid_tickets,
+    erase_ticketing_data,
+    list_open_events,
+)
 from harbour_jam.users.blocks import erase_user_blocks
 from harbour_jam.users.models import User, UserRole, UserStatus
 from harbour_jam.verification.submissions import erase_user_submissions
@@ -33,12 +38,17 @@ ERASED_NAME = "Anonymous 匿名"
 ERASED_TITLE = "—"
 
 
-def list_deletion_blockers(session: Session, *, user_id: UUID) -> list[DeletionBlocker]:
+def list_deletion_blockers(
+    session: Session, *, user_id: UUID, now: datetime
+) -> list[DeletionBlocker]:
     bookings = list_open_bookings(session, user_id=user_id)
     client_booking_count = sum(booking.client_id == user_id for booking in bookings)
+    events = list_open_events(session, user_id=user_id, now=now)
     quantities = {
         BlockerKind.CLIENT_BOOKINGS: client_booking_count,
         BlockerKind.PROVIDER_BOOKINGS: len(bookings) - client_booking_count,
+        BlockerKind.TICKETS: count_valid_tickets(session, user_id=user_id, now=now),
+        BlockerKind.EVENTS: sum(event.sold_count > 0 for event in events),
         BlockerKind.EARNINGS: calculate_unpaid_earnings_hkd(session, user_id=user_id),
     }
     return [
@@ -51,9 +61,10 @@ def list_deletion_blockers(session: Session, *, user_id: UUID) -> list[DeletionB
 def delete_user(session: Session, storage: FileStorage, *, user_id: UUID, now: datetime) -> None:
     """Erase everything personal and revoke every token. Financial rows stay, anonymised."""
     user = session.get_one(User, user_id, with_for_update={"key_share": True})
-    if blockers := list_deletion_blockers(session, user_id=user_id):
+    if blockers := list_deletion_blockers(session, user_id=user_id, now=now):
         raise DeletionBlockedError(blocker_kinds=[blocker.kind for blocker in blockers])
     erase_user_bookings(session, user_id=user_id, now=now)
+    erase_ticketing_data(session, user_id=user_id, erased_title=ERASED_TITLE, now=now)
     erase_user_reviews(session, user_id=user_id)
     erase_payment_methods(session, payer_id=user_id)
     session.execute(delete(SavedCard).filter_by(user_id=user_id))

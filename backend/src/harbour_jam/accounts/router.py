@@ -69,9 +69,11 @@ def update_account(
 
 
 @router.get("/me/deletion")
-def preview_deletion(user: AuthenticatedUser, session_factory: SessionFactory) -> DeletionPreview:
+def preview_deletion(
+    user: AuthenticatedUser, session_factory: SessionFactory, now: RequestTime
+) -> DeletionPreview:
     with session_factory.begin() as session:
-        return DeletionPreview(blockers=list_deletion_blockers(session, user_id=user.id))
+        return DeletionPreview(blockers=list_deletion_blockers(session, user_id=user.id, now=now))
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)

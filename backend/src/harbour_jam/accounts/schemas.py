@@ -54,6 +54,8 @@ class PaymentHistoryItem(ApiModel):
 class BlockerKind(StrEnum):
     CLIENT_BOOKINGS = "client_bookings"
     PROVIDER_BOOKINGS = "provider_bookings"
+    TICKETS = "tickets"
+    EVENTS = "events"
     EARNINGS = "earnings"
 
 

@@ -16,21 +16,25 @@ from harbour_jam.bookings.queries import list_open_bookings
 from harbour_jam.notifications.service import notify_user
 from harbour_jam.payouts.balances import calculate_unpaid_earnings_hkd
 from harbour_jam.providers.models import Provider
+from harbour_jam.ticketing.administration import OpenEvent, cancel_event_by_admin, list_open_events
 from harbour_jam.users.models import User, UserStatus
 
 
 @dataclass(frozen=True, kw_only=True)
 class SuspensionEffects:
-    # Cancelled with a full refund.
+    # Both are cancelled with full refunds.
     bookings: Sequence[Booking]
+    events: Sequence[OpenEvent]
     # Frozen for as long as the user's status is SUSPENDED.
     unpaid_earnings_hkd: int
 
 
 def preview_suspension(session: Session, *, user_id: UUID, now: datetime) -> SuspensionEffects:
     open_bookings = list_open_bookings(session, user_id=user_id)
+    open_events = list_open_events(session, user_id=user_id, now=now)
     return SuspensionEffects(
         bookings=[booking for booking in open_bookings if booking.starts_at > now],
+        events=[event for event in open_events if event.starts_at > now],
         unpaid_earnings_hkd=calculate_unpaid_earnings_hkd(session, user_id=user_id),
     )
 
@@ -45,6 +49,8 @@ def suspend_user(
     effects = preview_suspension(session, user_id=user.id, now=now)
     for booking in effects.bookings:
         cancel_by_admin(session, booking_id=booking.id, now=now)
+    for event in effects.events:
+        cancel_event_by_admin(session, event_id=event.id, now=now)
     record_action(
         session,
         AuditAction.USER_SUSPENDED,

@@ -18,6 +18,8 @@ export default function DeletionBlockerRow({ blocker }: { blocker: DeletionBlock
       openScreen: () => navigate('Home', { screen: 'Bookings' }, { pop: true }),
     },
     provider_bookings: { icon: 'people', openScreen: () => navigate('ProviderDashboard') },
+    tickets: { icon: 'ticket', openScreen: () => navigate('Tickets') },
+    events: { icon: 'megaphone', openScreen: () => navigate('VenueEvents') },
     earnings: { icon: 'wallet', openScreen: () => navigate('Earnings') },
   };
 

@@ -42,6 +42,14 @@
         <p class="caption">{{ format_time(booking.starts_at) }} · {{ booking.title }} · {{ booking.price_hkd | price }}</p>
         {% endfor %}
       </li>
+      {% if effects.events %}
+      <li>
+        {{ t("users.effect_events", count=effects.events | length) }}
+        {% for event in effects.events %}
+        <p class="caption">{{ format_time(event.starts_at) }} · {{ event.title }}</p>
+        {% endfor %}
+      </li>
+      {% endif %}
     </ul>
     <hr>
     {{ controls.text_field("reason", t("users.reason"), is_required=true) }}
