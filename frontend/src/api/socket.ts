@@ -4,6 +4,8 @@ import { REQUEST_TIMEOUT_MS } from './client';
 import { ApiError } from './errors';
 import type { ClientEventPayloads, ClientEventResults, ErrorResponse } from './generated';
 
+const REFUSAL_RETRY_DELAY_MS = 5_000;
+
 interface SocketOptions {
   apiUrl: string;
   getToken: () => string | null;
@@ -11,6 +13,7 @@ interface SocketOptions {
   onRefused: (error: ApiError) => void;
 }
 
+type ConnectError = Error & { data?: ErrorResponse };
 type Acknowledgement<Result> = { data: Result } | { error: ErrorResponse };
 
 /** Returns a closed socket. Once opened, it reconnects by itself after a network failure. */
@@ -22,7 +25,7 @@ export function createSocket({ apiUrl, getToken, onRefused }: SocketOptions): So
     auth: (sendCredentials) => sendCredentials({ token: getToken() }),
   });
 
-  socket.on('connect_error', (error: Error & { data?: ErrorResponse }) => {
+  socket.on('connect_error', (error: ConnectError) => {
     if (error.data) {
       onRefused(new ApiError(error.data.code, error.data.context));
     }
@@ -34,6 +37,24 @@ export function createSocket({ apiUrl, getToken, onRefused }: SocketOptions): So
     }
   });
   return socket;
+}
+
+/** Connects socket, and returns the function that closes it. */
+export function openSocket(socket: Socket): () => void {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // Socket.IO never retries a refusal, but one without a code is a temporary server failure.
+  function retryTemporaryRefusal(error: ConnectError) {
+    if (!error.data && !socket.active) {
+      retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+    }
+  }
+
+  socket.on('connect_error', retryTemporaryRefusal).connect();
+  return () => {
+    clearTimeout(retryTimer);
+    socket.off('connect_error', retryTemporaryRefusal).disconnect();
+  };
 }
 
 /** Resolves to the server's acknowledgement, or rejects with an ApiError. It never buffers. */

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { createSocket } from '../api/socket';
+import { createSocket, openSocket } from '../api/socket';
 import { SocketContext } from '../api/socketContext';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../services/context';
@@ -27,11 +27,8 @@ export default function SocketProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (isSignedIn && isOnline) {
-      socket.connect();
+      return openSocket(socket);
     }
-    return () => {
-      socket.disconnect();
-    };
   }, [isOnline, isSignedIn, socket]);
 
   return <SocketContext value={socket}>{children}</SocketContext>;

@@ -39,6 +39,8 @@ async def _add_security_headers(
 ) -> Response:
     response = await call_next(request)
     response.headers.update(SECURITY_HEADERS)
+    if request.url.path.startswith("/admin/static/"):
+        response.headers["Cache-Control"] = "public, max-age=300"
     return response
 
 

@@ -1,9 +1,11 @@
+import logging
 from functools import partial
 from typing import Any
 
 import socketio
 from fastapi import FastAPI
 from pydantic import BaseModel, ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.concurrency import run_in_threadpool
 
 from harbour_jam.api.errors import build_error_body, convert_validation_error
@@ -16,6 +18,8 @@ from harbour_jam.core.socket_rooms import get_channel_name, get_session_room, ge
 from harbour_jam.core.types import LongText
 
 MAX_PACKET_BYTES = 64 * 1024
+
+logger = logging.getLogger(__name__)
 
 
 class SocketCredentials(BaseModel):
@@ -63,6 +67,10 @@ class SocketServer:
             raise socketio.exceptions.ConnectionRefusedError(
                 error.code, build_error_body(error)
             ) from error
+        except SQLAlchemyError as error:
+            logger.exception("the token of socket_id=%s could not be checked", socket_id)
+            # The app retries after a refusal that has no error body.
+            raise socketio.exceptions.ConnectionRefusedError from error
         await self._server.save_session(socket_id, {"credentials": credentials})
         await self._server.enter_room(socket_id, get_user_room(user.id))
         await self._server.enter_room(socket_id, get_session_room(caller.session_id))

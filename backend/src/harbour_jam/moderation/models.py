@@ -52,7 +52,13 @@ class Flag(Entity):
 
     __tablename__ = "flags"
     __table_args__ = (
-        Index(None, "severity", "created_at", postgresql_where=text("state = 'open'")),
+        Index(
+            "ix_flags_queue",
+            text("severity DESC"),
+            "created_at",
+            "id",
+            postgresql_where=text("state = 'open'"),
+        ),
     )
 
     target_type: Mapped[FlagTarget]

@@ -32,7 +32,7 @@ class User(Entity):
     handle: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
     role: Mapped[UserRole] = mapped_column(default=UserRole.CLIENT)
-    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
+    status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE, index=True)
     # Written by an admin for the user to read. Empty unless status is SUSPENDED.
     suspension_reason: Mapped[str] = mapped_column(default="")
     locale: Mapped[Locale] = mapped_column(default=Locale.EN)
