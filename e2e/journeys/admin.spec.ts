@@ -19,7 +19,7 @@ test('an admin signs in with an e-mailed code', async ({ admin, app }) => {
 
 test('approving a resubmitted document shows the badge in the app', async ({ admin, app }) => {
   await signInWithCode(app, 'noracheung@example.com');
-  await app.page.getByRole('searchbox').fill('Nora');
+  await app.fillField('Search', 'Nora');
   const profileCard = app.page.getByRole('button', { name: /Nora Cheung.*HK\$/ });
   await expect(profileCard).not.toHaveAccessibleName(/Verified/);
   await app.pressButton('Notifications');

@@ -76,6 +76,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("handle", name=op.f("uq_users_handle")),
     )
+    op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -195,14 +196,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_flags")),
     )
-    op.create_index(op.f("ix_flags_reporter_id"), "flags", ["reporter_id"], unique=False)
     op.create_index(
-        op.f("ix_flags_severity_created_at"),
+        "ix_flags_queue",
         "flags",
-        ["severity", "created_at"],
+        [sa.literal_column("severity DESC"), "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.create_index(op.f("ix_flags_reporter_id"), "flags", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_flags_subject_user_id"), "flags", ["subject_user_id"], unique=False)
     op.create_index(op.f("ix_flags_target_id"), "flags", ["target_id"], unique=False)
     op.create_table(
