@@ -100,6 +100,11 @@ def test_image_that_reaches_the_threshold_is_nudity():
     assert moderator.classify_image(Image.linear_gradient("L")) is BlockReason.NUDITY
 
 
+def test_inference_that_times_out_makes_the_moderator_unavailable():
+    with pytest.raises(ModeratorUnavailableError, match="TimeoutError"):
+        OnnxModerator(timeout_sec=0).classify_image(Image.new("RGB", (4000, 4000)))
+
+
 def test_corrupt_model_makes_the_moderator_unavailable(tmp_path):
     (tmp_path / TEXT_MODEL_NAME).write_bytes(b"not a model")
 

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from pathlib import Path
 from typing import Any
@@ -16,16 +17,23 @@ NUDITY_MODEL_NAME = "nudity.onnx"
 # Applies to the sum of the "hentai" and "porn" probabilities. The "sexy" class is left out,
 # because it includes stage costumes and shirtless performers.
 NUDITY_THRESHOLD = 0.5
+TIMEOUT_SEC = 10
 
 
 class OnnxModerator:
     """Classifies content in this process. Threads can share an instance."""
 
     def __init__(
-        self, model_directory: Path = MODEL_DIRECTORY, *, nudity_threshold: float = NUDITY_THRESHOLD
+        self,
+        model_directory: Path = MODEL_DIRECTORY,
+        *,
+        nudity_threshold: float = NUDITY_THRESHOLD,
+        timeout_sec: float = TIMEOUT_SEC,
     ) -> None:
         self._model_directory = model_directory
         self._nudity_threshold = nudity_threshold
+        self._timeout_sec = timeout_sec
+        self._executor = ThreadPoolExecutor()
 
     def classify_text(self, text: str) -> BlockReason | None:
         features = np.array(extract_features(text), dtype=object)
@@ -42,11 +50,15 @@ class OnnxModerator:
         self, model_name: str, model_input: NDArray[Any], output_names: list[str]
     ) -> list[NDArray[Any]]:
         model_path = self._model_directory / model_name
+        inference = self._executor.submit(
+            lambda: _load_session(model_path).run(output_names, {"input": model_input})
+        )
         try:
-            return list(_load_session(model_path).run(output_names, {"input": model_input}))
+            return list(inference.result(self._timeout_sec))
         # ONNX Runtime's exception classes have no common base class other than Exception.
         except Exception as error:
-            raise ModeratorUnavailableError(f"model_path={model_path} failed: {error}") from error
+            inference.cancel()
+            raise ModeratorUnavailableError(f"model_path={model_path} failed: {error!r}") from error
 
 
 @cache
