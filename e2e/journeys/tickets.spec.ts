@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { checkInTicket, listEvents } from '../../frontend/src/api/generated';
+import { checkInTicket, listEvents, transferTicket } from '../../frontend/src/api/generated';
 import { expect, test } from '../support/fixtures';
 import {
   decodeQrCode,
@@ -67,6 +67,34 @@ test('a ticket that was never opened shows its code after an offline restart', a
   expect(decodeQrCode(await page.screenshot())).toBe(code);
 });
 
+test('a free ticket needs no payment method', async ({ app }) => {
+  await app.signInAs('Musician');
+  await openWhatsOn(app);
+  await app.page.getByRole('button', { name: LOFT_SESSIONS }).hover();
+  await app.page.mouse.wheel(0, 2000);
+  await app.pressButton('Open Day and Drum Clinic');
+  await app.pressButton('Get tickets');
+
+  await app.pressButton('Confirm free order');
+
+  await expect(app.findText('Your ticket is ready, and opens offline too.')).toBeVisible();
+});
+
+test('the notification of a transfer opens the received ticket', async ({ app }) => {
+  await app.signInAs('Musician');
+  await transferTicket({
+    client: await app.createClientFor('jasonwong'),
+    path: { ticket_id: (await fetchTicket(app, 'jasonwong', INDIE_NIGHT)).id },
+    body: { handle: 'carmenleung' },
+  });
+
+  await app.pressButton('Notifications');
+  await app.pressButton('You got a ticket');
+
+  await expect(app.findText('@carmenleung')).toBeVisible();
+  await expect(app.findText('Valid')).toBeVisible();
+});
+
 test('leaving checkout returns the held tickets to sale', async ({ app }) => {
   const client = await app.createClientFor('kayiu');
   const fetchRemainingCount = async () =>
@@ -128,5 +156,5 @@ test('without the camera, the door admits by name', async ({ app, page }) => {
   await expect(page.getByRole('button', { name: 'Admit' })).toHaveCount(2);
   await app.pressButton('Admit');
 
-  await expect(app.findText('1 / 7')).toBeVisible();
+  await expect(app.findText('1 of 7 checked in')).toBeVisible();
 });

@@ -61,6 +61,9 @@ test('venue events', async ({ app }) => {
   const { t } = app;
   await openVenueShortcut(app, t('events.title'));
   await app.captureScreenshot('host-events');
+  await app.pressButton('Spring Band Showcase');
+  await app.captureScreenshot('host-draft');
+  await app.pressButton(t('common.back'));
   await app.pressButton(LOFT_SESSIONS);
   await app.captureScreenshot('host-sales');
   await app.pressButton(t('venueEvents.cancel.action'));
@@ -104,4 +107,6 @@ test('door', async ({ app }) => {
   await denyCameraPermission(app);
   await app.findText(t('door.mode.camera')).click();
   await app.captureScreenshot('door-camera-denied');
+  await app.pressButton(t('common.back'));
+  await app.captureScreenshot('door-shortcut');
 });

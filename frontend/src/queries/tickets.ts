@@ -54,8 +54,9 @@ export function useTicketQuery(ticketId: string) {
     },
     initialData: () => listPageItems(listState?.data).find(({ id }) => id === ticketId),
     initialDataUpdatedAt: listState?.dataUpdatedAt,
-    // A scan at the door sends no notification.
-    refetchInterval: ({ state }) => state.data?.status === 'valid' && TICKET_POLL_INTERVAL_MS,
+    // A scan at the door sends no notification. Failing polls would keep moving the QR code.
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'valid' && !state.error && TICKET_POLL_INTERVAL_MS,
   });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import type { TicketResponse } from '../../api/generated';
@@ -19,6 +19,8 @@ import { joinDetails } from '../../utils/text';
 import TicketCode from './TicketCode';
 
 const NOTCH_SIZE = 24;
+/** In a shorter window the photo shrinks, so that the QR code shows without scrolling. */
+const TALL_WINDOW_HEIGHT = 780;
 
 export default function TicketCard({
   ticket,
@@ -30,6 +32,7 @@ export default function TicketCard({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const photoHeight = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 64 : 156;
   const { event } = ticket;
   const fields = [
     { label: t('tickets.date'), value: formatDate(event.start) },
@@ -42,7 +45,7 @@ export default function TicketCard({
     <Card padding={0} gap={0} style={styles.card}>
       <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
         <View>
-          <RemotePhoto photo={event.photo} isLarge style={styles.photo} />
+          <RemotePhoto photo={event.photo} isLarge style={{ height: photoHeight }} />
           <LinearGradient
             colors={[colors.transparent, colors.backgroundCard]}
             style={styles.fade}
@@ -90,7 +93,6 @@ export default function TicketCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.sheet },
-  photo: { height: 156 },
   fade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 32 },
   heading: { paddingHorizontal: spacing.large, paddingTop: spacing.small },
   fields: {

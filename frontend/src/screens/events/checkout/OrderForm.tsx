@@ -65,13 +65,14 @@ export default function OrderForm({ order, expiresAtMs, onHoldAgain }: OrderForm
 
   // While the tickets may have been issued, only the server can say that the hold has ended.
   const mayBeConfirmed = isPending || tickets !== undefined || isOutcomeUnknown(error);
-  if (hasErrorCode(error, 'order_expired') || (remainingSec === 0 && !mayBeConfirmed)) {
+  const isRefusedAsExpired = hasErrorCode(error, 'order_expired');
+  if (isRefusedAsExpired || (remainingSec === 0 && !mayBeConfirmed)) {
     return (
       <StateView
         icon="timer-outline"
         tone="warning"
         title={t('events.checkout.expired')}
-        message={t('errors.order_expired')}
+        message={t(isRefusedAsExpired ? 'errors.order_expired' : 'checkout.notCharged')}
         action={{ label: t('events.checkout.holdAgain'), onPress: onHoldAgain }}
       />
     );

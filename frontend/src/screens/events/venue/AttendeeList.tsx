@@ -15,7 +15,7 @@ import { useAttendeesQuery } from '../../../queries/venueEvents';
 interface AttendeeListProps {
   eventId: string;
   renderAttendee: (attendee: Attendee) => ReactNode;
-  /** Scrolls above the search field. */
+  /** Shown above the search field. A search hides it, to keep results above the keyboard. */
   children?: ReactNode;
 }
 
@@ -31,7 +31,7 @@ export default function AttendeeList({ eventId, renderAttendee, children }: Atte
       renderItem={renderAttendee}
       header={
         <Column gap={spacing.compact} style={styles.header}>
-          {children}
+          {searchText === '' && children}
           <SearchField
             value={searchText}
             placeholder={t('venueEvents.searchPlaceholder')}
