@@ -9,7 +9,17 @@ from starlette.exceptions import HTTPException
 
 from harbour_jam.admin.pages import SECTIONS
 from harbour_jam.admin.rendering import redirect_to_page, render_template
-from harbour_jam.admin.routers import audit, flags, payouts, reports, sign_in, users, verifications
+from harbour_jam.admin.routers import (
+    audit,
+    claims,
+    flags,
+    payouts,
+    reports,
+    sign_in,
+    users,
+    verifications,
+    weather,
+)
 from harbour_jam.admin.security import SECURITY_HEADERS, get_admin, require_csrf_token
 from harbour_jam.admin.texts import has_text
 from harbour_jam.auth.errors import UnauthenticatedError
@@ -23,7 +33,7 @@ def create_admin_app(state: State) -> FastAPI:
     admin_app = FastAPI(openapi_url=None)
     admin_app.state = state
     admin_app.include_router(sign_in.router, dependencies=[Depends(require_csrf_token)])
-    for module in (verifications, flags, users, reports, payouts, audit):
+    for module in (verifications, flags, users, reports, weather, claims, payouts, audit):
         admin_app.include_router(
             module.router, dependencies=[Depends(get_admin), Depends(require_csrf_token)]
         )

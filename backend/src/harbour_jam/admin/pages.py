@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from harbour_jam.admin.rendering import render_template
 from harbour_jam.admin.security import AuthenticatedAdmin
 from harbour_jam.bookings.models import ProblemReport, ProblemState
+from harbour_jam.bookings.weather.queries import OPEN_CLAIM_CONDITION, OPEN_ENDED_CONDITION
 from harbour_jam.core.database import Entity
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.core.pagination import Pagination
@@ -19,12 +20,14 @@ from harbour_jam.payouts.models import Payout, PayoutState
 from harbour_jam.verification.models import Submission, SubmissionState
 
 # Each is also a path under /admin, a template and an icon. The order is that of the sidebar.
-SECTIONS = ("verifications", "flags", "users", "reports", "payouts", "audit")
+SECTIONS = ("verifications", "flags", "users", "reports", "weather", "claims", "payouts", "audit")
 
 _QUEUE_CONDITIONS = {
     "verifications": Submission.state == SubmissionState.PENDING,
     "flags": Flag.state == FlagState.OPEN,
     "reports": ProblemReport.state == ProblemState.OPEN,
+    "weather": OPEN_ENDED_CONDITION,
+    "claims": OPEN_CLAIM_CONDITION,
     "payouts": Payout.state == PayoutState.PENDING,
 }
 _QUEUE_LENGTHS_QUERY = select(

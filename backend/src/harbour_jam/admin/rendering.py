@@ -19,6 +19,12 @@ from harbour_jam.core.locale import Locale
 LOCALE_COOKIE = "admin_locale"
 LOCALE_NAMES = {Locale.EN: "English", Locale.ZH_HANT: "繁體", Locale.ZH_HANS: "简体"}
 
+
+def format_local_minute(timestamp: datetime) -> str:
+    """The result is also a valid value for a datetime-local input."""
+    return f"{timestamp.astimezone(HONG_KONG_TIMEZONE):%Y-%m-%d %H:%M}"
+
+
 _templates = Environment(
     loader=PackageLoader("harbour_jam.admin"),
     autoescape=True,
@@ -29,6 +35,7 @@ _templates = Environment(
 _templates.filters |= {
     "price": format_price,
     "local_date": get_local_date,
+    "local_minute": format_local_minute,
     "timestamp": lambda value: f"{value.astimezone(HONG_KONG_TIMEZONE):%Y-%m-%d %H:%M:%S}",
 }
 

@@ -5,6 +5,7 @@ from harbour_jam.api.health import router as health_router
 from harbour_jam.auth.router import router as auth_router
 from harbour_jam.availability.router import router as availability_router
 from harbour_jam.bookings.router import router as bookings_router
+from harbour_jam.bookings.weather.router import router as weather_router
 from harbour_jam.business.router import router as business_router
 from harbour_jam.calendar_feed.router import router as calendar_feed_router
 from harbour_jam.chat.router import router as chat_router
@@ -38,4 +39,5 @@ ROUTERS = (
     safety_router,
     ticketing_router,
     verification_router,
+    weather_router,
 )

@@ -20,6 +20,11 @@ class AuditAction(StrEnum):
     USER_REINSTATED = "user_reinstated"
     REPORT_UPHELD = "report_upheld"
     REPORT_DISMISSED = "report_dismissed"
+    WEATHER_RECORDED = "weather_recorded"
+    WEATHER_CORRECTED = "weather_corrected"
+    WEATHER_WITHDRAWN = "weather_withdrawn"
+    CLAIM_APPROVED = "claim_approved"
+    CLAIM_REJECTED = "claim_rejected"
     PAYOUTS_EXPORTED = "payouts_exported"
     PAYOUT_PAID = "payout_paid"
     PAYOUT_FAILED = "payout_failed"
@@ -39,7 +44,7 @@ class AuditEntry(Entity):
     admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     action: Mapped[AuditAction]
     subject_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    # The submission, flag, problem report or payout.
+    # The submission, flag, problem report, weather period, booking or payout.
     target_id: Mapped[UUID | None]
     amount_hkd: Mapped[int | None]
     # Free text that can name the subject, so account deletion clears it.

@@ -9,6 +9,7 @@ from harbour_jam.bookings.charges import needs_payment_method
 from harbour_jam.bookings.errors import ActionNotAllowedError
 from harbour_jam.bookings.models import Booking, BookingEvent, BookingStatus
 from harbour_jam.bookings.transitions import can_apply_event
+from harbour_jam.bookings.weather import policy as weather_policy
 
 
 class BookingAction(StrEnum):
@@ -17,6 +18,8 @@ class BookingAction(StrEnum):
     CANCEL = "cancel"
     RESCHEDULE = "reschedule"
     WITHDRAW_RESCHEDULE = "withdraw_reschedule"
+    REQUEST_REFUND = "request_refund"
+    WITHDRAW_REFUND_REQUEST = "withdraw_refund_request"
     REPLACE_PAYMENT_METHOD = "replace_payment_method"
     REVIEW = "review"
     REPORT_PROBLEM = "report_problem"
@@ -49,12 +52,13 @@ def require_action(
 
 def find_reschedule_refusal(booking: Booking, *, now: datetime) -> RescheduleRefusal | None:
     """Return why the client cannot move a confirmed booking."""
-    if booking.pending_reschedule:
+    if booking.status is BookingStatus.CONFIRMED and booking.request_expires_at:
         return RescheduleRefusal.ALREADY_PENDING
-    if booking.starts_at - now < policy.RESCHEDULE_THRESHOLD:
-        return RescheduleRefusal.TOO_LATE
-    if booking.reschedule_count >= policy.MAX_RESCHEDULE_COUNT:
-        return RescheduleRefusal.LIMIT_REACHED
+    if not weather_policy.has_weather_options(booking, now=now):
+        if booking.starts_at - now < policy.RESCHEDULE_THRESHOLD:
+            return RescheduleRefusal.TOO_LATE
+        if booking.reschedule_count >= policy.MAX_RESCHEDULE_COUNT:
+            return RescheduleRefusal.LIMIT_REACHED
     if booking.payment.has_failed:
         return RescheduleRefusal.PAYMENT_FAILED
     if not _is_offered(booking):
@@ -64,6 +68,7 @@ def find_reschedule_refusal(booking: Booking, *, now: datetime) -> RescheduleRef
 
 def _get_client_permissions(booking: Booking, *, now: datetime) -> dict[BookingAction, bool]:
     is_open = can_apply_event(booking, BookingEvent.CANCELLED_BY_CLIENT)
+    completion_time = weather_policy.calculate_completion_time(booking) or now
     return {
         BookingAction.CANCEL: is_open and now < booking.starts_at,
         BookingAction.RESCHEDULE: (
@@ -71,15 +76,20 @@ def _get_client_permissions(booking: Booking, *, now: datetime) -> dict[BookingA
             and find_reschedule_refusal(booking, now=now) is None
         ),
         BookingAction.WITHDRAW_RESCHEDULE: booking.pending_reschedule is not None,
+        BookingAction.REQUEST_REFUND: (
+            weather_policy.needs_consent(booking, now=now) and not booking.has_open_weather_claim
+        ),
+        BookingAction.WITHDRAW_REFUND_REQUEST: booking.is_refund_requested,
         BookingAction.REPLACE_PAYMENT_METHOD: needs_payment_method(booking),
         BookingAction.REVIEW: (
             booking.status in (BookingStatus.COMPLETED, BookingStatus.REFUNDED)
             and booking.reviewed_at is None
-            and now <= booking.ends_at + policy.COMPLETION_DELAY + policy.REVIEW_WINDOW
+            and now <= completion_time + policy.REVIEW_WINDOW
         ),
         BookingAction.REPORT_PROBLEM: (
             can_apply_event(booking, BookingEvent.PROBLEM_UPHELD)
             and booking.problem_report is None
+            and not booking.has_open_weather_claim
             and booking.ends_at <= now < booking.ends_at + policy.PROBLEM_WINDOW
         ),
         BookingAction.BOOK_AGAIN: not is_open and _is_offered(booking),

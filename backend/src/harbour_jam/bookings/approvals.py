@@ -1,4 +1,4 @@
-"""The provider's answer to a booking request or to a request to reschedule.
+"""The provider's answer to a booking request, a request to reschedule or a weather claim.
 
 starts_at is the time that the provider saw. It tells a retry, which changes nothing, from an
 answer to a request that has since been replaced, which is refused.
@@ -21,17 +21,21 @@ from harbour_jam.bookings.scheduling import discard_reschedule, schedule_booking
 from harbour_jam.bookings.series.notifications import notify_shared_event
 from harbour_jam.bookings.series.occurrences import close_request, lock_request
 from harbour_jam.bookings.transitions import apply_event
+from harbour_jam.bookings.weather.claims import escalate_claim, refund_claim
 
 
 def accept_request(
     session: Session, *, booking_id: UUID, user_id: UUID, starts_at: datetime, now: datetime
 ) -> Booking:
     booking = lock_booking(session, booking_id=booking_id, viewer_id=user_id, now=now)
-    if user_id != booking.client_id and _is_confirmed_for(booking, starts_at):
+    if user_id != booking.client_id and _is_accepted(booking, starts_at):
         return booking
     _require_request(booking, BookingAction.ACCEPT, user_id=user_id, starts_at=starts_at, now=now)
     if booking.pending_reschedule:
         apply_reschedule(session, booking, booking.pending_reschedule, now=now)
+        return booking
+    if booking.is_refund_requested:
+        refund_claim(session, booking, now=now)
         return booking
     requested_bookings = lock_request(session, booking)
     for requested_booking in requested_bookings:
@@ -44,11 +48,13 @@ def decline_request(
     session: Session, *, booking_id: UUID, user_id: UUID, starts_at: datetime, now: datetime
 ) -> Booking:
     booking = lock_booking(session, booking_id=booking_id, viewer_id=user_id, now=now)
-    is_declined = booking.request_expires_at is None and not _is_confirmed_for(booking, starts_at)
+    is_declined = booking.request_expires_at is None and not _is_accepted(booking, starts_at)
     if user_id != booking.client_id and is_declined:
         return booking
     _require_request(booking, BookingAction.DECLINE, user_id=user_id, starts_at=starts_at, now=now)
-    if booking.pending_reschedule:
+    if booking.has_open_weather_claim:
+        escalate_claim(session, booking, now=now)
+    elif booking.pending_reschedule:
         discard_reschedule(booking, now=now)
         notify_client(session, booking, kinds.RESCHEDULE_REFUSED, now=now)
     else:
@@ -65,9 +71,11 @@ def _confirm_booking(booking: Booking, *, now: datetime) -> None:
     schedule_booking(booking, now=now)
 
 
-def _is_confirmed_for(booking: Booking, starts_at: datetime) -> bool:
+def _is_accepted(booking: Booking, starts_at: datetime) -> bool:
+    if booking.last_event is BookingEvent.CANCELLED_FOR_WEATHER:
+        return True
     is_confirmed = booking.status in (BookingStatus.CONFIRMED, BookingStatus.COMPLETED)
-    return is_confirmed and booking.starts_at == starts_at
+    return is_confirmed and booking.starts_at == starts_at and not booking.is_refund_requested
 
 
 def _require_request(

@@ -68,8 +68,8 @@ def needs_payment_method(booking: Booking) -> bool:
 
 
 def schedule_payout(booking: Booking) -> None:
-    """Make the earning payable once no problem can be reported, unless a report is open."""
+    """Make the earning payable once no problem can be reported, unless it may be refunded."""
     report = booking.problem_report
     is_frozen = report is not None and report.state is ProblemState.OPEN
-    is_payable = get_total_hkd(booking) > 0 and not is_frozen
+    is_payable = get_total_hkd(booking) > 0 and not is_frozen and not booking.is_weather_affected
     booking.payment.payable_at = booking.ends_at + PROBLEM_WINDOW if is_payable else None

@@ -20,6 +20,9 @@ from harbour_jam.bookings.policy import PAYMENT_DUE_LEAD_TIME
 from harbour_jam.bookings.scheduling import close_booking, discard_reschedule
 from harbour_jam.bookings.series.occurrences import close_request
 from harbour_jam.bookings.transitions import apply_event
+from harbour_jam.bookings.weather.claims import escalate_claim
+from harbour_jam.bookings.weather.queries import list_active_periods
+from harbour_jam.bookings.weather.synchronization import is_weather_stale, synchronize_weather
 from harbour_jam.moderation.flags import open_flag
 from harbour_jam.moderation.models import FlagReason, FlagTarget
 from harbour_jam.payments.service import lock_payment, renew_authorization
@@ -36,6 +39,7 @@ def lock_booking(
     lock_resource(session, resource_id=booking.offering.resource_id)
     lock_payment(session, payment_id=booking.payment_id)
     booking = queries.get_booking(session, booking_id=booking_id, viewer_id=viewer_id)
+    synchronize_weather(session, booking, now=now)
     for column_name in DEADLINE_COLUMNS:
         deadline = getattr(booking, column_name)
         if deadline is not None and deadline <= now:
@@ -47,9 +51,10 @@ def lock_booking(
 def get_current_booking(
     session: Session, *, booking_id: UUID, viewer_id: UUID, now: datetime
 ) -> Booking:
-    """Return a booking as it stands at now. It is locked only if a deadline is due."""
+    """Return a booking as it stands at now. It is locked only if it needs an update."""
     booking = queries.get_booking(session, booking_id=booking_id, viewer_id=viewer_id)
-    if booking.next_deadline_at is not None and booking.next_deadline_at <= now:
+    is_due = booking.next_deadline_at is not None and booking.next_deadline_at <= now
+    if is_due or is_weather_stale(booking, list_active_periods(session, now=now), now=now):
         return lock_booking(session, booking_id=booking_id, viewer_id=viewer_id, now=now)
     return booking
 
@@ -70,7 +75,9 @@ def apply_due_deadlines(
 
 
 def _expire_request(session: Session, booking: Booking, now: datetime) -> None:
-    if booking.reschedule:
+    if booking.has_open_weather_claim:
+        escalate_claim(session, booking, now=now)
+    elif booking.reschedule:
         discard_reschedule(booking, now=now)
         notify_client(session, booking, kinds.RESCHEDULE_REFUSED, now=now)
     else:
@@ -127,6 +134,7 @@ def _send_reminders(session: Session, booking: Booking, now: datetime) -> None:
 
 def _complete_booking(session: Session, booking: Booking, now: datetime) -> None:
     apply_event(booking, BookingEvent.COMPLETED)
+    discard_reschedule(booking, now=now)
     schedule_payout(booking)
     notify_event(session, booking, BookingEvent.COMPLETED, now=now)
 

@@ -6,6 +6,7 @@ from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.availability.models import Reservation
+from harbour_jam.bookings.weather.models import WeatherClaimState, WeatherPeriod
 from harbour_jam.core.database import Entity
 from harbour_jam.payments.models import Authorization, Payment
 from harbour_jam.providers.codes import LocationType
@@ -80,7 +81,9 @@ class BookingEvent(StrEnum):
     CANCELLED_BY_PROVIDER = "cancelled_by_provider"
     CANCELLED_BY_ADMIN = "cancelled_by_admin"
     CANCELLED_UNPAID = "cancelled_unpaid"
+    CANCELLED_FOR_WEATHER = "cancelled_for_weather"
     COMPLETED = "completed"
+    REOPENED = "reopened"
     PROBLEM_UPHELD = "problem_upheld"
 
 
@@ -101,6 +104,7 @@ class Booking(Entity):
     __table_args__ = (
         Index(None, "client_id", "starts_at"),
         Index(None, "provider_id", "starts_at"),
+        Index(None, "ends_at"),
         Index(
             None,
             "provider_id",
@@ -108,6 +112,15 @@ class Booking(Entity):
             postgresql_where=text("request_expires_at IS NOT NULL"),
         ),
         Index(None, "next_deadline_at", postgresql_where=text("next_deadline_at IS NOT NULL")),
+        Index(
+            None,
+            "status",
+            "weather_period_id",
+            postgresql_where=text("weather_period_id IS NOT NULL"),
+        ),
+        Index(
+            None, "weather_claim_state", postgresql_where=text("weather_claim_state IS NOT NULL")
+        ),
         Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
     )
 
@@ -135,6 +148,8 @@ class Booking(Entity):
     note: Mapped[str] = mapped_column(default="")
     client_address: Mapped[str] = mapped_column(default="")
     reschedule_count: Mapped[int] = mapped_column(default=0)
+    weather_period_id: Mapped[UUID | None] = mapped_column(ForeignKey("weather_periods.id"))
+    weather_claim_state: Mapped[WeatherClaimState | None]
     reviewed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
@@ -160,6 +175,7 @@ class Booking(Entity):
     reservation: Mapped[Reservation | None] = relationship()
     payment: Mapped[Payment] = relationship()
     reschedule: Mapped["Reschedule | None"] = relationship(cascade="all, delete-orphan")
+    weather_period: Mapped[WeatherPeriod | None] = relationship()
     problem_report: Mapped["ProblemReport | None"] = relationship(back_populates="booking")
     series_bookings: Mapped[list["Booking"]] = relationship(
         primaryjoin="Booking.series_id == remote(foreign(Booking.series_id))",
@@ -172,6 +188,18 @@ class Booking(Entity):
         """The reschedule that awaits the provider's answer."""
         is_awaited = self.status is BookingStatus.CONFIRMED and self.request_expires_at is not None
         return self.reschedule if is_awaited else None
+
+    @property
+    def is_weather_affected(self) -> bool:
+        return self.status is BookingStatus.CONFIRMED and self.weather_period_id is not None
+
+    @property
+    def has_open_weather_claim(self) -> bool:
+        return self.is_weather_affected and self.weather_claim_state is WeatherClaimState.OPEN
+
+    @property
+    def is_refund_requested(self) -> bool:
+        return self.has_open_weather_claim and self.pending_reschedule is None
 
 
 class Reschedule(Entity):

@@ -18,6 +18,7 @@ _KINDS_BY_EVENT: dict[BookingEvent, tuple[NotificationKind, NotificationKind | N
     BookingEvent.CANCELLED_BY_CLIENT: _CANCELLED,
     BookingEvent.CANCELLED_BY_PROVIDER: _CANCELLED,
     BookingEvent.CANCELLED_BY_ADMIN: _CANCELLED,
+    BookingEvent.CANCELLED_FOR_WEATHER: _CANCELLED,
     BookingEvent.CANCELLED_UNPAID: (kinds.CANCELLED_UNPAID, kinds.CANCELLED_FOR_PROVIDER),
     BookingEvent.COMPLETED: (kinds.COMPLETED, None),
     BookingEvent.PROBLEM_UPHELD: (kinds.PROBLEM_UPHELD, kinds.PROBLEM_UPHELD),

@@ -6,16 +6,21 @@ from uuid import UUID
 from harbour_jam.bookings import policy
 from harbour_jam.bookings.models import Booking, BookingStatus
 from harbour_jam.bookings.schemas import RefundLevel, RefundTier
+from harbour_jam.bookings.weather.policy import has_weather_options
 
 
-def is_exempt_from_tiers(booking: Booking, *, user_id: UUID) -> bool:
-    """Whether a cancellation by user_id is refunded in full at any time."""
-    return user_id != booking.client_id or booking.status is BookingStatus.REQUESTED
+def is_exempt_from_tiers(booking: Booking, *, user_id: UUID, now: datetime) -> bool:
+    """Whether a cancellation by user_id is refunded in full, however near the start is."""
+    return (
+        user_id != booking.client_id
+        or booking.status is BookingStatus.REQUESTED
+        or has_weather_options(booking, now=now)
+    )
 
 
 def quote_refund_hkd(booking: Booking, *, user_id: UUID, now: datetime) -> int:
     """Return the client's refund if user_id cancels at now."""
-    if is_exempt_from_tiers(booking, user_id=user_id):
+    if is_exempt_from_tiers(booking, user_id=user_id, now=now):
         return booking.price_hkd
     return policy.calculate_refund_hkd(
         price_hkd=booking.price_hkd, time_until_start=booking.starts_at - now

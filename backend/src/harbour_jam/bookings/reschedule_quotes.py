@@ -14,6 +14,7 @@ from harbour_jam.bookings.charges import estimate_charge_plan, get_charge_plan
 from harbour_jam.bookings.models import Booking
 from harbour_jam.bookings.refunds import build_refund_tiers
 from harbour_jam.bookings.schemas import RescheduleQuote
+from harbour_jam.bookings.weather.policy import needs_consent
 from harbour_jam.gateways.payments import PaymentGateway
 
 
@@ -67,9 +68,13 @@ def quote_reschedule(
         is_charged=is_charged,
         needs_payment_method=authorization_hkd > 0 and booking.payment.source_reference is None,
         needs_renewal=not is_charged and new_plan.renew_authorization_at is not None,
-        needs_approval=not booking.offering.instant_booking,
+        needs_approval=needs_approval(booking, now=now),
         refund_tiers=build_refund_tiers(price_hkd=price_hkd, starts_at=starts_at, now=now),
     )
+
+
+def needs_approval(booking: Booking, *, now: datetime) -> bool:
+    return not booking.offering.instant_booking or needs_consent(booking, now=now)
 
 
 def _calculate_authorization_hkd(

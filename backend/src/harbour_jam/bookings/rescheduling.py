@@ -21,9 +21,11 @@ from harbour_jam.bookings.errors import (
 from harbour_jam.bookings.models import Booking, BookingStatus, Reschedule
 from harbour_jam.bookings.notifications import notify_client, notify_provider
 from harbour_jam.bookings.policy import HOLD_DURATION, calculate_request_deadline
-from harbour_jam.bookings.reschedule_quotes import quote_reschedule
+from harbour_jam.bookings.reschedule_quotes import needs_approval, quote_reschedule
 from harbour_jam.bookings.scheduling import discard_reschedule, schedule_booking
 from harbour_jam.bookings.schemas import RescheduleQuote, RescheduleRequest
+from harbour_jam.bookings.weather.claims import open_claim, withdraw_claim
+from harbour_jam.bookings.weather.policy import needs_consent
 from harbour_jam.gateways.payments import PaymentGateway
 from harbour_jam.payments.models import AuthorizationRole, AuthorizationState
 from harbour_jam.payments.operations import activate_authorization
@@ -79,7 +81,10 @@ def apply_reschedule(
     booking.starts_at = reschedule.starts_at
     booking.ends_at = reschedule.ends_at
     booking.price_hkd = reschedule.price_hkd
-    booking.reschedule_count += 1
+    if not booking.is_weather_affected:
+        booking.reschedule_count += 1
+    booking.weather_period = None
+    booking.weather_claim_state = None
     booking.reschedule = None
     # The exclusion constraint needs the deletion of the reschedule's reservation to come first.
     session.flush()
@@ -96,7 +101,10 @@ def withdraw_reschedule(
 ) -> Booking:
     booking = lock_booking(session, booking_id=booking_id, viewer_id=user_id, now=now)
     require_action(booking, BookingAction.WITHDRAW_RESCHEDULE, user_id=user_id, now=now)
-    discard_reschedule(booking, now=now)
+    if booking.has_open_weather_claim:
+        withdraw_claim(booking, now=now)
+    else:
+        discard_reschedule(booking, now=now)
     notify_provider(session, booking, kinds.RESCHEDULE_WITHDRAWN, now=now)
     return booking
 
@@ -206,12 +214,18 @@ def _authorize_and_submit(
 def _submit_attempt(
     session: Session, booking: Booking, reschedule: Reschedule, *, now: datetime
 ) -> None:
-    if booking.offering.instant_booking:
+    if not needs_approval(booking, now=now):
         apply_reschedule(session, booking, reschedule, now=now)
         return
+    if needs_consent(booking, now=now):
+        open_claim(booking)
+    # In severe weather the provider may answer after the old start.
+    cutoff_start = reschedule.starts_at
+    if not booking.is_weather_affected:
+        cutoff_start = min(cutoff_start, booking.starts_at)
     booking.reschedule_hold_expires_at = None
     booking.request_expires_at = calculate_request_deadline(
-        starts_at=min(booking.starts_at, reschedule.starts_at), requested_at=now
+        starts_at=cutoff_start, requested_at=now
     )
     _require_reservation(booking, reschedule).expires_at = booking.request_expires_at
     notify_provider(session, booking, kinds.RESCHEDULE_REQUESTED, now=now)

@@ -23,6 +23,7 @@ from harbour_jam.bookings.schemas import (
     RefundQuote,
 )
 from harbour_jam.bookings.timeline import build_payment_steps, get_payment_state
+from harbour_jam.bookings.weather.schemas import build_booking_weather
 from harbour_jam.media.schemas import build_first_photo
 from harbour_jam.payments.policy import calculate_fee_hkd
 from harbour_jam.providers.codes import LocationType, ProviderKind
@@ -71,6 +72,8 @@ def build_booking_summary(booking: Booking) -> BookingSummary:
         price_hkd=booking.price_hkd,
         request_expires_at=booking.request_expires_at,
         pending_reschedule=booking.pending_reschedule,
+        is_weather_affected=booking.is_weather_affected,
+        is_refund_requested=booking.is_refund_requested,
         series_id=booking.series_id,
     )
 
@@ -90,7 +93,7 @@ def build_refund_quote(booking: Booking, *, viewer_id: UUID, now: datetime) -> R
         refund_hkd=refund_hkd,
         retained_hkd=booking.price_hkd - refund_hkd,
         is_charged=booking.payment.retained_hkd > 0,
-        refund_tiers=[] if is_exempt_from_tiers(booking, user_id=viewer_id) else tiers,
+        refund_tiers=[] if is_exempt_from_tiers(booking, user_id=viewer_id, now=now) else tiers,
     )
 
 
@@ -123,6 +126,7 @@ def _build_booking_response(booking: Booking, *, viewer_id: UUID, now: datetime)
         complete_at=booking.complete_at,
         reviewed_at=booking.reviewed_at,
         problem=booking.problem_report,
+        weather=build_booking_weather(booking, now=now),
         occurrences=booking.series_bookings if booking.series_id else [],
         created_at=booking.created_at,
     )

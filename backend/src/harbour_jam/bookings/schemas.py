@@ -9,6 +9,7 @@ from harbour_jam.availability.schemas import Slot
 from harbour_jam.bookings.actions import BookingAction, RescheduleRefusal
 from harbour_jam.bookings.models import BookingEvent, BookingStatus, ProblemReason, ProblemState
 from harbour_jam.bookings.policy import MAX_WEEK_COUNT
+from harbour_jam.bookings.weather.schemas import BookingWeather
 from harbour_jam.core.schemas import ApiModel
 from harbour_jam.core.types import LongText, ShortText, Timestamp
 from harbour_jam.media.schemas import Photo
@@ -151,6 +152,8 @@ class BookingSummary(ApiModel):
     price_hkd: int
     request_expires_at: datetime | None
     pending_reschedule: Slot | None
+    is_weather_affected: bool
+    is_refund_requested: bool
     series_id: UUID | None
 
 
@@ -228,6 +231,7 @@ class BookingResponse(BookingSummary):
     complete_at: datetime | None
     reviewed_at: datetime | None
     problem: BookingProblem | None
+    weather: BookingWeather | None
     # Every booking of the series, this one included. Empty for a single booking.
     occurrences: list[SeriesOccurrence]
     created_at: datetime

@@ -23,7 +23,9 @@ TRANSITIONS = {
     BookingEvent.CANCELLED_BY_PROVIDER: Transition(_CONFIRMED, BookingStatus.CANCELLED),
     BookingEvent.CANCELLED_BY_ADMIN: Transition(_REQUESTED | _CONFIRMED, BookingStatus.CANCELLED),
     BookingEvent.CANCELLED_UNPAID: Transition(_CONFIRMED, BookingStatus.CANCELLED),
+    BookingEvent.CANCELLED_FOR_WEATHER: Transition(_CONFIRMED, BookingStatus.CANCELLED),
     BookingEvent.COMPLETED: Transition(_CONFIRMED, BookingStatus.COMPLETED),
+    BookingEvent.REOPENED: Transition(_COMPLETED, BookingStatus.CONFIRMED),
     BookingEvent.PROBLEM_UPHELD: Transition(_CONFIRMED | _COMPLETED, BookingStatus.REFUNDED),
 }
 

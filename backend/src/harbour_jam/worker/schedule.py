@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from harbour_jam.auth.jobs import delete_expired_credentials
 from harbour_jam.bookings.jobs import apply_booking_deadlines, release_expired_holds
+from harbour_jam.bookings.weather.jobs import apply_weather_periods
 from harbour_jam.chat.jobs import retry_pending_messages
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.media.jobs import delete_unattached_images, screen_pending_images
@@ -19,6 +20,7 @@ Job = Callable[[sessionmaker[Session], Gateways, datetime], None]
 # Each job is idempotent and finds its work in deadline columns, so a lost run is only a delay.
 JOB_INTERVALS: dict[Job, timedelta] = {
     apply_booking_deadlines: timedelta(minutes=1),
+    apply_weather_periods: timedelta(seconds=30),
     create_weekly_payouts: timedelta(hours=1),
     delete_expired_credentials: timedelta(minutes=10),
     delete_expired_documents: timedelta(minutes=10),

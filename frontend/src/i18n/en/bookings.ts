@@ -56,6 +56,7 @@ export default {
     cancelled_by_provider: '{{provider}} cancelled this booking, so it’s refunded in full.',
     cancelled_by_admin: 'Harbour Jam cancelled this booking, so it’s refunded in full.',
     cancelled_unpaid: 'Cancelled because the card was declined. Nothing was charged.',
+    cancelled_for_weather: 'Cancelled because of severe weather, and refunded in full.',
     problem_upheld: 'We upheld the problem report. Refund: {{refund}}.',
   },
   renewalDeclined: {

@@ -59,6 +59,7 @@ export default {
     cancelled_by_provider: '{{provider}} 已取消该预约，款项全额退回。',
     cancelled_by_admin: 'Harbour Jam 已取消该预约，款项全额退回。',
     cancelled_unpaid: '银行卡被拒，预约已取消，未扣款。',
+    cancelled_for_weather: '因恶劣天气取消，并全额退款。',
     problem_upheld: '问题反馈成立，退款 {{refund}}。',
   },
   renewalDeclined: {

@@ -59,6 +59,7 @@ export default {
     cancelled_by_provider: '{{provider}} 已取消此預約，款項全數退回。',
     cancelled_by_admin: 'Harbour Jam 已取消此預約，款項全數退回。',
     cancelled_unpaid: '付款卡被拒，預約已取消，沒有扣款。',
+    cancelled_for_weather: '因惡劣天氣取消，並全額退款。',
     problem_upheld: '問題回報成立，退款 {{refund}}。',
   },
   renewalDeclined: {

@@ -34,7 +34,12 @@ export default function BookingOverview({ booking }: { booking: BookingResponse 
     if (status === 'requested') {
       return t(`bookings.requestNote.${viewer}`, { name: booking.provider.name });
     }
-    if (!lastEvent || lastEvent === 'accepted' || lastEvent === 'completed') {
+    if (
+      !lastEvent ||
+      lastEvent === 'accepted' ||
+      lastEvent === 'completed' ||
+      lastEvent === 'reopened'
+    ) {
       return undefined;
     }
     const isOwnCancellation = lastEvent === `cancelled_by_${viewer}`;

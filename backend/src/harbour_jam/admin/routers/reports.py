@@ -1,25 +1,19 @@
-from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
-from sqlalchemy import select
-from sqlalchemy.orm import Session
 
+from harbour_jam.admin.booking_evidence import load_booking_evidence
 from harbour_jam.admin.pages import CurrentPage, get_row
 from harbour_jam.admin.rendering import redirect_to_page
 from harbour_jam.admin.security import AuthenticatedAdmin
-from harbour_jam.admin.user_history import load_user_history
 from harbour_jam.audit.models import AuditAction
 from harbour_jam.audit.service import record_action, require_impartial_admin
-from harbour_jam.bookings.models import Booking, ProblemReport
+from harbour_jam.bookings.models import ProblemReport
 from harbour_jam.bookings.problems import decide_report, list_open_reports
-from harbour_jam.chat.models import Message, ThreadMember
 from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.core.types import AmountHkd, ShortText
 from harbour_jam.gateways.dependencies import RequestTime
-
-RECENT_MESSAGE_COUNT = 10
 
 router = APIRouter()
 
@@ -29,14 +23,12 @@ def show_reports(page: CurrentPage, session_factory: SessionFactory) -> Response
     with session_factory.begin() as session:
         reports = list_open_reports(session, page=page.pagination)
         report = page.get_selected_row(session, ProblemReport, reports)
-        parties = [report.booking.client, report.booking.provider.user] if report else []
         return page.render_section(
             session,
             "reports",
             reports,
             selected=report,
-            histories=[load_user_history(session, user) for user in parties],
-            messages=report and _list_recent_messages(session, report.booking),
+            evidence=report and load_booking_evidence(session, report.booking),
         )
 
 
@@ -68,18 +60,3 @@ def resolve_report(
             now=now,
         )
     return redirect_to_page("reports", notice=action)
-
-
-def _list_recent_messages(session: Session, booking: Booking) -> Sequence[Message]:
-    """Return the end of the conversation between the booking's parties, oldest first."""
-    messages = session.scalars(
-        select(Message)
-        .join(ThreadMember, ThreadMember.thread_id == Message.thread_id)
-        .where(
-            ThreadMember.user_id == booking.client_id,
-            ThreadMember.peer_id == booking.provider.user_id,
-        )
-        .order_by(Message.sequence.desc())
-        .limit(RECENT_MESSAGE_COUNT)
-    ).all()
-    return messages[::-1]

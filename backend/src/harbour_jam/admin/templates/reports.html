@@ -15,43 +15,31 @@
     {{ format_time(selected.created_at) }} · {{ t("flags.reported_by", name=booking.client.display_name) }}
   </p>
 </header>
-<div class="columns">
-  <div class="stack">
-    {% if selected.text %}<blockquote class="card user-text">{{ selected.text }}</blockquote>{% endif %}
-    {{ cards.booking_card(booking) }}
-    {% if selected.state == "open" %}
-    <section class="card stack">
-      <form class="stack" method="post" action="/admin/reports/{{ selected.id }}">
-        {{ controls.csrf_field() }}
-        <label class="field">
-          {{ t("reports.amount", amount=booking.price_hkd | price) }}
-          <input type="number" name="refund_hkd" min="1" max="{{ booking.price_hkd }}"
-                 value="{{ booking.price_hkd }}" required>
-        </label>
-        <div class="actions">
-          {{ controls.text_field("note", t("common.audit_note")) }}
-          <button class="button">{{ t("reports.refund") }}</button>
-        </div>
-      </form>
-      <hr>
-      <form class="stack" method="post" action="/admin/reports/{{ selected.id }}">
-        {{ controls.csrf_field() }}
-        <button class="button tonal" name="refund_hkd" value="0">{{ t("reports.dismiss") }}</button>
-      </form>
-    </section>
-    {% else %}
-    {{ controls.resolved_notice(t("audit_actions.report_" ~ selected.state)) }}
-    {% endif %}
-    {% if messages %}
-    <section class="card stack">
-      <h3>{{ t("messages.conversation") }}</h3>
-      {{ cards.conversation(messages, booking.provider.user, booking.client) }}
-    </section>
-    {% endif %}
-  </div>
-  <div class="stack">
-    {{ cards.history_card(histories[0], t("roles.client")) }}
-    {{ cards.history_card(histories[1], t("booking.provider")) }}
-  </div>
-</div>
+{% call cards.booking_dispute(booking, evidence) %}
+{% if selected.text %}<blockquote class="card user-text">{{ selected.text }}</blockquote>{% endif %}
+{{ cards.booking_card(booking) }}
+{% if selected.state == "open" %}
+<section class="card stack">
+  <form class="stack" method="post" action="/admin/reports/{{ selected.id }}">
+    {{ controls.csrf_field() }}
+    <label class="field">
+      {{ t("reports.amount", amount=booking.price_hkd | price) }}
+      <input type="number" name="refund_hkd" min="1" max="{{ booking.price_hkd }}"
+             value="{{ booking.price_hkd }}" required>
+    </label>
+    <div class="actions">
+      {{ controls.text_field("note", t("common.audit_note")) }}
+      <button class="button">{{ t("reports.refund") }}</button>
+    </div>
+  </form>
+  <hr>
+  <form class="stack" method="post" action="/admin/reports/{{ selected.id }}">
+    {{ controls.csrf_field() }}
+    <button class="button tonal" name="refund_hkd" value="0">{{ t("reports.dismiss") }}</button>
+  </form>
+</section>
+{% else %}
+{{ controls.resolved_notice(t("audit_actions.report_" ~ selected.state)) }}
+{% endif %}
+{% endcall %}
 {% endblock %}

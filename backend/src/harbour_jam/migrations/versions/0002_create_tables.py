@@ -78,6 +78,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_status"), "users", ["status"], unique=False)
     op.create_table(
+        "weather_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "warning",
+            sa.Enum(
+                "typhoon", "black_rainstorm", name="weatherwarning", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_weather_periods")),
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -95,6 +110,11 @@ def upgrade() -> None:
                 "user_reinstated",
                 "report_upheld",
                 "report_dismissed",
+                "weather_recorded",
+                "weather_corrected",
+                "weather_withdrawn",
+                "claim_approved",
+                "claim_rejected",
                 "payouts_exported",
                 "payout_paid",
                 "payout_failed",
@@ -944,7 +964,9 @@ def upgrade() -> None:
                 "cancelled_by_provider",
                 "cancelled_by_admin",
                 "cancelled_unpaid",
+                "cancelled_for_weather",
                 "completed",
+                "reopened",
                 "problem_upheld",
                 name="bookingevent",
                 native_enum=False,
@@ -966,6 +988,12 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("client_address", sa.Text(), nullable=False),
         sa.Column("reschedule_count", sa.Integer(), nullable=False),
+        sa.Column("weather_period_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "weather_claim_state",
+            sa.Enum("open", "rejected", name="weatherclaimstate", native_enum=False, length=40),
+            nullable=True,
+        ),
         sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
@@ -1001,6 +1029,11 @@ def upgrade() -> None:
             name=op.f("fk_bookings_reservation_id"),
             ondelete="SET NULL",
         ),
+        sa.ForeignKeyConstraint(
+            ["weather_period_id"],
+            ["weather_periods.id"],
+            name=op.f("fk_bookings_weather_period_id"),
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
         sa.UniqueConstraint("payment_id", name=op.f("uq_bookings_payment_id")),
         sa.UniqueConstraint("reservation_id", name=op.f("uq_bookings_reservation_id")),
@@ -1011,6 +1044,7 @@ def upgrade() -> None:
         ["client_id", "starts_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_bookings_ends_at"), "bookings", ["ends_at"], unique=False)
     op.create_index(
         op.f("ix_bookings_next_deadline_at"),
         "bookings",
@@ -1038,6 +1072,20 @@ def upgrade() -> None:
         ["series_id"],
         unique=False,
         postgresql_where=sa.text("series_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_status_weather_period_id"),
+        "bookings",
+        ["status", "weather_period_id"],
+        unique=False,
+        postgresql_where=sa.text("weather_period_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_weather_claim_state"),
+        "bookings",
+        ["weather_claim_state"],
+        unique=False,
+        postgresql_where=sa.text("weather_claim_state IS NOT NULL"),
     )
     op.create_table(
         "events",
@@ -1467,6 +1515,7 @@ def downgrade() -> None:
     op.drop_table("flags")
     op.drop_table("calendar_feeds")
     op.drop_table("audit_entries")
+    op.drop_table("weather_periods")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
     op.drop_table("auth_sessions")

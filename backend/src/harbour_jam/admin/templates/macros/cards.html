@@ -57,6 +57,25 @@
 </section>
 {% endmacro %}
 
+{# The body of the call is the complaint and its decision form. #}
+{% macro booking_dispute(booking, evidence) %}
+<div class="columns">
+  <div class="stack">
+    {{ caller() }}
+    {% if evidence.messages %}
+    <section class="card stack">
+      <h3>{{ t("messages.conversation") }}</h3>
+      {{ conversation(evidence.messages, booking.provider.user, booking.client) }}
+    </section>
+    {% endif %}
+  </div>
+  <div class="stack">
+    {{ history_card(evidence.client_history, t("roles.client")) }}
+    {{ history_card(evidence.provider_history, t("booking.provider")) }}
+  </div>
+</div>
+{% endmacro %}
+
 {# A flagged image may be explicit, so it loads only when the admin asks for it. #}
 {% macro hidden_image(url) %}
 <details>

@@ -1,0 +1,1 @@
+"""Severe weather: the periods that admins record, and their effect on in-person bookings."""
