@@ -5,6 +5,7 @@ from PIL import Image, ImageOps
 
 from harbour_jam.gateways.moderator import BlockReason
 from harbour_jam.moderation.pipeline import screen_image, screen_text
+from tests.fakes.moderator import FakeModerator
 
 
 class BlockingModerator:
@@ -25,6 +26,21 @@ def image_with_qr_code():
 
 def test_pattern_takes_precedence_over_the_classifier():
     assert screen_text(BlockingModerator(), "9123 4567") is BlockReason.CONTACT_DETAILS
+
+
+@pytest.mark.parametrize("reason", [BlockReason.THREAT, BlockReason.SCAM])
+def test_phone_number_does_not_hide_a_threat_or_scam(reason):
+    moderator = FakeModerator()
+    moderator.text_reason = reason
+
+    assert screen_text(moderator, "block 9123 4567") is reason
+
+
+def test_pattern_blocks_while_the_classifier_is_unavailable():
+    moderator = FakeModerator()
+    moderator.is_available = False
+
+    assert screen_text(moderator, "9123 4567") is BlockReason.CONTACT_DETAILS
 
 
 def test_previous_texts_reach_the_patterns():
