@@ -1,5 +1,6 @@
 """Builds training examples: features and labels of rendered random arrangements."""
 
+from dataclasses import replace
 from pathlib import Path
 from random import Random
 
@@ -7,7 +8,6 @@ import numpy as np
 import soundfile
 import soxr
 import torch
-from numpy.typing import NDArray
 from scipy import signal
 from torch import Tensor
 
@@ -20,13 +20,14 @@ from harbour_jam_ml.music.features import (
     normalize_level,
 )
 from harbour_jam_ml.music.vocabulary import NO_BASS_CLASS, NO_CHORD_CLASS, get_chord_class
-from harbour_jam_ml.synthesis.arrangement import generate_arrangement
+from harbour_jam_ml.synthesis.arrangement import GUITAR_PROGRAMS, generate_arrangement
 from harbour_jam_ml.synthesis.drums import load_groove
+from harbour_jam_ml.synthesis.plucked_strings import Samples, render_plucked_part
 from harbour_jam_ml.synthesis.rendering import render_arrangement
 from harbour_jam_ml.synthesis.score import Arrangement
 
 EXAMPLE_DURATION_SEC = 20
-Samples = NDArray[np.floating]
+SAMPLE_COUNT = EXAMPLE_DURATION_SEC * SAMPLE_RATE
 Example = dict[str, Tensor]
 
 
@@ -38,6 +39,24 @@ def load_mono(path: Path) -> Samples:
 
 def scale_to_unit_rms(samples: Samples) -> Samples:
     return samples / (float(samples.std()) + 1e-9)
+
+
+def render_mixture(random: Random, arrangement: Arrangement, soundfont: Path) -> Samples:
+    """Return SAMPLE_COUNT mono samples. A leading guitar part usually bypasses the soundfont."""
+    mixture = np.zeros(SAMPLE_COUNT, dtype=np.float32)
+    parts = list(arrangement.parts)
+    if not parts[0].is_drums and parts[0].program in GUITAR_PROGRAMS and random.random() < 0.8:
+        generator = np.random.default_rng(random.getrandbits(32))
+        guitar = render_plucked_part(
+            generator, arrangement, parts.pop(0), sample_rate=SAMPLE_RATE, sample_count=SAMPLE_COUNT
+        )
+        mixture += random.uniform(0.4, 1.2) * scale_to_unit_rms(guitar)
+    if parts:
+        stereo = render_arrangement(
+            replace(arrangement, parts=parts), soundfont=soundfont, sample_rate=SAMPLE_RATE
+        )[:SAMPLE_COUNT]
+        mixture[: len(stereo)] += scale_to_unit_rms(stereo[:, 0] + stereo[:, 1])
+    return mixture
 
 
 def simulate_recording(random: Random, samples: Samples, vocals: Samples) -> Samples:
@@ -95,17 +114,13 @@ def generate_examples(
     vocal_paths += sorted(corpus_directory.glob("estimated/*/vocals.opus"))
     vocals = np.concatenate([scale_to_unit_rms(load_mono(path)) for path in vocal_paths])
     band_spectrogram, constant_q_spectrogram = BandSpectrogram(), ConstantQSpectrogram()
-    sample_count = EXAMPLE_DURATION_SEC * SAMPLE_RATE
     output_directory.mkdir(parents=True, exist_ok=True)
     for seed in seeds:
         random = Random(seed)
         # Some arrangements end early, so that the networks also learn endings.
         duration_sec = EXAMPLE_DURATION_SEC - random.choice([0, 0, 0, 5])
         arrangement = generate_arrangement(random, duration_sec=duration_sec, grooves=grooves)
-        stereo = render_arrangement(
-            arrangement, soundfont=random.choice(soundfonts), sample_rate=SAMPLE_RATE
-        )[:sample_count]
-        mono = np.pad(stereo[:, 0] + stereo[:, 1], (0, sample_count - len(stereo)))
+        mono = render_mixture(random, arrangement, random.choice(soundfonts))
         samples = normalize_level(torch.tensor(simulate_recording(random, mono, vocals)).float())
         example = {
             "beat_features": band_spectrogram(samples).half(),

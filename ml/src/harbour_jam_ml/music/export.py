@@ -3,9 +3,9 @@
 from collections.abc import Sequence
 from pathlib import Path
 
-import onnx
 import torch
 from torch import Tensor, nn
+from torch.nn import functional
 
 from harbour_jam_ml.music.features import (
     INPUT_SAMPLE_RATE,
@@ -17,16 +17,24 @@ from harbour_jam_ml.music.features import (
     normalize_level,
 )
 from harbour_jam_ml.music.networks import BeatNetwork, ChordNetwork
+from harbour_jam_ml.separation.graphs import PCM_FULL_SCALE, export_module
 
-PCM_FULL_SCALE = 16_384
 WINDOW_DURATION_SEC = 40
 OUTPUT_NAMES = ["beat", "downbeat", "chord", "bass", "power"]
-BEATNET_WEIGHT = 0.3
-CREMA_WEIGHT = 0.5
+BEATNET_WEIGHT = 0.4
+CREMA_WEIGHT = 0.6
+LEVEL_RADIUS_FRAMES = 7
 
 
 def compute_log(probabilities: Tensor) -> Tensor:
     return probabilities.clamp(min=1e-5).log()
+
+
+def compute_frame_weights(power: Tensor) -> Tensor:
+    """Return (frame, 1) weights up to 1 that are low in rests, where the networks only guess."""
+    centred = (power + functional.pad(power[:-1], (1, 0))).clamp(min=1e-9)[None, None]
+    local_max = functional.max_pool1d(centred, 2 * LEVEL_RADIUS_FRAMES + 1, 1, LEVEL_RADIUS_FRAMES)
+    return (centred / local_max).pow(0.25)[0].T
 
 
 class MusicModel(nn.Module):
@@ -63,27 +71,17 @@ class MusicModel(nn.Module):
     def forward(self, audio: Tensor) -> tuple[Tensor, ...]:
         """Map int16 audio (2, sample_count) to the outputs in OUTPUT_NAMES.
 
-        beat and downbeat are probabilities at BEAT_FRAME_RATE. chord and bass are log
+        beat and downbeat are probabilities at BEAT_FRAME_RATE. chord and bass are weighted log
         probabilities, and power is the input's mean square, at CHORD_FRAME_RATE.
         """
         samples = self.decimator(audio[0].float() + audio[1].float()) / (2 * PCM_FULL_SCALE)
         normalized = normalize_level(samples)
         power = measure_frame_power(samples)
-        return *self.predict_beats(normalized), *self.predict_chords(normalized), power
+        chord, bass = self.predict_chords(normalized)
+        weights = compute_frame_weights(power)
+        return *self.predict_beats(normalized), weights * chord, weights * bass, power
 
 
 def export_model(model: nn.Module, output_path: Path) -> None:
-    program = torch.onnx.export(
-        model.eval(),
-        (torch.zeros(2, WINDOW_DURATION_SEC * INPUT_SAMPLE_RATE, dtype=torch.int16),),
-        input_names=["audio"],
-        output_names=OUTPUT_NAMES,
-        opset_version=20,
-        verbose=False,
-    )
-    assert program is not None
-    model_proto = program.model_proto
-    # Node metadata holds stack traces with the exporting machine's paths.
-    for node in model_proto.graph.node:
-        node.ClearField("metadata_props")
-    onnx.save(model_proto, output_path)
+    audio = torch.zeros(2, WINDOW_DURATION_SEC * INPUT_SAMPLE_RATE, dtype=torch.int16)
+    export_module(model, {"audio": audio}, {}, OUTPUT_NAMES, output_path)

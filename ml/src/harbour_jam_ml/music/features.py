@@ -180,6 +180,6 @@ def measure_frame_power(samples: Tensor) -> Tensor:
 def normalize_level(samples: Tensor) -> Tensor:
     """Scale samples to TARGET_RMS. Frames are weighted by level, so silence has no effect."""
     power = measure_frame_power(samples)
-    weights = power.sqrt() + 1e-9
+    weights = power.sqrt().clamp(min=1e-9)
     mean_power = (power * weights).sum() / weights.sum()
     return samples * (TARGET_RMS / mean_power.sqrt().clamp(min=1e-4))

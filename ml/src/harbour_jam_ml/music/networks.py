@@ -26,7 +26,7 @@ class TemporalConvolution(nn.Linear):
 class RootRotation(nn.Module):
     """Gives each of 12 roots the features of all pitch classes, ordered from that root.
 
-    Layers that follow it share weights across roots, so the network is transposition-equivariant.
+    Layers that follow it share weights across roots, so one example trains all 12 keys.
     """
 
     indices: Tensor
@@ -91,13 +91,14 @@ class ChordNetwork(nn.Module):
 
     CHANNEL_COUNT = 48
     SHARED_CHANNEL_COUNT = 6
+    SEMITONE_WINDOW_SIZE = 12 * OCTAVE_COUNT + 11
     DILATIONS = (1, 2, 4, 8, 12)
 
     def __init__(self) -> None:
         super().__init__()
         width = self.CHANNEL_COUNT
         self.encoder = nn.Sequential(nn.Conv2d(1, 4, (3, 7), (1, 3), (1, 3)), nn.SiLU())
-        self.projection = nn.Sequential(RootRotation(), nn.Linear(12 * 4 * OCTAVE_COUNT, width))
+        self.projection = nn.Linear(4 * self.SEMITONE_WINDOW_SIZE, width)
         self.blocks = nn.ModuleList()
         for dilation in self.DILATIONS:
             across_frames = [TemporalConvolution(width, 3, dilation)]
@@ -112,9 +113,11 @@ class ChordNetwork(nn.Module):
 
     def forward(self, magnitudes: Tensor) -> tuple[Tensor, Tensor]:
         """Map (batch, frame, bin) to chord logits and bass logits, both (batch, frame, class)."""
-        semitones = self.encoder(torch.log(1 + 4 * magnitudes)[:, None] - 0.5)
-        pitch_classes = semitones.unflatten(3, (OCTAVE_COUNT, 12)).permute(0, 4, 2, 1, 3)
-        features = self.projection(pitch_classes.flatten(3).flatten(0, 1))
+        semitones = self.encoder(torch.log(1 + 10 * magnitudes)[:, None] - 1)
+        padded = functional.pad(semitones.transpose(1, 2), (11, 11))
+        # Each root gets the whole spectrum, transposed so that the root is at a fixed position.
+        windows = [padded[..., root : root + self.SEMITONE_WINDOW_SIZE] for root in range(12)]
+        features = self.projection(torch.stack(windows, dim=1).flatten(3).flatten(0, 1))
         for block in self.blocks:
             features = features + block(features)
         logits = self.head(features).unflatten(0, (-1, 12)).permute(0, 2, 3, 1)

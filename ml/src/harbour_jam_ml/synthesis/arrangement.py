@@ -15,6 +15,7 @@ from harbour_jam_ml.synthesis.voicing import (
     voice_guitar_chord,
     voice_keyboard_chord,
     voice_shell_chord,
+    voice_upper_chord,
 )
 
 # Zero-based General MIDI programs. A repeated program is drawn more often.
@@ -28,7 +29,7 @@ DRUM_KITS = (0, 0, 8, 16, 24, 25, 32, 32, 40)
 
 # Comma-separated roles, and the weight of each ensemble.
 ENSEMBLES = {
-    "chords": 28,
+    "chords": 45,
     "chords,melody": 10,
     "chords,bass,pad,melody": 5,
     "chords,bass,drums": 13,
@@ -58,13 +59,22 @@ def generate_chord_part(random: Random, sheet: LeadSheet, texture: str) -> Part:
     elif texture in ("power", "riff"):
         programs, voice_chord = ROCK_GUITAR_PROGRAMS, voice_guitar_chord
     elif texture in ("strum", "scratch") or random.random() < 0.5:
-        uses_shells = random.random() < 0.7 * sheet.style.seventh_rate
         programs = GUITAR_PROGRAMS
-        voice_chord = voice_shell_chord if uses_shells else voice_guitar_chord
+        voicers = [voice_guitar_chord, voice_shell_chord, voice_upper_chord]
+        voice_chord = random.choices(voicers, [0.7, sheet.style.seventh_rate, 0.25])[0]
     else:
         programs, voice_chord = KEYBOARD_PROGRAMS, voice_keyboard_chord
     voicings = {chord: voice_chord(random, chord) for chord in dict.fromkeys(sheet.beat_chords)}
-    return Part(random.choice(programs), TEXTURES[texture](random, sheet, voicings))
+    notes = TEXTURES[texture](random, sheet, voicings)
+    if (
+        texture not in ("pad", "arpeggio")
+        and random.random() < 0.12 + 0.3 * sheet.style.seventh_rate
+    ):
+        staccato_beats = random.uniform(0.15, 0.5)
+        notes = [
+            note._replace(duration_beats=min(note.duration_beats, staccato_beats)) for note in notes
+        ]
+    return Part(random.choice(programs), notes, volume=85)
 
 
 def generate_drum_part(random: Random, sheet: LeadSheet, grooves: list[Groove]) -> Part:
@@ -72,7 +82,7 @@ def generate_drum_part(random: Random, sheet: LeadSheet, grooves: list[Groove]) 
         notes = excerpt_groove(random, random.choice(grooves), sheet.beat_count)
     else:
         notes = generate_drum_pattern(random, sheet)
-    return Part(random.choice(DRUM_KITS), notes, is_drums=True)
+    return Part(random.choice(DRUM_KITS), notes, volume=127, is_drums=True)
 
 
 def generate_part(random: Random, sheet: LeadSheet, role: str, grooves: list[Groove]) -> Part:
@@ -81,9 +91,9 @@ def generate_part(random: Random, sheet: LeadSheet, role: str, grooves: list[Gro
             return generate_drum_part(random, sheet, grooves)
         case "bass":
             notes = generate_bass_line(random, sheet, random.choice(sheet.style.bass_lines))
-            return Part(random.choice(BASS_PROGRAMS), notes)
+            return Part(random.choice(BASS_PROGRAMS), notes, volume=95)
         case "melody":
-            return Part(random.choice(MELODY_PROGRAMS), generate_melody(random, sheet))
+            return Part(random.choice(MELODY_PROGRAMS), generate_melody(random, sheet), volume=95)
         case "pad":
             return generate_chord_part(random, sheet, "pad")
         case _:
@@ -98,7 +108,7 @@ def humanize_part(random: Random, part: Part) -> Part:
         note._replace(delay_sec=note.delay_sec + offsets_sec[note.start_beat])
         for note in part.notes
     ]
-    return replace(part, notes=notes, volume=random.randint(72, 122))
+    return replace(part, notes=notes, volume=round(part.volume * random.uniform(0.65, 1)))
 
 
 def generate_arrangement(

@@ -3,6 +3,7 @@
 import subprocess
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import NamedTuple
 
 import mido
 import numpy as np
@@ -18,21 +19,27 @@ PITCH_WHEEL_UNITS_PER_CENT = 8192 / 200
 TICKS_PER_BEAT = 500
 
 
-def list_note_events(part: Part, beat_times_sec: list[float]) -> list[tuple[int, int, int]]:
-    """Return sorted (time_ms, velocity, pitch) events, in which velocity 0 ends a note."""
+class TimedNote(NamedTuple):
+    start_ms: int
+    end_ms: int
+    pitch: int
+    velocity: int
+
+
+def list_timed_notes(part: Part, beat_times_sec: list[float]) -> list[TimedNote]:
+    """Convert beats to times. A note ends no later than the next note of its pitch starts."""
     beats = [(note.start_beat, note.start_beat + note.duration_beats) for note in part.notes]
     spans_sec = np.interp(beats, range(len(beat_times_sec)), beat_times_sec).tolist()
-    events = []
+    timed_notes = []
     next_start_ms: dict[int, int] = {}
     for span_sec, note in sorted(zip(spans_sec, part.notes, strict=True), reverse=True):
         start_ms, end_ms = (max(0, round(1000 * (time + note.delay_sec))) for time in span_sec)
-        # A later note-off would also end the next note of the same pitch.
         end_ms = min(end_ms, next_start_ms.get(note.pitch, end_ms))
         if end_ms > start_ms:
             next_start_ms[note.pitch] = start_ms
             velocity = min(127, max(1, round(note.velocity)))
-            events += [(start_ms, velocity, note.pitch), (end_ms, 0, note.pitch)]
-    return sorted(events)
+            timed_notes.append(TimedNote(start_ms, end_ms, note.pitch, velocity))
+    return sorted(timed_notes)
 
 
 def write_midi(arrangement: Arrangement, path: Path) -> None:
@@ -48,8 +55,11 @@ def write_midi(arrangement: Arrangement, path: Path) -> None:
             mido.Message("control_change", channel=channel, control=control, value=value)
             for control, value in controls.items()
         )
+        notes = list_timed_notes(part, arrangement.beat_times_sec)
+        starts = [(note.start_ms, note.velocity, note.pitch) for note in notes]
+        ends = [(note.end_ms, 0, note.pitch) for note in notes]
         previous_ms = 0
-        for time_ms, velocity, pitch in list_note_events(part, arrangement.beat_times_sec):
+        for time_ms, velocity, pitch in sorted(starts + ends):
             note_fields = {"channel": channel, "note": pitch, "velocity": velocity}
             track.append(mido.Message("note_on", time=time_ms - previous_ms, **note_fields))
             previous_ms = time_ms

@@ -9,6 +9,8 @@ export const NO_CHORD_CLASS = 132;
 export const CHORD_CLASS_COUNT = NO_CHORD_CLASS + 1;
 /** Twelve pitch classes, then no bass note. */
 export const BASS_CLASS_COUNT = 13;
+/** -70 dBFS. */
+export const SILENCE_POWER = 1e-7;
 
 // The graph has a fixed input length. Outputs within CONTEXT_SEC of either end are discarded.
 const WINDOW_SEC = 40;
@@ -29,7 +31,7 @@ const OUTPUT_NAMES = Object.keys(VALUES_PER_SECOND) as OutputName[];
 
 /**
  * The model's outputs for a whole track. `beat` and `downbeat` are probabilities, `chord` and `bass`
- * are frame-major log probabilities, and `power` is the mean square of the samples.
+ * are frame-major weighted log probabilities, and `power` is the mean square of the samples.
  */
 export type Activations = Record<OutputName, Float32Array>;
 

@@ -21,6 +21,8 @@ const PEAK_RADIUS_FRAMES = 2;
 const MIN_BEAT_COUNT = 6;
 /** The grid starts at the first beat with this probability and ends at the last. */
 const MIN_BEAT_PROBABILITY = 0.15;
+/** The mean probability at beats must exceed that of all frames by this much. Noise stays below. */
+const MIN_PULSE_CONTRAST = 0.22;
 const SMOOTHING_RADIUS_BEATS = 2;
 const MAX_SMOOTHING_SEC = 0.025;
 
@@ -56,6 +58,7 @@ function findBeatFrames(probabilities: Float32Array): number[] {
     (value) => calculateLogOdds(value, PROBABILITY_UNCERTAINTY) - neutralScore,
   );
   const intervals = calculateDifferences(findBeatPath(scores, calculateTempoPriorCost));
+  // Each interval is repeated once per frame, so the median is weighted by duration.
   const prevailingPeriod = calculateMedian(
     intervals.flatMap((interval) => new Array<number>(interval).fill(interval)),
   );
@@ -71,14 +74,17 @@ function findBeatFrames(probabilities: Float32Array): number[] {
 
 /** Returns beat times in seconds, or none if `probabilities` has no pulse. */
 export function decodeBeats(probabilities: Float32Array): number[] {
-  const frames = findBeatFrames(probabilities);
-  const isDetected = frames.map(
-    (frame) => findLocalMax(probabilities, frame, PEAK_RADIUS_FRAMES) >= MIN_BEAT_PROBABILITY,
-  );
-  if (isDetected.filter(Boolean).length < MIN_BEAT_COUNT) return [];
+  const getPeak = (frame: number) => findLocalMax(probabilities, frame, PEAK_RADIUS_FRAMES);
+  const path = findBeatFrames(probabilities);
+  const detected = path.filter((frame) => getPeak(frame) >= MIN_BEAT_PROBABILITY);
+  if (detected.length < MIN_BEAT_COUNT) return [];
 
-  const beats = frames
-    .slice(isDetected.indexOf(true), isDetected.lastIndexOf(true) + 1)
+  const [firstFrame, lastFrame] = [detected[0]!, detected.at(-1)!];
+  const background = calculateMean([...probabilities.subarray(firstFrame, lastFrame)]);
+  if (calculateMean(detected.map(getPeak)) - background < MIN_PULSE_CONTRAST) return [];
+
+  const beats = path
+    .filter((frame) => frame >= firstFrame && frame <= lastFrame)
     .map((frame) => interpolateBeatTime(probabilities, frame));
   return smoothBeatTimes(beats).map((beat) => Math.round(beat * 1000) / 1000);
 }

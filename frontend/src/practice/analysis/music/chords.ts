@@ -4,17 +4,16 @@ import {
   CHORD_CLASS_COUNT,
   CHORD_FRAME_RATE,
   NO_CHORD_CLASS,
+  SILENCE_POWER,
   sumFrames,
 } from './activations';
 import { type ChordSegment, getChordPitchClasses } from './chordVocabulary';
 import { findMaxIndex } from './statistics';
 
 // Costs of a chord change, in log probability.
-const DOWNBEAT_CHANGE_COST = 3;
-const BEAT_CHANGE_COST = 7;
-const OFFBEAT_CHANGE_COST = 14;
-/** -70 dBFS. */
-const SILENCE_POWER = 1e-7;
+const DOWNBEAT_CHANGE_COST = 2;
+const BEAT_CHANGE_COST = 5;
+const OFFBEAT_CHANGE_COST = 11;
 /** Replaces the model's scores in silent frames. It is mild, so a chord lasts through a short rest. */
 const SILENCE_SCORES = new Float32Array(CHORD_CLASS_COUNT).fill(-1, 0, NO_CHORD_CLASS);
 /** Mean log probability by which another chord tone must beat the root to be named as the bass. */

@@ -103,6 +103,21 @@ describe('beats', () => {
     expect(decodeMusic(activations, DURATION_SEC).beats).toHaveLength(listBeats(80, 1).length);
   });
 
+  test('an equal probability in every frame, as noise has, gives no tempo', () => {
+    const activations = createActivations();
+    activations.beat.fill(0.3);
+
+    expect(decodeMusic(activations, DURATION_SEC).bpm).toBeNull();
+  });
+
+  test('beats that the model predicts in silence are dropped', () => {
+    const activations = createActivations();
+    addPulses(activations.beat, listBeats(120, 1));
+    activations.power.fill(0, 19.8 * CHORD_FRAME_RATE);
+
+    expect(decodeMusic(activations, DURATION_SEC).beats).toEqual(listBeats(120, 1, 20));
+  });
+
   test('a few isolated onsets give no tempo', () => {
     expect(decodePulses([3, 11.3, 24.1])).toMatchObject({ bpm: null, beats: [], downbeats: [] });
   });
