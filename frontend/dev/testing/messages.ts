@@ -14,6 +14,7 @@ export function createMessage(
     kind: 'text',
     text: 'Hello',
     image: null,
+    offer: null,
     state: 'sent',
     reason: null,
     isReviewRequested: false,

@@ -10,6 +10,7 @@ from harbour_jam.audit.models import AuditEntry
 from harbour_jam.auth.models import AuthSession, SignInCode
 from harbour_jam.bookings.erasure import erase_user_bookings
 from harbour_jam.bookings.models import Booking
+from harbour_jam.bookings.offers.service import close_user_offers
 from harbour_jam.bookings.queries import list_open_bookings
 from harbour_jam.business.erasure import erase_provider_data
 from harbour_jam.calendar_feed.tokens import delete_feed_token
@@ -63,6 +64,7 @@ def delete_user(session: Session, storage: FileStorage, *, user_id: UUID, now: d
     user = session.get_one(User, user_id, with_for_update={"key_share": True})
     if blockers := list_deletion_blockers(session, user_id=user_id, now=now):
         raise DeletionBlockedError(blocker_kinds=[blocker.kind for blocker in blockers])
+    close_user_offers(session, user_id=user_id, now=now)
     erase_user_bookings(session, user_id=user_id, now=now)
     erase_ticketing_data(session, user_id=user_id, erased_title=ERASED_TITLE, now=now)
     erase_user_reviews(session, user_id=user_id)

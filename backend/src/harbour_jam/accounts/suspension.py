@@ -12,6 +12,7 @@ from harbour_jam.audit.models import AuditAction
 from harbour_jam.audit.service import record_action, require_impartial_admin
 from harbour_jam.bookings.cancellation import cancel_by_admin
 from harbour_jam.bookings.models import Booking
+from harbour_jam.bookings.offers.service import close_user_offers
 from harbour_jam.bookings.queries import list_open_bookings
 from harbour_jam.notifications.service import notify_user
 from harbour_jam.payouts.balances import calculate_unpaid_earnings_hkd
@@ -46,6 +47,7 @@ def suspend_user(
     require_impartial_admin(admin_id=admin_id, party_ids=[user.id])
     _change_status(session, user, old_status=UserStatus.ACTIVE, new_status=UserStatus.SUSPENDED)
     user.suspension_reason = reason
+    close_user_offers(session, user_id=user.id, now=now)
     effects = preview_suspension(session, user_id=user.id, now=now)
     for booking in effects.bookings:
         cancel_by_admin(session, booking_id=booking.id, now=now)

@@ -52,6 +52,23 @@ def require_free_slot(
     raise SlotNotOfferedError(offering_id=offering.id, starts_at=period.starts_at)
 
 
+def require_unreserved_period(
+    session: Session, *, offering: Offering, period: Period, viewer_id: UUID, now: datetime
+) -> None:
+    """Raise if period overlaps a reservation or its buffer. Hours and blackouts are ignored."""
+    calendar = load_calendars(
+        session,
+        offerings=[offering],
+        first_date=get_local_date(period.starts_at),
+        last_date=get_local_date(period.ends_at),
+        viewer_id=viewer_id,
+        now=now,
+    )[offering.id]
+    for busy_period in calendar.busy_periods:
+        if busy_period.add_buffer(other_buffer_min=offering.buffer_min).overlaps_period(period):
+            raise SlotTakenError(resource_id=offering.resource_id, starts_at=period.starts_at)
+
+
 def hold_slot(
     session: Session,
     *,
@@ -63,6 +80,26 @@ def hold_slot(
 ) -> Reservation:
     """Reserve a free slot until expires_at. The caller has locked the resource."""
     require_free_slot(session, offering=offering, period=period, viewer_id=holder_id, now=now)
+    return hold_period(
+        session,
+        offering=offering,
+        period=period,
+        holder_id=holder_id,
+        expires_at=expires_at,
+        now=now,
+    )
+
+
+def hold_period(
+    session: Session,
+    *,
+    offering: Offering,
+    period: Period,
+    holder_id: UUID,
+    expires_at: datetime,
+    now: datetime,
+) -> Reservation:
+    """Reserve period until expires_at. The caller has locked the resource and found it free."""
     delete_replaceable_holds(session, offering=offering, period=period, user_id=holder_id, now=now)
     reservation = Reservation(
         resource_id=offering.resource_id,

@@ -12,6 +12,8 @@ from harbour_jam.bookings import holds
 from harbour_jam.bookings.charges import estimate_charge_plan
 from harbour_jam.bookings.errors import AddressRequiredError, HoldExpiredError
 from harbour_jam.bookings.models import Booking, BookingStatus, HeldOccurrence, Hold
+from harbour_jam.bookings.offers.models import Offer
+from harbour_jam.bookings.offers.service import mark_offer_accepted, require_open_offer
 from harbour_jam.bookings.policy import calculate_request_deadline
 from harbour_jam.bookings.scheduling import schedule_booking
 from harbour_jam.bookings.schemas import ConfirmRequest
@@ -143,6 +145,8 @@ def _save_bookings(
             )
             # Deleting the hold deletes the reservations that its occurrences still have.
             occurrence.reservation = None
+    if hold.offer:
+        mark_offer_accepted(session, hold.offer, booking_id=hold.id)
     session.delete(hold)
     session.flush()
     notify_new_bookings(session, bookings, now=now)
@@ -163,13 +167,14 @@ def _add_booking(
     booking = Booking(
         id=slot.id,
         series_id=hold.id if request.later_starts else None,
+        offer_id=hold.offer_id,
         reference=generate_reference(),
         client_id=hold.client_id,
         provider_id=offering.provider_id,
         offering_id=offering.id,
         reservation=slot.reservation,
         payment=payment,
-        status=BookingStatus.CONFIRMED if offering.instant_booking else BookingStatus.REQUESTED,
+        status=BookingStatus.REQUESTED if hold.needs_approval else BookingStatus.CONFIRMED,
         starts_at=slot.starts_at,
         ends_at=slot.ends_at,
         title=offering.name,
@@ -193,8 +198,10 @@ def _add_booking(
 def _raise_lost_hold_error(
     session: Session, *, hold_id: UUID, hold: Hold | None, now: datetime
 ) -> NoReturn:
-    """Raise SlotTakenError if someone else has the slot, and HoldExpiredError if it is free."""
-    if hold is not None:
+    """Raise HoldExpiredError, unless a closed offer or a taken slot explains the loss."""
+    if hold and hold.offer_id:
+        require_open_offer(session.get_one(Offer, hold.offer_id), now=now)
+    elif hold:
         require_free_slot(
             session,
             offering=hold.offering,

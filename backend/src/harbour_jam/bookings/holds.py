@@ -6,9 +6,16 @@ from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.availability.periods import Period
 from harbour_jam.availability.pricing import calculate_price_hkd
-from harbour_jam.availability.reservations import hold_slot, lock_resource
+from harbour_jam.availability.reservations import (
+    hold_period,
+    hold_slot,
+    lock_resource,
+    require_unreserved_period,
+)
 from harbour_jam.bookings.errors import SelfBookingError, TooManyHoldsError
 from harbour_jam.bookings.models import Hold
+from harbour_jam.bookings.offers.models import Offer
+from harbour_jam.bookings.offers.service import lock_offer, require_open_offer
 from harbour_jam.bookings.policy import HOLD_DURATION, MAX_HOLD_COUNT
 from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.payments.service import lock_payment, set_target
@@ -34,10 +41,11 @@ def create_hold(
     require_not_blocked(session, user_id=client_id, other_user_id=offering.provider.user_id)
     period = Period(starts_at, starts_at + resolve_duration(offering, hours=hours))
 
-    acquire_advisory_lock(session, key=f"holds:{client_id}")
+    _lock_client_holds(session, client_id=client_id)
     lock_resource(session, resource_id=offering.resource_id)
     for hold in _list_live_holds(session, client_id=client_id, now=now):
-        if hold.offering_id == offering_id and Period(hold.starts_at, hold.ends_at) == period:
+        is_same_period = Period(hold.starts_at, hold.ends_at) == period
+        if hold.offering_id == offering_id and is_same_period and hold.offer_id is None:
             return hold
 
     expires_at = now + HOLD_DURATION
@@ -49,9 +57,6 @@ def create_hold(
         expires_at=expires_at,
         now=now,
     )
-    # Counted after hold_slot, which replaces the client's own overlapping holds.
-    if len(_list_live_holds(session, client_id=client_id, now=now)) >= MAX_HOLD_COUNT:
-        raise TooManyHoldsError(max_hold_count=MAX_HOLD_COUNT)
     hold = Hold(
         client_id=client_id,
         offering=offering,
@@ -61,9 +66,43 @@ def create_hold(
         price_hkd=calculate_price_hkd(offering, period=period),
         expires_at=expires_at,
     )
-    session.add(hold)
-    session.flush()
-    return hold
+    return _insert_hold(session, hold, now=now)
+
+
+def create_offer_hold(session: Session, offer: Offer, *, now: datetime) -> Hold:
+    """Hold the time of offer for its recipient, or return the live hold with its first expiry."""
+    client_id, offering = offer.recipient_id, offer.offering
+    require_not_blocked(session, user_id=client_id, other_user_id=offer.sender_id)
+    _lock_client_holds(session, client_id=client_id)
+    lock_offer(session, offer)
+    require_open_offer(offer, now=now)
+    for hold in _list_live_holds(session, client_id=client_id, now=now):
+        if hold.offer_id == offer.id:
+            return hold
+
+    period = Period(offer.starts_at, offer.ends_at)
+    require_unreserved_period(
+        session, offering=offering, period=period, viewer_id=client_id, now=now
+    )
+    expires_at = min(now + HOLD_DURATION, offer.expires_at)
+    hold = Hold(
+        client_id=client_id,
+        offering=offering,
+        offer=offer,
+        starts_at=offer.starts_at,
+        ends_at=offer.ends_at,
+        price_hkd=offer.price_hkd,
+        expires_at=expires_at,
+        reservation=hold_period(
+            session,
+            offering=offering,
+            period=period,
+            holder_id=client_id,
+            expires_at=expires_at,
+            now=now,
+        ),
+    )
+    return _insert_hold(session, hold, now=now)
 
 
 def find_hold(session: Session, *, hold_id: UUID, client_id: UUID) -> Hold | None:
@@ -93,6 +132,19 @@ def release_hold(session: Session, *, hold: Hold, now: datetime) -> None:
     if locked_hold.reservation:
         session.delete(locked_hold.reservation)
     session.delete(locked_hold)
+
+
+def _lock_client_holds(session: Session, *, client_id: UUID) -> None:
+    acquire_advisory_lock(session, key=f"holds:{client_id}")
+
+
+def _insert_hold(session: Session, hold: Hold, *, now: datetime) -> Hold:
+    # Counted after the reservation is made, which replaces the client's own overlapping holds.
+    if len(_list_live_holds(session, client_id=hold.client_id, now=now)) >= MAX_HOLD_COUNT:
+        raise TooManyHoldsError(max_hold_count=MAX_HOLD_COUNT)
+    session.add(hold)
+    session.flush()
+    return hold
 
 
 def _list_live_holds(session: Session, *, client_id: UUID, now: datetime) -> list[Hold]:

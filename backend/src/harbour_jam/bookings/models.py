@@ -6,6 +6,7 @@ from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.availability.models import Reservation
+from harbour_jam.bookings.offers.models import Offer
 from harbour_jam.bookings.weather.models import WeatherClaimState, WeatherPeriod
 from harbour_jam.core.database import Entity
 from harbour_jam.payments.models import Authorization, Payment
@@ -25,6 +26,7 @@ class Hold(Entity):
     reservation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("reservations.id", ondelete="SET NULL"), unique=True
     )
+    offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"), index=True)
     # None until the first confirmation attempt.
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
     starts_at: Mapped[datetime]
@@ -38,6 +40,12 @@ class Hold(Entity):
     later_occurrences: Mapped[list["HeldOccurrence"]] = relationship(
         cascade="all, delete-orphan", order_by="HeldOccurrence.starts_at"
     )
+    offer: Mapped[Offer | None] = relationship()
+
+    @property
+    def needs_approval(self) -> bool:
+        """A provider that sent an offer has already agreed to the booking."""
+        return not self.offering.instant_booking and self.offer_id is None
 
 
 class HeldOccurrence(Entity):
@@ -136,6 +144,8 @@ class Booking(Entity):
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), unique=True)
     # The id of the first booking of a weekly series. None for a single booking.
     series_id: Mapped[UUID | None]
+    # The offer that set price_hkd. None if the booking has the listed price.
+    offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"), unique=True)
     status: Mapped[BookingStatus]
     # What caused status. None while the booking has the status that checkout gave it.
     last_event: Mapped[BookingEvent | None]

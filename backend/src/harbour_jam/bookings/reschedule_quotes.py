@@ -33,6 +33,9 @@ def list_reschedule_slots(
     )
     for day in listing.days:
         day.slots = [slot for slot in day.slots if slot.starts_at != booking.starts_at]
+        if booking.offer_id:
+            for slot in day.slots:
+                slot.price_hkd = booking.price_hkd
     return listing
 
 
@@ -53,7 +56,8 @@ def quote_reschedule(
         now=now,
         ignored_reservation_ids=_list_reservation_ids(booking),
     )
-    price_hkd = calculate_price_hkd(booking.offering, period=period)
+    listed_price_hkd = calculate_price_hkd(booking.offering, period=period)
+    price_hkd = booking.price_hkd if booking.offer_id else listed_price_hkd
     authorization_hkd = _calculate_authorization_hkd(
         booking, starts_at=starts_at, price_hkd=price_hkd, now=now
     )
@@ -74,6 +78,9 @@ def quote_reschedule(
 
 
 def needs_approval(booking: Booking, *, now: datetime) -> bool:
+    # An offer's price was agreed for one time, so its provider must agree to any other.
+    if booking.offer_id:
+        return True
     return not booking.offering.instant_booking or needs_consent(booking, now=now)
 
 

@@ -45,7 +45,8 @@ def build_hold_response(hold: Hold, *, plan: policy.ChargePlan, now: datetime) -
         price_hkd=hold.price_hkd,
         price_segments=_list_quoted_segments(hold),
         location_type=offering.location_type,
-        instant_booking=offering.instant_booking,
+        instant_booking=not hold.needs_approval,
+        offer_id=hold.offer_id,
         refund_tiers=build_refund_tiers(
             price_hkd=hold.price_hkd, starts_at=hold.starts_at, now=now
         ),
@@ -145,7 +146,7 @@ def _build_earning(booking: Booking) -> BookingEarning:
 
 def _list_quoted_segments(hold: Hold) -> list[PriceSegment]:
     """Return the hourly prices of a room's session, unless they no longer explain its price."""
-    if not isinstance(hold.offering, Room):
+    if hold.offer_id or not isinstance(hold.offering, Room):
         return []
     period = Period(hold.starts_at, hold.ends_at)
     segments = list_price_segments(hold.offering, period=period)

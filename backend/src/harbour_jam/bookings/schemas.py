@@ -131,6 +131,7 @@ class HoldResponse(ApiModel):
     price_segments: list[PriceSegmentResponse]
     location_type: LocationType
     instant_booking: bool
+    offer_id: UUID | None
     refund_tiers: list[RefundTier]
     charge_at: datetime | None
     needs_renewal: bool

@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
+from harbour_jam.bookings.offers.models import OfferState
+from harbour_jam.bookings.offers.service import close_offer
 from harbour_jam.chat.delivery import deliver_message
 from harbour_jam.chat.events import emit_message
 from harbour_jam.chat.models import Message, MessageKind, MessageState
@@ -73,10 +75,13 @@ def remove_message(session: Session, storage: FileStorage, *, message_id: UUID) 
     """Erase the content of a message. A delivered one leaves a placeholder in its thread."""
     message = session.get_one(Message, message_id)
     lock_message_thread(session, message)
+    if message.offer:
+        close_offer(session, message.offer, state=OfferState.WITHDRAWN)
     image_id = message.image_id
     message.kind = MessageKind.REMOVED
     message.text = None
     message.image = None
+    message.offer = None
     if message.state is MessageState.SENT:
         emit_message(session, message)
     else:
@@ -108,6 +113,7 @@ def erase_user_messages(session: Session, *, user_id: UUID) -> None:
             kind=MessageKind.REMOVED,
             text=None,
             image_id=None,
+            offer_id=None,
             is_discarded=Message.state != MessageState.SENT,
         )
     )

@@ -7,12 +7,13 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.auth.rate_limits import enforce_send_limit
+from harbour_jam.bookings.offers.service import create_offer
 from harbour_jam.chat import threads
 from harbour_jam.chat.delivery import list_pending_messages, screen_messages
 from harbour_jam.chat.models import Message, MessageKind, MessageState
 from harbour_jam.chat.permissions import require_send_permission
 from harbour_jam.chat.policy import MESSAGE_LIMIT
-from harbour_jam.chat.schemas import SendMessageRequest
+from harbour_jam.chat.schemas import SendMessageRequest, SendOfferRequest
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.gateways.moderator import Moderator
 from harbour_jam.media.attachments import attach_chat_image, detach_images
@@ -36,7 +37,7 @@ def send_message(
     moderator: Moderator,
     *,
     sender_id: UUID,
-    request: SendMessageRequest,
+    request: SendMessageRequest | SendOfferRequest,
     now: datetime,
 ) -> Message:
     """Store a message and screen it after any earlier pending ones. It may stay pending."""
@@ -55,10 +56,16 @@ def send_message(
         **identity,
         thread_id=thread.id,
         recipient_id=recipient_id,
-        kind=MessageKind.IMAGE if request.image_id else MessageKind.TEXT,
+        kind=MessageKind.TEXT,
         text=request.text,
     )
-    if request.image_id:
+    if isinstance(request, SendOfferRequest):
+        message.kind = MessageKind.OFFER
+        message.offer = create_offer(
+            session, sender_id=sender_id, recipient_id=recipient_id, terms=request, now=now
+        )
+    elif request.image_id:
+        message.kind = MessageKind.IMAGE
         message.image = attach_chat_image(session, owner_id=sender_id, image_id=request.image_id)
     pending_messages = [*list_pending_messages(session, thread), message]
     threads.move_message_to_end(thread, message, now=now)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, column
 from sqlalchemy.orm import Mapped, attribute_keyed_dict, mapped_column, relationship
 
+from harbour_jam.bookings.offers.models import Offer
 from harbour_jam.core.database import Base, Entity
 from harbour_jam.gateways.moderator import BlockReason
 from harbour_jam.media.models import MediaImage
@@ -47,6 +48,7 @@ class ThreadMember(Base):
 class MessageKind(StrEnum):
     TEXT = "text"
     IMAGE = "image"
+    OFFER = "offer"
     # The content was erased, by an admin or with the sender's account.
     REMOVED = "removed"
 
@@ -63,6 +65,7 @@ class Message(Entity):
         UniqueConstraint("thread_id", "sequence"),
         UniqueConstraint("sender_id", "client_id"),
         Index(None, "sender_id", "posted_at"),
+        Index(None, "offer_id", postgresql_where=column("offer_id").is_not(None)),
         Index(None, "thread_id", postgresql_where=column("state") == MessageState.PENDING.value),
     )
 
@@ -76,6 +79,7 @@ class Message(Entity):
     image_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("media_images.id", ondelete="SET NULL"), index=True
     )
+    offer_id: Mapped[UUID | None] = mapped_column(ForeignKey("offers.id"))
     state: Mapped[MessageState] = mapped_column(default=MessageState.PENDING)
     reason: Mapped[BlockReason | None]
     is_review_requested: Mapped[bool] = mapped_column(default=False)
@@ -86,3 +90,4 @@ class Message(Entity):
     posted_at: Mapped[datetime]
 
     image: Mapped[MediaImage | None] = relationship()
+    offer: Mapped[Offer | None] = relationship()

@@ -48,7 +48,7 @@ _THREADS_QUERY = (
         ThreadMember.peer_id == any_(func.array(_PAGE_PEER_IDS)),
     )
     .order_by(*_THREAD_ORDER)
-    .options(selectinload(_NEWEST_MESSAGES.image))
+    .options(selectinload(_NEWEST_MESSAGES.image), selectinload(_NEWEST_MESSAGES.offer))
 )
 _MESSAGES_QUERY = (
     select(_NEWEST_MESSAGES)
@@ -57,7 +57,7 @@ _MESSAGES_QUERY = (
         ThreadMember.user_id == bindparam("user_id"), ThreadMember.peer_id == bindparam("peer_id")
     )
     .order_by(_NEWEST_MESSAGES.sequence.desc())
-    .options(selectinload(_NEWEST_MESSAGES.image))
+    .options(selectinload(_NEWEST_MESSAGES.image), selectinload(_NEWEST_MESSAGES.offer))
 )
 _UNREAD_COUNT_QUERY = select(func.sum(ThreadMember.unread_count)).where(
     ThreadMember.user_id == bindparam("user_id")

@@ -17,6 +17,7 @@ def build_message_response(message: Message) -> MessageResponse:
         kind=message.kind,
         text=message.text,
         image=_build_message_image(message.image) if message.image else None,
+        offer=message.offer,
         state=message.state,
         reason=message.reason,
         is_review_requested=message.is_review_requested,

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 
 from harbour_jam.auth.dependencies import AuthenticatedUser
 from harbour_jam.chat import messages, queries
+from harbour_jam.chat.offer_router import router as offer_router
 from harbour_jam.chat.responses import build_message_response
 from harbour_jam.chat.schemas import (
     MessagePage,
@@ -20,6 +21,7 @@ from harbour_jam.core.pagination import Page, Pagination
 from harbour_jam.gateways.dependencies import RequestTime
 
 router = APIRouter(tags=["chat"])
+router.include_router(offer_router)
 
 
 @router.get("/threads")

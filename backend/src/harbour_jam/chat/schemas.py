@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
+from harbour_jam.bookings.offers.schemas import OfferResponse, OfferTerms
 from harbour_jam.bookings.schemas import BookingSummary
 from harbour_jam.chat.models import MessageKind, MessageState
 from harbour_jam.chat.policy import MAX_TEXT_LENGTH
@@ -13,6 +14,7 @@ from harbour_jam.gateways.moderator import BlockReason
 from harbour_jam.media.schemas import Photo
 from harbour_jam.providers.schemas import ProviderSummary
 
+MessageText = Annotated[str, constrain_text(min_length=1, max_length=MAX_TEXT_LENGTH)]
 SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
 
 
@@ -21,7 +23,7 @@ class SendMessageRequest(ApiModel):
 
     client_id: UUID
     recipient_id: UUID
-    text: Annotated[str, constrain_text(min_length=1, max_length=MAX_TEXT_LENGTH)] | None = None
+    text: MessageText | None = None
     image_id: UUID | None = None
 
     @model_validator(mode="after")
@@ -29,6 +31,14 @@ class SendMessageRequest(ApiModel):
         if (self.text is None) == (self.image_id is None):
             raise ValueError("exactly one of text and imageId is required")
         return self
+
+
+class SendOfferRequest(OfferTerms):
+    """clientId is an idempotency key: repeating it returns the first message."""
+
+    client_id: UUID
+    recipient_id: UUID
+    text: MessageText | None = None
 
 
 class MessageImage(Photo):
@@ -47,6 +57,7 @@ class MessageResponse(ApiModel):
     kind: MessageKind
     text: str | None
     image: MessageImage | None
+    offer: OfferResponse | None
     state: MessageState
     reason: BlockReason | None
     is_review_requested: bool

@@ -37,6 +37,7 @@ Name = Annotated[
 ShortText = Annotated[str, constrain_text(max_length=200)]
 LongText = Annotated[str, constrain_text(max_length=1000)]
 EmailAddress = Annotated[EmailStr, BeforeValidator(normalize_width), AfterValidator(str.lower)]
+PriceHkd = Annotated[int, Field(ge=1, le=MAX_PRICE_HKD), BeforeValidator(normalize_width)]
 AmountHkd = Annotated[int, Field(ge=0, le=MAX_PRICE_HKD), BeforeValidator(normalize_width)]
 
 # The bounds keep date arithmetic from overflowing.

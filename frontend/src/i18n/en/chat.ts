@@ -19,6 +19,7 @@ export default {
   unsentPreview: 'Not sent: {{text}}',
   kind: {
     image: 'Photo',
+    offer: 'Offer',
     removed: 'This message was removed',
   },
   unknownKind: 'Update the app to see this message',

@@ -18,6 +18,7 @@ import me, { meErrors } from './me';
 import media, { mediaErrors } from './media';
 import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
+import offers, { offersErrors } from './offers';
 import payment, { paymentErrors } from './payment';
 import player from './player';
 import prices from './prices';
@@ -52,6 +53,7 @@ export default {
   media,
   notifications,
   offerings,
+  offers,
   payment,
   player,
   prices,
@@ -76,6 +78,7 @@ export default {
     ...meErrors,
     ...mediaErrors,
     ...offeringsErrors,
+    ...offersErrors,
     ...paymentErrors,
     ...safetyErrors,
     ...seriesErrors,

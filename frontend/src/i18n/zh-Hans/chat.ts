@@ -20,6 +20,7 @@ export default {
   unsentPreview: '未发送：{{text}}',
   kind: {
     image: '图片',
+    offer: '报价',
     removed: '该消息已被移除',
   },
   unknownKind: '请更新应用后查看该消息',

@@ -19,6 +19,7 @@ import me, { meErrors } from './me';
 import media, { mediaErrors } from './media';
 import notifications from './notifications';
 import offerings, { offeringsErrors } from './offerings';
+import offers, { offersErrors } from './offers';
 import payment, { paymentErrors } from './payment';
 import player from './player';
 import prices from './prices';
@@ -53,6 +54,7 @@ export default {
   media,
   notifications,
   offerings,
+  offers,
   payment,
   player,
   prices,
@@ -77,6 +79,7 @@ export default {
     ...meErrors,
     ...mediaErrors,
     ...offeringsErrors,
+    ...offersErrors,
     ...paymentErrors,
     ...safetyErrors,
     ...seriesErrors,

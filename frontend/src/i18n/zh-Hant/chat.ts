@@ -20,6 +20,7 @@ export default {
   unsentPreview: '未能傳送：{{text}}',
   kind: {
     image: '相片',
+    offer: '報價',
     removed: '此訊息已被移除',
   },
   unknownKind: '請更新應用程式以查看此訊息',

@@ -25,6 +25,7 @@ import { BlockedNotice, FailedNotice } from './UnsentNotices';
 const BUBBLES_BY_KIND: Record<MessageKind, ComponentType<BubbleProps>> = {
   text: TextBubble,
   image: ImageBubble,
+  offer: PlaceholderBubble,
   removed: PlaceholderBubble,
 };
 

@@ -14,6 +14,7 @@ from harbour_jam.bookings.holds import find_hold, lock_hold
 from harbour_jam.bookings.models import HeldOccurrence, Hold
 from harbour_jam.bookings.series.conflicts import find_conflicts
 from harbour_jam.bookings.series.schemas import SeriesPreview, SeriesWeek
+from harbour_jam.core.errors import InvalidInputError
 
 
 def lock_live_hold(session: Session, *, hold_id: UUID, client_id: UUID, now: datetime) -> Hold:
@@ -26,6 +27,8 @@ def lock_live_hold(session: Session, *, hold_id: UUID, client_id: UUID, now: dat
 
 def hold_series(session: Session, hold: Hold, *, week_count: int, now: datetime) -> SeriesPreview:
     """Hold each free week up to week_count, and release any other week of the locked hold."""
+    if hold.offer_id and week_count > 1:
+        raise InvalidInputError(field="weekCount", problem="the hold of an offer cannot repeat")
     periods = [
         Period(hold.starts_at + timedelta(weeks=index), hold.ends_at + timedelta(weeks=index))
         for index in range(week_count)

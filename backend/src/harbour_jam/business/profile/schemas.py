@@ -2,10 +2,15 @@ from enum import StrEnum
 from typing import Annotated, TypeVar
 from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
 from harbour_jam.core.schemas import ApiModel
-from harbour_jam.core.types import MAX_PRICE_HKD, LongText, Name, ShortText, normalize_width
+from harbour_jam.core.types import (
+    LongText,
+    Name,
+    PriceHkd,
+    ShortText,
+)
 from harbour_jam.media.schemas import Photo
 from harbour_jam.payouts.schemas import PayoutAccountResponse
 from harbour_jam.providers.codes import (
@@ -41,7 +46,6 @@ CodeList = Annotated[
 PhotoIds = Annotated[
     list[UUID], Field(max_length=MAX_PHOTO_COUNT), AfterValidator(remove_duplicates)
 ]
-PriceHkd = Annotated[int, Field(ge=1, le=MAX_PRICE_HKD), BeforeValidator(normalize_width)]
 
 
 class ProfileRequest(ApiModel):

@@ -636,76 +636,6 @@ def upgrade() -> None:
         op.f("ix_authorizations_payment_id"), "authorizations", ["payment_id"], unique=False
     )
     op.create_table(
-        "messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("thread_id", sa.Uuid(), nullable=False),
-        sa.Column("sender_id", sa.Uuid(), nullable=False),
-        sa.Column("recipient_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("text", "image", "removed", name="messagekind", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("text", sa.Text(), nullable=True),
-        sa.Column("image_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "pending", "sent", "blocked", name="messagestate", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "reason",
-            sa.Enum(
-                "contact_details",
-                "off_platform_payment",
-                "harassment",
-                "threat",
-                "scam",
-                "nudity",
-                "qr_code",
-                name="blockreason",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("is_review_requested", sa.Boolean(), nullable=False),
-        sa.Column("is_discarded", sa.Boolean(), nullable=False),
-        sa.Column("sequence", sa.Integer(), nullable=False),
-        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["image_id"],
-            ["media_images.id"],
-            name=op.f("fk_messages_image_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")
-        ),
-        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
-        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
-        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
-    )
-    op.create_index(op.f("ix_messages_image_id"), "messages", ["image_id"], unique=False)
-    op.create_index(
-        op.f("ix_messages_sender_id_posted_at"),
-        "messages",
-        ["sender_id", "posted_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_messages_thread_id"),
-        "messages",
-        ["thread_id"],
-        unique=False,
-        postgresql_where=sa.text("state = 'pending'"),
-    )
-    op.create_table(
         "offerings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("provider_id", sa.Uuid(), nullable=False),
@@ -930,164 +860,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("offering_id", "date", name=op.f("pk_blackouts")),
     )
     op.create_table(
-        "bookings",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("reference", sa.Text(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column("provider_id", sa.Uuid(), nullable=False),
-        sa.Column("offering_id", sa.Uuid(), nullable=False),
-        sa.Column("reservation_id", sa.Uuid(), nullable=True),
-        sa.Column("payment_id", sa.Uuid(), nullable=False),
-        sa.Column("series_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "requested",
-                "confirmed",
-                "declined",
-                "cancelled",
-                "completed",
-                "refunded",
-                name="bookingstatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "last_event",
-            sa.Enum(
-                "accepted",
-                "declined",
-                "expired",
-                "cancelled_by_client",
-                "cancelled_by_provider",
-                "cancelled_by_admin",
-                "cancelled_unpaid",
-                "cancelled_for_weather",
-                "completed",
-                "reopened",
-                "problem_upheld",
-                name="bookingevent",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("price_hkd", sa.Integer(), nullable=False),
-        sa.Column(
-            "location_type",
-            sa.Enum(
-                "provider", "client", "online", name="locationtype", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column("note", sa.Text(), nullable=False),
-        sa.Column("client_address", sa.Text(), nullable=False),
-        sa.Column("reschedule_count", sa.Integer(), nullable=False),
-        sa.Column("weather_period_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "weather_claim_state",
-            sa.Enum("open", "rejected", name="weatherclaimstate", native_enum=False, length=40),
-            nullable=True,
-        ),
-        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("reschedule_hold_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("renew_authorization_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("check_payment_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("capture_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("complete_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column(
-            "next_deadline_at",
-            sa.DateTime(timezone=True),
-            sa.Computed(
-                "LEAST(request_expires_at, reschedule_hold_expires_at, renew_authorization_at, check_payment_at, payment_due_at, capture_at, remind_at, complete_at)",
-                persisted=True,
-            ),
-            nullable=True,
-        ),
-        sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_bookings_client_id")),
-        sa.ForeignKeyConstraint(
-            ["offering_id"], ["offerings.id"], name=op.f("fk_bookings_offering_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["payment_id"], ["payments.id"], name=op.f("fk_bookings_payment_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["provider_id"], ["providers.id"], name=op.f("fk_bookings_provider_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["reservation_id"],
-            ["reservations.id"],
-            name=op.f("fk_bookings_reservation_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["weather_period_id"],
-            ["weather_periods.id"],
-            name=op.f("fk_bookings_weather_period_id"),
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
-        sa.UniqueConstraint("payment_id", name=op.f("uq_bookings_payment_id")),
-        sa.UniqueConstraint("reservation_id", name=op.f("uq_bookings_reservation_id")),
-    )
-    op.create_index(
-        op.f("ix_bookings_client_id_starts_at"),
-        "bookings",
-        ["client_id", "starts_at"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_bookings_ends_at"), "bookings", ["ends_at"], unique=False)
-    op.create_index(
-        op.f("ix_bookings_next_deadline_at"),
-        "bookings",
-        ["next_deadline_at"],
-        unique=False,
-        postgresql_where=sa.text("next_deadline_at IS NOT NULL"),
-    )
-    op.create_index(op.f("ix_bookings_offering_id"), "bookings", ["offering_id"], unique=False)
-    op.create_index(
-        op.f("ix_bookings_provider_id_request_expires_at"),
-        "bookings",
-        ["provider_id", "request_expires_at"],
-        unique=False,
-        postgresql_where=sa.text("request_expires_at IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_bookings_provider_id_starts_at"),
-        "bookings",
-        ["provider_id", "starts_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_bookings_series_id"),
-        "bookings",
-        ["series_id"],
-        unique=False,
-        postgresql_where=sa.text("series_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_bookings_status_weather_period_id"),
-        "bookings",
-        ["status", "weather_period_id"],
-        unique=False,
-        postgresql_where=sa.text("weather_period_id IS NOT NULL"),
-    )
-    op.create_index(
-        op.f("ix_bookings_weather_claim_state"),
-        "bookings",
-        ["weather_claim_state"],
-        unique=False,
-        postgresql_where=sa.text("weather_claim_state IS NOT NULL"),
-    )
-    op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -1188,17 +960,229 @@ def upgrade() -> None:
         op.f("ix_gateway_operations_payment_id"), "gateway_operations", ["payment_id"], unique=False
     )
     op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "accepted",
+                "declined",
+                "withdrawn",
+                name="offerstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["offering_id"], ["offerings.id"], name=op.f("fk_offers_offering_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_offers_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_offers_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(op.f("ix_offers_offering_id"), "offers", ["offering_id"], unique=False)
+    op.create_index(op.f("ix_offers_recipient_id"), "offers", ["recipient_id"], unique=False)
+    op.create_index(op.f("ix_offers_sender_id"), "offers", ["sender_id"], unique=False)
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_id", sa.Uuid(), nullable=False),
+        sa.Column("offering_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "declined",
+                "cancelled",
+                "completed",
+                "refunded",
+                name="bookingstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_event",
+            sa.Enum(
+                "accepted",
+                "declined",
+                "expired",
+                "cancelled_by_client",
+                "cancelled_by_provider",
+                "cancelled_by_admin",
+                "cancelled_unpaid",
+                "cancelled_for_weather",
+                "completed",
+                "reopened",
+                "problem_upheld",
+                name="bookingevent",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column(
+            "location_type",
+            sa.Enum(
+                "provider", "client", "online", name="locationtype", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("client_address", sa.Text(), nullable=False),
+        sa.Column("reschedule_count", sa.Integer(), nullable=False),
+        sa.Column("weather_period_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "weather_claim_state",
+            sa.Enum("open", "rejected", name="weatherclaimstate", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reschedule_hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("renew_authorization_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_payment_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("capture_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("remind_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("complete_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "next_deadline_at",
+            sa.DateTime(timezone=True),
+            sa.Computed(
+                "LEAST(request_expires_at, reschedule_hold_expires_at, renew_authorization_at, check_payment_at, payment_due_at, capture_at, remind_at, complete_at)",
+                persisted=True,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_bookings_client_id")),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_bookings_offer_id")),
+        sa.ForeignKeyConstraint(
+            ["offering_id"], ["offerings.id"], name=op.f("fk_bookings_offering_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_bookings_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["provider_id"], ["providers.id"], name=op.f("fk_bookings_provider_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_bookings_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["weather_period_id"],
+            ["weather_periods.id"],
+            name=op.f("fk_bookings_weather_period_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("offer_id", name=op.f("uq_bookings_offer_id")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_bookings_payment_id")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_bookings_reservation_id")),
+    )
+    op.create_index(
+        op.f("ix_bookings_client_id_starts_at"),
+        "bookings",
+        ["client_id", "starts_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_bookings_ends_at"), "bookings", ["ends_at"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_next_deadline_at"),
+        "bookings",
+        ["next_deadline_at"],
+        unique=False,
+        postgresql_where=sa.text("next_deadline_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_bookings_offering_id"), "bookings", ["offering_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_provider_id_request_expires_at"),
+        "bookings",
+        ["provider_id", "request_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("request_expires_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_provider_id_starts_at"),
+        "bookings",
+        ["provider_id", "starts_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bookings_series_id"),
+        "bookings",
+        ["series_id"],
+        unique=False,
+        postgresql_where=sa.text("series_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_status_weather_period_id"),
+        "bookings",
+        ["status", "weather_period_id"],
+        unique=False,
+        postgresql_where=sa.text("weather_period_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bookings_weather_claim_state"),
+        "bookings",
+        ["weather_claim_state"],
+        unique=False,
+        postgresql_where=sa.text("weather_claim_state IS NOT NULL"),
+    )
+    op.create_table(
+        "entry_types",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.Column("quota", sa.Integer(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_entry_types_event_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_types")),
+    )
+    op.create_index(op.f("ix_entry_types_event_id"), "entry_types", ["event_id"], unique=False)
+    op.create_table(
         "holds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("offering_id", sa.Uuid(), nullable=False),
         sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=True),
         sa.Column("payment_id", sa.Uuid(), nullable=True),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("price_hkd", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["client_id"], ["users.id"], name=op.f("fk_holds_client_id")),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_holds_offer_id")),
         sa.ForeignKeyConstraint(
             ["offering_id"], ["offerings.id"], name=op.f("fk_holds_offering_id")
         ),
@@ -1214,42 +1198,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_holds_client_id"), "holds", ["client_id"], unique=False)
     op.create_index(op.f("ix_holds_expires_at"), "holds", ["expires_at"], unique=False)
-    op.create_table(
-        "entry_types",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("event_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("price_hkd", sa.Integer(), nullable=False),
-        sa.Column("quota", sa.Integer(), nullable=False),
-        sa.Column("sort_index", sa.Integer(), nullable=False),
-        sa.Column("is_archived", sa.Boolean(), nullable=False),
-        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_entry_types_event_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_entry_types")),
-    )
-    op.create_index(op.f("ix_entry_types_event_id"), "entry_types", ["event_id"], unique=False)
-    op.create_table(
-        "held_occurrences",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("hold_id", sa.Uuid(), nullable=False),
-        sa.Column("reservation_id", sa.Uuid(), nullable=True),
-        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("price_hkd", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["hold_id"], ["holds.id"], name=op.f("fk_held_occurrences_hold_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["reservation_id"],
-            ["reservations.id"],
-            name=op.f("fk_held_occurrences_reservation_id"),
-            ondelete="SET NULL",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_held_occurrences")),
-        sa.UniqueConstraint("reservation_id", name=op.f("uq_held_occurrences_reservation_id")),
-    )
-    op.create_index(
-        op.f("ix_held_occurrences_hold_id"), "held_occurrences", ["hold_id"], unique=False
-    )
+    op.create_index(op.f("ix_holds_offer_id"), "holds", ["offer_id"], unique=False)
     op.create_table(
         "ledger_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1283,6 +1232,93 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_payment_id"), "ledger_entries", ["payment_id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "image",
+                "offer",
+                "removed",
+                name="messagekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "sent", "blocked", name="messagestate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "contact_details",
+                "off_platform_payment",
+                "harassment",
+                "threat",
+                "scam",
+                "nudity",
+                "qr_code",
+                name="blockreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_review_requested", sa.Boolean(), nullable=False),
+        sa.Column("is_discarded", sa.Boolean(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("posted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_id"],
+            ["media_images.id"],
+            name=op.f("fk_messages_image_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"], name=op.f("fk_messages_offer_id")),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_messages_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("sender_id", "client_id", name=op.f("uq_messages_sender_id_client_id")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(op.f("ix_messages_image_id"), "messages", ["image_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_offer_id"),
+        "messages",
+        ["offer_id"],
+        unique=False,
+        postgresql_where=sa.text("offer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_posted_at"),
+        "messages",
+        ["sender_id", "posted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_thread_id"),
+        "messages",
+        ["thread_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
     )
     op.create_table(
         "orders",
@@ -1320,6 +1356,44 @@ def upgrade() -> None:
         ["expires_at"],
         unique=False,
         postgresql_where=sa.text("status = 'held'"),
+    )
+    op.create_table(
+        "held_occurrences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hold_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hold_id"], ["holds.id"], name=op.f("fk_held_occurrences_hold_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_held_occurrences_reservation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_held_occurrences")),
+        sa.UniqueConstraint("reservation_id", name=op.f("uq_held_occurrences_reservation_id")),
+    )
+    op.create_index(
+        op.f("ix_held_occurrences_hold_id"), "held_occurrences", ["hold_id"], unique=False
+    )
+    op.create_table(
+        "order_items",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("entry_type_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("price_hkd", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entry_type_id"], ["entry_types.id"], name=op.f("fk_order_items_entry_type_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
+        sa.PrimaryKeyConstraint("order_id", "entry_type_id", name=op.f("pk_order_items")),
+    )
+    op.create_index(
+        op.f("ix_order_items_entry_type_id"), "order_items", ["entry_type_id"], unique=False
     )
     op.create_table(
         "problem_reports",
@@ -1418,21 +1492,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "order_items",
-        sa.Column("order_id", sa.Uuid(), nullable=False),
-        sa.Column("entry_type_id", sa.Uuid(), nullable=False),
-        sa.Column("quantity", sa.Integer(), nullable=False),
-        sa.Column("price_hkd", sa.Integer(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["entry_type_id"], ["entry_types.id"], name=op.f("fk_order_items_entry_type_id")
-        ),
-        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_items_order_id")),
-        sa.PrimaryKeyConstraint("order_id", "entry_type_id", name=op.f("pk_order_items")),
-    )
-    op.create_index(
-        op.f("ix_order_items_entry_type_id"), "order_items", ["entry_type_id"], unique=False
-    )
-    op.create_table(
         "tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -1482,18 +1541,20 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("tickets")
-    op.drop_table("order_items")
     op.drop_table("reviews")
     op.drop_table("reschedules")
     op.drop_table("problem_reports")
-    op.drop_table("orders")
-    op.drop_table("ledger_entries")
+    op.drop_table("order_items")
     op.drop_table("held_occurrences")
-    op.drop_table("entry_types")
+    op.drop_table("orders")
+    op.drop_table("messages")
+    op.drop_table("ledger_entries")
     op.drop_table("holds")
+    op.drop_table("entry_types")
+    op.drop_table("bookings")
+    op.drop_table("offers")
     op.drop_table("gateway_operations")
     op.drop_table("events")
-    op.drop_table("bookings")
     op.drop_table("blackouts")
     op.drop_table("availability_rules")
     op.drop_table("verification_submissions")
@@ -1501,7 +1562,6 @@ def downgrade() -> None:
     op.drop_table("payouts")
     op.drop_table("payout_accounts")
     op.drop_table("offerings")
-    op.drop_table("messages")
     op.drop_table("authorizations")
     op.drop_table("user_blocks")
     op.drop_table("threads")

@@ -94,6 +94,8 @@
     <div class="bubble {{ message.state }} {{ 'flagged' if message == flagged_message else '' }}">
       {% if message.text %}
         <p class="user-text">{{ message.text }}</p>
+      {% elif message.offer_id %}
+        <p class="secondary">{{ t("messages.offer") }}</p>
       {% elif message.image_id and flag %}
         {{ hidden_image("/admin/flags/%s/images/%s" % (flag.id, message.image_id)) }}
       {% else %}

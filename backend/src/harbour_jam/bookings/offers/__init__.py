@@ -1,0 +1,1 @@
+"""A provider's own terms for one booking. The chat package delivers them as a message."""
