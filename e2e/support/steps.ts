@@ -28,14 +28,17 @@ export async function selectGuitarLesson(app: AppDriver): Promise<void> {
   await app.pressControl('radio', '19:00');
 }
 
-/** Has another client hold the slot that selectGuitarLesson selects. */
-export async function holdGuitarLessonAsOtherClient(app: AppDriver): Promise<void> {
+/** Has another client hold a lesson, by default the one that selectGuitarLesson selects. */
+export async function holdGuitarLessonAsOtherClient(
+  app: AppDriver,
+  start = '2027-01-14T19:00:00+08:00',
+): Promise<void> {
   const client = await app.createClientFor('tiffanychan');
   const search = await searchProviders({ client, query: { text: 'Carmen' } });
   const profile = await getProvider({ client, path: { provider_id: search.data.items[0]!.id } });
   await createHold({
     client,
-    body: { serviceId: profile.data.services[0]!.id, start: '2027-01-14T19:00:00+08:00' },
+    body: { serviceId: profile.data.services[0]!.id, start },
   });
 }
 

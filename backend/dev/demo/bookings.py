@@ -11,6 +11,7 @@ from harbour_jam.availability.next_slots import find_next_starts
 from harbour_jam.bookings.checkout import confirm_hold
 from harbour_jam.bookings.holds import create_hold
 from harbour_jam.bookings.schemas import ConfirmRequest
+from harbour_jam.bookings.series.holds import hold_series
 from harbour_jam.core.hong_kong_time import get_local_date
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.payments.models import SavedCard
@@ -56,6 +57,7 @@ def book_offering(
     offering_name: str,
     days_ahead: int,
     now: datetime,
+    week_count: int | None = None,
 ) -> UUID:
     """Book the middle slot of the first free date that is at least days_ahead from now."""
     assert gateways.payments is not None
@@ -85,12 +87,17 @@ def book_offering(
             hours=None,
             now=now,
         )
+        if week_count:
+            hold_series(session, hold, week_count=week_count, now=now)
+        later_starts = [occurrence.starts_at for occurrence in hold.later_occurrences]
     confirm_hold(
         session_factory,
         gateways.payments,
         hold_id=hold.id,
         client_id=client.id,
-        request=ConfirmRequest(payment_method=CardMethod(type="card", card_id=card_id)),
+        request=ConfirmRequest(
+            payment_method=CardMethod(type="card", card_id=card_id), later_starts=later_starts
+        ),
         now=now,
     )
     return hold.id

@@ -8,6 +8,7 @@ from dev.demo.flags import seed_flags
 from dev.demo.history import seed_booking_history
 from dev.demo.inboxes import seed_inbox_states
 from dev.demo.providers import seed_providers
+from dev.demo.series import seed_weekly_series
 from dev.demo.threads import seed_threads
 from dev.demo.users import seed_clients
 from dev.demo.verifications import seed_verifications
@@ -22,6 +23,7 @@ SEED_STEPS = (
     seed_pending_changes,
     seed_calendars,
     seed_events,
+    seed_weekly_series,
     seed_payouts,
     seed_threads,
     seed_verifications,

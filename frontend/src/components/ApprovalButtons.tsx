@@ -23,6 +23,7 @@ export default function ApprovalButtons({ booking, isCompact }: ApprovalButtonsP
   const declineMutation = useDeclineBookingMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const requestKind = booking.pendingReschedule ? 'reschedule' : 'booking';
+  const isSeriesRequest = requestKind === 'booking' && booking.seriesId !== null;
 
   // Either outcome can remove the request, and with it this component, so both are toasts.
   async function sendAnswer(mutation: typeof acceptMutation, successMessage: string) {
@@ -56,9 +57,14 @@ export default function ApprovalButtons({ booking, isCompact }: ApprovalButtonsP
       {isSheetOpen && (
         <ConfirmSheet
           title={t('bookings.approval.declineTitle')}
-          message={t(`bookings.approval.declineMessage.${requestKind}`, {
-            name: booking.client.displayName,
-          })}
+          message={t(
+            isSeriesRequest
+              ? 'series.request.declineMessage'
+              : `bookings.approval.declineMessage.${requestKind}`,
+            {
+              name: booking.client.displayName,
+            },
+          )}
           closeLabel={t('common.back')}
           action={{
             label: t('bookings.approval.confirmDecline'),

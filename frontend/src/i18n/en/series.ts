@@ -41,7 +41,6 @@ export default {
   cancel: {
     one: 'Only this session',
     following: 'This and the following sessions',
-    charge: 'You pay',
     count: 'You’re cancelling',
     free: 'You pay nothing for them. Any hold or charge is returned.',
     retained: 'This close to the start, you still pay {{retained}}. The rest costs you nothing.',

@@ -37,7 +37,6 @@ export default {
   cancel: {
     one: '仅取消本次',
     following: '本次及之后各次',
-    charge: '你需支付',
     count: '即将取消',
     free: '你无需付款，预授权或已扣款项都会退回。',
     retained: '由于临近开始时间，你仍需支付 {{retained}}，其余无需付款。',

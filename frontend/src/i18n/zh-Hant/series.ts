@@ -37,7 +37,6 @@ export default {
   cancel: {
     one: '只取消這一節',
     following: '這一節及其後各節',
-    charge: '你需支付',
     count: '將會取消',
     free: '你毋須付款，任何預先授權或扣款均會退回。',
     retained: '由於臨近開始時間，你仍需支付 {{retained}}，其餘毋須付款。',

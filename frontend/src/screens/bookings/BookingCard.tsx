@@ -62,7 +62,11 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
               <AppText variant="bodyStrong">{formatPrice(booking.priceHKD)}</AppText>
             </Row>
             <AppText variant="caption" color="contentSecondary">
-              {joinDetails(otherName, formatLocation(booking))}
+              {joinDetails(
+                otherName,
+                formatLocation(booking),
+                booking.seriesId && t('series.weekly'),
+              )}
             </AppText>
             <Row gap={spacing.tiny} justify="space-between" wraps>
               <IconText icon="time-outline">

@@ -13,6 +13,7 @@ import EarningCard from './EarningCard';
 import PaymentSteps from './PaymentSteps';
 import PendingRescheduleCard from './PendingRescheduleCard';
 import PolicyCard from './PolicyCard';
+import SeriesCard from './SeriesCard';
 import VisitDetails from './VisitDetails';
 
 export default function BookingDetailScreen({
@@ -35,6 +36,7 @@ export default function BookingDetailScreen({
             <BookingOverview booking={booking} />
             <PendingRescheduleCard booking={booking} />
             <VisitDetails booking={booking} />
+            {booking.seriesId && <SeriesCard booking={booking} />}
             {booking.reviewedAt && <BookingReview booking={booking} />}
             <EarningCard booking={booking} />
             <PaymentSteps booking={booking} />

@@ -1,12 +1,15 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { hasErrorCode } from '../../api/errors';
-import type { BookingResponse, RefundQuote } from '../../api/generated';
+import type { BookingResponse, RefundQuote, SeriesRefundQuote } from '../../api/generated';
 import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import ButtonPair from '../../components/ButtonPair';
 import Column from '../../components/Column';
 import ErrorNotice from '../../components/ErrorNotice';
+import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import RefundTimeline from '../../components/RefundTimeline';
 import { BlocksSkeleton } from '../../components/Skeleton';
@@ -14,6 +17,8 @@ import { showToast } from '../../components/ToastHost';
 import { spacing } from '../../constants/theme';
 import { formatPrice } from '../../i18n/formatters';
 import { useCancelBookingMutation, useRefundQuoteQuery } from '../../queries/bookings';
+import { useCancelSeriesMutation, useSeriesRefundQuoteQuery } from '../../queries/series';
+import SeriesRefund from './SeriesRefund';
 
 interface CancelSheetProps {
   booking: BookingResponse;
@@ -22,10 +27,19 @@ interface CancelSheetProps {
 
 export default function CancelSheet({ booking, onClose }: CancelSheetProps) {
   const { t } = useTranslation();
-  const quoteQuery = useRefundQuoteQuery(booking.id);
-  const cancelMutation = useCancelBookingMutation(booking.id);
+  const [includesFollowing, setIncludesFollowing] = useState(false);
+  const bookingQuoteQuery = useRefundQuoteQuery(booking.id);
+  const seriesQuoteQuery = useSeriesRefundQuoteQuery(booking.id, { enabled: includesFollowing });
+  const cancelBookingMutation = useCancelBookingMutation(booking.id);
+  const cancelSeriesMutation = useCancelSeriesMutation(booking.id);
+  const quoteQuery = includesFollowing ? seriesQuoteQuery : bookingQuoteQuery;
+  const cancelMutation = includesFollowing ? cancelSeriesMutation : cancelBookingMutation;
+  const hasFollowing = booking.occurrences.some(
+    ({ start, status }) =>
+      status === booking.status && Date.parse(start) > Date.parse(booking.start),
+  );
 
-  function cancelBooking({ refundHKD }: RefundQuote) {
+  function cancelBooking(refundHKD: number) {
     cancelMutation.mutate(
       { refundHKD },
       {
@@ -50,36 +64,70 @@ export default function CancelSheet({ booking, onClose }: CancelSheetProps) {
             variant: 'destructive',
             disabled: !quoteQuery.data || quoteQuery.isFetching,
             isLoading: cancelMutation.isPending,
-            onPress: () => quoteQuery.data && cancelBooking(quoteQuery.data),
+            onPress: () => quoteQuery.data && cancelBooking(quoteQuery.data.refundHKD),
           }}
         />
       }
     >
-      <QueryView
+      {hasFollowing && (
+        <Column role="radiogroup">
+          <ListRow
+            title={t('series.cancel.one')}
+            isSelected={!includesFollowing}
+            disabled={cancelMutation.isPending}
+            onPress={() => setIncludesFollowing(false)}
+          />
+          <ListRow
+            title={t('series.cancel.following')}
+            isSelected={includesFollowing}
+            disabled={cancelMutation.isPending}
+            onPress={() => setIncludesFollowing(true)}
+          />
+          <Divider />
+        </Column>
+      )}
+      <QueryView<RefundQuote | SeriesRefundQuote>
         query={quoteQuery}
         isCompact
         skeleton={<BlocksSkeleton heights={[108, 92]} isPadded={false} />}
       >
-        {(quote) => (
-          <Column gap={spacing.large}>
-            <Column align="center" gap={spacing.tiny}>
-              <AppText variant="captionStrong" color="contentSecondary">
-                {t(`bookings.cancel.refund.${booking.isProviderView ? 'provider' : 'client'}`)}
-              </AppText>
-              <AppText variant="display">{formatPrice(quote.refundHKD)}</AppText>
-              <AppText color="contentSecondary" align="center">
-                {t(`bookings.cancel.effect.${getEffect(booking, quote)}`, {
-                  name: booking.client.displayName,
-                  retained: formatPrice(quote.retainedHKD),
-                })}
-              </AppText>
-            </Column>
-            {quote.refundTiers.length > 0 && <RefundTimeline tiers={quote.refundTiers} />}
-          </Column>
-        )}
+        {(quote) =>
+          'bookingCount' in quote ? (
+            <SeriesRefund booking={booking} quote={quote} />
+          ) : (
+            <BookingRefund booking={booking} quote={quote} />
+          )
+        }
       </QueryView>
       <ErrorNotice error={cancelMutation.error} />
     </BottomSheet>
+  );
+}
+
+function BookingRefund({ booking, quote }: { booking: BookingResponse; quote: RefundQuote }) {
+  const { t } = useTranslation();
+
+  return (
+    <Column gap={spacing.large}>
+      <Column align="center" gap={spacing.tiny}>
+        <AppText variant="captionStrong" color="contentSecondary">
+          {t(`bookings.cancel.refund.${booking.isProviderView ? 'provider' : 'client'}`)}
+        </AppText>
+        <AppText variant="display">{formatPrice(quote.refundHKD)}</AppText>
+        <AppText color="contentSecondary" align="center">
+          {t(
+            booking.authState === 'scheduled' && quote.retainedHKD === 0
+              ? 'series.cancel.notAuthorized'
+              : `bookings.cancel.effect.${getEffect(booking, quote)}`,
+            {
+              name: booking.client.displayName,
+              retained: formatPrice(quote.retainedHKD),
+            },
+          )}
+        </AppText>
+      </Column>
+      {quote.refundTiers.length > 0 && <RefundTimeline tiers={quote.refundTiers} />}
+    </Column>
   );
 }
 

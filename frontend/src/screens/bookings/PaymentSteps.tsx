@@ -55,6 +55,9 @@ export default function PaymentSteps({ booking }: { booking: BookingResponse }) 
         </AppText>
       </Row>
       <Column>
+        {steps.length === 0 && (
+          <AppText color="contentSecondary">{t('series.cancel.notAuthorized')}</AppText>
+        )}
         {steps.map((step, index) => (
           <StepRow key={index} step={step} isLast={index === steps.length - 1} />
         ))}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import IconText from '../../components/IconText';
 import PaymentBar from '../../components/payment/PaymentBar';
 import PaymentMethodPicker from '../../components/payment/PaymentMethodPicker';
 import { usePaymentChoice } from '../../components/payment/usePaymentChoice';
@@ -55,6 +56,7 @@ export default function ReplacePaymentScreen({
               <BookingNotices booking={booking} />
               <CheckoutSummary purchase={booking} />
               <PaymentMethodPicker choice={paymentChoice} />
+              {booking.seriesId && <IconText icon="repeat">{t('series.replacementNote')}</IconText>}
             </ScrollContent>
             <PaymentBar
               error={paymentChoice.walletError ?? error}

@@ -5,6 +5,7 @@ import ActionBar from '../../components/ActionBar';
 import AppBar from '../../components/AppBar';
 import AppText from '../../components/AppText';
 import ButtonPair from '../../components/ButtonPair';
+import Card from '../../components/Card';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -15,6 +16,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useBookingQuery } from '../../queries/bookings';
 import CheckoutSummary from './CheckoutSummary';
+import SeriesDates from './SeriesDates';
 
 export default function BookingResultScreen({
   navigation,
@@ -65,7 +67,15 @@ export default function BookingResultScreen({
                 message={t('checkout.confirmedMessage', { time: formatDateTime(booking.start) })}
               />
             )}
-            <CheckoutSummary purchase={booking} />
+            <CheckoutSummary purchase={booking} isFirstOfSeries={booking.seriesId !== null} />
+            {booking.seriesId && (
+              <Card>
+                <SeriesDates
+                  weeks={booking.occurrences}
+                  totalHkd={booking.occurrences.reduce((sum, { priceHKD }) => sum + priceHKD, 0)}
+                />
+              </Card>
+            )}
             <AppText variant="label" color="contentTertiary" align="center">
               {t('bookings.reference', { reference: booking.reference })}
             </AppText>

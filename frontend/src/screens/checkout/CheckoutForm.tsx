@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,11 +26,20 @@ import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../utils/validat
 import ChargeNote from './ChargeNote';
 import CheckoutSummary from './CheckoutSummary';
 import HoldExpiredSheet from './HoldExpiredSheet';
+import RepeatWeeklyCard from './RepeatWeeklyCard';
 import SlotTakenSheet, { isSlotLost } from './SlotTakenSheet';
+import { useSeriesChoice } from './useSeriesChoice';
+
+export interface CheckoutValues {
+  note: string;
+  clientAddress: string;
+  /** Null unless the booking repeats weekly. */
+  weekCount: number | null;
+}
 
 interface CheckoutFormProps {
   hold: HoldResponse;
-  form: UseFormReturn<{ note: string; clientAddress: string }>;
+  form: UseFormReturn<CheckoutValues>;
   /** Epoch milliseconds on the phone's clock. */
   expiresAt: number;
   onHoldAgain: () => void;
@@ -42,6 +51,10 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
   const { haptics } = useServices();
   const remainingSec = Math.max(0, (expiresAt - useCurrentTime(1000)) / 1000);
   const paymentChoice = usePaymentChoice();
+  const { field: weekCountField } = useController({ control: form.control, name: 'weekCount' });
+  const series = useSeriesChoice(hold.id, weekCountField.value, weekCountField.onChange);
+  const { preview, laterStarts } = series;
+  const isSeries = laterStarts.length > 0;
   const {
     mutate: confirmBooking,
     isPending,
@@ -57,9 +70,26 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
     }
   }, [haptics, hold.id, isSuccess, navigation]);
 
+  function handleConfirmError(confirmError: unknown) {
+    haptics.playError();
+    if (hasErrorCode(confirmError, 'series_changed')) {
+      series.previewQuery.refetch();
+    }
+  }
+
+  function getConfirmLabel(): string {
+    const action = hold.instantBooking ? 'confirm' : 'sendRequest';
+    return preview
+      ? t(`series.${action}`, {
+          sessions: t('series.sessions', { count: preview.bookingCount }),
+          price: formatPrice(preview.totalHKD),
+        })
+      : t(`checkout.${action}`, { price: formatPrice(hold.priceHKD) });
+  }
+
   function submitBooking() {
-    const details = form.getValues();
-    if (hold.locationType === 'client' && !details.clientAddress.trim()) {
+    const { note, clientAddress } = form.getValues();
+    if (hold.locationType === 'client' && !clientAddress.trim()) {
       form.setError(
         'clientAddress',
         { message: t('errors.address_required') },
@@ -69,7 +99,10 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
     }
     form.clearErrors();
     paymentChoice.requestPaymentMethod(hold.priceHKD, (paymentMethod) =>
-      confirmBooking({ ...details, paymentMethod }, { onError: haptics.playError }),
+      confirmBooking(
+        { note, clientAddress, laterStarts, paymentMethod },
+        { onError: handleConfirmError },
+      ),
     );
   }
 
@@ -97,7 +130,8 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
           remainingSec={remainingSec}
           durationSec={hold.holdDurationSec}
         />
-        <CheckoutSummary purchase={hold} />
+        <CheckoutSummary purchase={hold} isFirstOfSeries={isSeries} />
+        <RepeatWeeklyCard choice={series} disabled={mayBeBooked} />
         {hold.locationType === 'client' && (
           <Card>
             <FormField
@@ -116,6 +150,11 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
             {t('checkout.ifYouCancel')}
           </AppText>
           <RefundTimeline tiers={hold.refundTiers} />
+          {isSeries && (
+            <AppText variant="caption" color="contentSecondary">
+              {t('series.policy')}
+            </AppText>
+          )}
           <AppText variant="caption" color="contentSecondary">
             {t('checkout.policy', { name: hold.provider.name })}
           </AppText>
@@ -137,14 +176,18 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
         error={paymentChoice.walletError ?? error}
         action={{
           icon: 'lock-closed',
-          label: t(hold.instantBooking ? 'checkout.confirm' : 'checkout.sendRequest', {
-            price: formatPrice(hold.priceHKD),
-          }),
+          label: getConfirmLabel(),
+          disabled: !series.canConfirm,
           isLoading: isPending || paymentChoice.isBusy,
           onPress: submitBooking,
         }}
       >
         <ChargeNote plan={hold} />
+        {isSeries && (
+          <AppText variant="label" color="contentSecondary" align="center">
+            {t('series.laterCharges')}
+          </AppText>
+        )}
       </PaymentBar>
     </>
   );

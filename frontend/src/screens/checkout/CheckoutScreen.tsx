@@ -10,7 +10,7 @@ import StateView from '../../components/StateView';
 import type { RootScreenProps } from '../../navigation/types';
 import { useHoldQuery } from '../../queries/checkout';
 import { useServices } from '../../services/context';
-import CheckoutForm from './CheckoutForm';
+import CheckoutForm, { type CheckoutValues } from './CheckoutForm';
 import SlotTakenSheet, { isSlotLost } from './SlotTakenSheet';
 
 export default function CheckoutScreen({ route }: RootScreenProps<'Checkout'>) {
@@ -28,7 +28,9 @@ export default function CheckoutScreen({ route }: RootScreenProps<'Checkout'>) {
 function HeldCheckout({ offering, start }: RootScreenProps<'Checkout'>['route']['params']) {
   const holdQuery = useHoldQuery({ ...offering, start });
   // Kept here, so that typed text survives a change of slot or a new hold.
-  const form = useForm({ defaultValues: { note: '', clientAddress: '' } });
+  const form = useForm<CheckoutValues>({
+    defaultValues: { note: '', clientAddress: '', weekCount: null },
+  });
   const hold = holdQuery.data;
 
   if (isSlotLost(holdQuery.error)) {

@@ -15,7 +15,12 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import PriceBreakdown from './PriceBreakdown';
 
-export default function CheckoutSummary({ purchase }: { purchase: HoldResponse | BookingSummary }) {
+interface CheckoutSummaryProps {
+  purchase: HoldResponse | BookingSummary;
+  isFirstOfSeries?: boolean;
+}
+
+export default function CheckoutSummary({ purchase, isFirstOfSeries }: CheckoutSummaryProps) {
   const { t } = useTranslation();
   const { formatLocation, formatPeriod, formatPeriodDuration } = useFormatters();
 
@@ -35,7 +40,7 @@ export default function CheckoutSummary({ purchase }: { purchase: HoldResponse |
       {'priceSegments' in purchase && <PriceBreakdown segments={purchase.priceSegments} />}
       <Row>
         <AppText variant="bodyStrong" grows>
-          {t('checkout.total')}
+          {t(isFirstOfSeries ? 'series.firstSession' : 'checkout.total')}
           <AppText
             variant="caption"
             color="contentSecondary"

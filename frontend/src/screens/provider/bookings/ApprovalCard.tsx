@@ -17,6 +17,12 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatPrice } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 
+const HEADINGS = {
+  booking: { icon: 'radio-button-on', labelKey: 'dashboard.newRequest' },
+  series: { icon: 'repeat', labelKey: 'series.request.title' },
+  reschedule: { icon: 'swap-horizontal', labelKey: 'dashboard.moveRequest' },
+} as const;
+
 export default function ApprovalCard({ request }: { request: BookingRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,6 +38,8 @@ export default function ApprovalCard({ request }: { request: BookingRequest }) {
     iconColor: foreground,
   } as const;
   const remaining = { hours: Math.floor(remainingMin / 60), minutes: remainingMin % 60 };
+  const bookingKind = request.slots.length > 1 ? 'series' : 'booking';
+  const heading = HEADINGS[request.pendingReschedule ? 'reschedule' : bookingKind];
 
   return (
     <Card padding={0} gap={0}>
@@ -40,11 +48,8 @@ export default function ApprovalCard({ request }: { request: BookingRequest }) {
         wraps
         style={[styles.strip, { backgroundColor: colors[container] }]}
       >
-        <IconText
-          icon={request.pendingReschedule ? 'swap-horizontal' : 'radio-button-on'}
-          {...stripTextProps}
-        >
-          {t(request.pendingReschedule ? 'dashboard.moveRequest' : 'dashboard.newRequest')}
+        <IconText icon={heading.icon} {...stripTextProps}>
+          {t(heading.labelKey)}
         </IconText>
         <IconText icon="timer-outline" {...stripTextProps}>
           {isExpired
@@ -70,8 +75,9 @@ export default function ApprovalCard({ request }: { request: BookingRequest }) {
 
 function RequestDetails({ request }: { request: BookingRequest }) {
   const { t } = useTranslation();
-  const { formatPeriod } = useFormatters();
+  const { formatDate, formatPeriod } = useFormatters();
   const proposal = request.pendingReschedule ?? request;
+  const lastSeriesSlot = request.slots.slice(1).at(-1);
 
   return (
     <Column gap={spacing.small}>
@@ -85,7 +91,7 @@ function RequestDetails({ request }: { request: BookingRequest }) {
         </Column>
         <Column align="flex-end">
           <AppText variant="price" color="accent">
-            {formatPrice(proposal.priceHKD)}
+            {formatPrice(request.totalHKD)}
           </AppText>
           <AppText variant="caption" color="contentSecondary">
             {t('dashboard.netAmount', { price: formatPrice(request.netHKD) })}
@@ -94,8 +100,16 @@ function RequestDetails({ request }: { request: BookingRequest }) {
       </Row>
       <IconText icon="calendar-outline">
         <AppText variant="captionStrong">{formatPeriod(proposal)}</AppText>
-        {!request.pendingReschedule && ` · ${t('dashboard.paymentHeld')}`}
+        {!request.pendingReschedule && !request.seriesId && ` · ${t('dashboard.paymentHeld')}`}
       </IconText>
+      {lastSeriesSlot && (
+        <IconText icon="repeat">
+          {t('series.request.summary', {
+            sessions: t('series.sessions', { count: request.slots.length }),
+            date: formatDate(lastSeriesSlot.start),
+          })}
+        </IconText>
+      )}
       {request.pendingReschedule && (
         <IconText icon="arrow-undo-outline" iconColor="contentSecondary">
           {t('dashboard.movedFrom', { period: formatPeriod(request) })}
