@@ -1,15 +1,7 @@
-import path from 'node:path';
-
-import { test } from '../support/admin';
+import { captureAdminPage, test } from '../support/admin';
 
 test('admin pages', async ({ admin, app }) => {
-  async function capturePage(name: string, url: string) {
-    await admin.goto(url);
-    await admin.screenshot({
-      path: path.join(__dirname, '../output/screenshots', app.locale, `admin-${name}.png`),
-      fullPage: true,
-    });
-  }
+  const capturePage = (name: string, url: string) => captureAdminPage(admin, app, name, url);
 
   for (const section of ['verifications', 'users', 'reports', 'payouts', 'audit', 'flags']) {
     await capturePage(section, `/admin/${section}`);

@@ -1,5 +1,8 @@
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
+import type { AppDriver } from './AppDriver';
 import { test as appTest } from './fixtures';
 
 /** `admin` is a desktop page at the first admin queue, on the same data as `app`. */
@@ -17,6 +20,20 @@ export const test = appTest.extend<{ admin: Page }>({
     await page.close();
   },
 });
+
+/** Opens url, and saves e2e/output/screenshots/LOCALE/admin-NAME.png. */
+export async function captureAdminPage(
+  admin: Page,
+  app: AppDriver,
+  name: string,
+  url: string,
+): Promise<void> {
+  await admin.goto(url);
+  await admin.screenshot({
+    path: path.join(__dirname, '../output/screenshots', app.locale, `admin-${name}.png`),
+    fullPage: true,
+  });
+}
 
 export async function suspendUser(admin: Page, handle: string, reason: string): Promise<void> {
   await admin.goto(`/admin/users?search=${handle}`);

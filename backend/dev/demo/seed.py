@@ -12,6 +12,7 @@ from dev.demo.series import seed_weekly_series
 from dev.demo.threads import seed_threads
 from dev.demo.users import seed_clients
 from dev.demo.verifications import seed_verifications
+from dev.demo.weather import seed_weather
 from harbour_jam.gateways.container import Gateways
 
 SEED_STEPS = (
@@ -19,6 +20,7 @@ SEED_STEPS = (
     seed_providers,
     seed_booking_history,
     seed_booking_outcomes,
+    seed_weather,
     seed_upcoming_bookings,
     seed_pending_changes,
     seed_calendars,

@@ -8,13 +8,21 @@ import { useAcceptBookingMutation, useDeclineBookingMutation } from '../queries/
 import ButtonPair from './ButtonPair';
 import ConfirmSheet from './ConfirmSheet';
 import { showToast } from './ToastHost';
+import { getRequestKind } from '../utils/bookingRequests';
+
+const DECLINE_MESSAGE_KEYS = {
+  booking: 'bookings.approval.declineMessage.booking',
+  series: 'series.request.declineMessage',
+  reschedule: 'bookings.approval.declineMessage.reschedule',
+  refund: 'weather.declineMessage',
+} as const;
 
 interface ApprovalButtonsProps {
   booking: BookingSummary;
   isCompact?: boolean;
 }
 
-/** A provider's answer to a booking request, or to a request to reschedule. */
+/** A provider's answer to a request for a booking, a new time or a refund. */
 export default function ApprovalButtons({ booking, isCompact }: ApprovalButtonsProps) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
@@ -22,8 +30,8 @@ export default function ApprovalButtons({ booking, isCompact }: ApprovalButtonsP
   const acceptMutation = useAcceptBookingMutation();
   const declineMutation = useDeclineBookingMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const requestKind = booking.pendingReschedule ? 'reschedule' : 'booking';
-  const isSeriesRequest = requestKind === 'booking' && booking.seriesId !== null;
+  // A declined claim for a move becomes a claim for a refund.
+  const declinedKind = booking.hasOpenWeatherClaim ? 'refund' : getRequestKind(booking);
 
   // Either outcome can remove the request, and with it this component, so both are toasts.
   async function sendAnswer(mutation: typeof acceptMutation, successMessage: string) {
@@ -46,7 +54,9 @@ export default function ApprovalButtons({ booking, isCompact }: ApprovalButtonsP
           onPress: () => setIsSheetOpen(true),
         }}
         primary={{
-          label: t('bookings.approval.accept'),
+          label: t(
+            booking.isRefundRequested ? 'weather.refundRequest.accept' : 'bookings.approval.accept',
+          ),
           icon: 'checkmark',
           isCompact,
           disabled: !isOnline,
@@ -57,14 +67,7 @@ export default function ApprovalButtons({ booking, isCompact }: ApprovalButtonsP
       {isSheetOpen && (
         <ConfirmSheet
           title={t('bookings.approval.declineTitle')}
-          message={t(
-            isSeriesRequest
-              ? 'series.request.declineMessage'
-              : `bookings.approval.declineMessage.${requestKind}`,
-            {
-              name: booking.client.displayName,
-            },
-          )}
+          message={t(DECLINE_MESSAGE_KEYS[declinedKind], { name: booking.client.displayName })}
           closeLabel={t('common.back')}
           action={{
             label: t('bookings.approval.confirmDecline'),

@@ -74,6 +74,7 @@ def build_booking_summary(booking: Booking) -> BookingSummary:
         request_expires_at=booking.request_expires_at,
         pending_reschedule=booking.pending_reschedule,
         is_weather_affected=booking.is_weather_affected,
+        has_open_weather_claim=booking.has_open_weather_claim,
         is_refund_requested=booking.is_refund_requested,
         series_id=booking.series_id,
     )

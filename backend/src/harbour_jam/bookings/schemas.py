@@ -154,6 +154,7 @@ class BookingSummary(ApiModel):
     request_expires_at: datetime | None
     pending_reschedule: Slot | None
     is_weather_affected: bool
+    has_open_weather_claim: bool
     is_refund_requested: bool
     series_id: UUID | None
 

@@ -9,6 +9,7 @@ import ApprovalButtons from '../../components/ApprovalButtons';
 import ButtonPair from '../../components/ButtonPair';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import CancelSheet from './CancelSheet';
+import RefundRequestSheet from './weather/RefundRequestSheet';
 
 /** The two most important of the actions that the server allows. */
 export default function BookingActions({ booking }: { booking: BookingResponse }) {
@@ -16,6 +17,7 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
+  const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
   const { id: bookingId, allowedActions, provider, roomId, serviceId } = booking;
   const isCancelSecondary =
     allowedActions.includes('reschedule') || allowedActions.includes('replace_payment_method');
@@ -32,6 +34,11 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
       icon: 'calendar-outline',
       label: t('bookings.reschedule.title'),
       onPress: () => navigation.navigate('Reschedule', { bookingId }),
+    },
+    {
+      action: 'request_refund',
+      label: t('weather.refundRequest.action'),
+      onPress: () => setIsRefundSheetOpen(true),
     },
     {
       action: 'review',
@@ -82,6 +89,9 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
       )}
       {isCancelSheetOpen && (
         <CancelSheet booking={booking} onClose={() => setIsCancelSheetOpen(false)} />
+      )}
+      {isRefundSheetOpen && (
+        <RefundRequestSheet booking={booking} onClose={() => setIsRefundSheetOpen(false)} />
       )}
     </>
   );

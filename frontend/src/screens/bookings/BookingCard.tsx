@@ -76,6 +76,14 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
             </Row>
           </Column>
         </Row>
+        {booking.isWeatherAffected && (
+          <>
+            <Divider />
+            <IconText icon="thunderstorm" iconColor="statusWarning" color="statusWarning">
+              {t(booking.isRefundRequested ? 'weather.refundRequest.pending' : 'weather.affected')}
+            </IconText>
+          </>
+        )}
         {booking.pendingReschedule && (
           <>
             <Divider />

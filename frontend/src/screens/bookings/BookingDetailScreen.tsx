@@ -15,6 +15,7 @@ import PendingRescheduleCard from './PendingRescheduleCard';
 import PolicyCard from './PolicyCard';
 import SeriesCard from './SeriesCard';
 import VisitDetails from './VisitDetails';
+import WeatherCard from './weather/WeatherCard';
 
 export default function BookingDetailScreen({
   route,
@@ -34,13 +35,14 @@ export default function BookingDetailScreen({
           <ScrollContent onRefresh={refetchBooking}>
             <BookingNotices booking={booking} />
             <BookingOverview booking={booking} />
+            <WeatherCard booking={booking} />
             <PendingRescheduleCard booking={booking} />
             <VisitDetails booking={booking} />
             {booking.seriesId && <SeriesCard booking={booking} />}
             {booking.reviewedAt && <BookingReview booking={booking} />}
             <EarningCard booking={booking} />
             <PaymentSteps booking={booking} />
-            {booking.status === 'confirmed' && <PolicyCard booking={booking} />}
+            {booking.status === 'confirmed' && !booking.weather && <PolicyCard booking={booking} />}
             {booking.allowedActions.includes('report_problem') && (
               <ActionButton
                 variant="text"

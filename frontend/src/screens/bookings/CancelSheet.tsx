@@ -19,6 +19,7 @@ import { formatPrice } from '../../i18n/formatters';
 import { useCancelBookingMutation, useRefundQuoteQuery } from '../../queries/bookings';
 import { useCancelSeriesMutation, useSeriesRefundQuoteQuery } from '../../queries/series';
 import SeriesRefund from './SeriesRefund';
+import Notice from '../../components/Notice';
 
 interface CancelSheetProps {
   booking: BookingResponse;
@@ -126,6 +127,9 @@ function BookingRefund({ booking, quote }: { booking: BookingResponse; quote: Re
           )}
         </AppText>
       </Column>
+      {booking.weather && (
+        <Notice tone="warning" icon="thunderstorm" message={t('weather.cancelNotice')} />
+      )}
       {quote.refundTiers.length > 0 && <RefundTimeline tiers={quote.refundTiers} />}
     </Column>
   );

@@ -1,24 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BookingResponse } from '../../api/generated';
-import ActionButton from '../../components/ActionButton';
-import ApprovalButtons from '../../components/ApprovalButtons';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
-import ErrorNotice from '../../components/ErrorNotice';
 import { spacing } from '../../constants/theme';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useWithdrawRescheduleMutation } from '../../queries/bookings';
 import AmountRow from './AmountRow';
 import StatusCard from './StatusCard';
+import PendingRequestActions from './PendingRequestActions';
 
 export default function PendingRescheduleCard({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
   const { formatDateTime, formatPeriod } = useFormatters();
-  const isOnline = useIsOnline();
   const withdrawMutation = useWithdrawRescheduleMutation(booking.id);
-  const { allowedActions, pendingReschedule, requestExpiresAt } = booking;
+  const { pendingReschedule, requestExpiresAt } = booking;
 
   if (!pendingReschedule || !requestExpiresAt) {
     return null;
@@ -35,18 +31,11 @@ export default function PendingRescheduleCard({ booking }: { booking: BookingRes
           {t('bookings.reschedule.pendingNote', { time: formatDateTime(requestExpiresAt) })}
         </AppText>
       </Column>
-      {allowedActions.includes('accept') && <ApprovalButtons booking={booking} isCompact />}
-      <ErrorNotice error={withdrawMutation.error} />
-      {allowedActions.includes('withdraw_reschedule') && (
-        <ActionButton
-          variant="tonal"
-          isCompact
-          label={t('bookings.reschedule.withdraw')}
-          disabled={!isOnline}
-          isLoading={withdrawMutation.isPending}
-          onPress={withdrawMutation.mutate}
-        />
-      )}
+      <PendingRequestActions
+        booking={booking}
+        withdrawAction="withdraw_reschedule"
+        withdrawMutation={withdrawMutation}
+      />
     </StatusCard>
   );
 }

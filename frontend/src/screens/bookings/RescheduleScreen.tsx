@@ -24,10 +24,11 @@ import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useRescheduleMutation, useRescheduleQuoteQuery } from '../../queries/bookings';
-import { getLocalDate } from '../../utils/dates';
+import { addLocalDays, getLocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import BookingScreenLayout from './BookingScreenLayout';
 import RescheduleSummary from './RescheduleSummary';
+import Notice from '../../components/Notice';
 
 export default function RescheduleScreen({ route }: RootScreenProps<'Reschedule'>) {
   const { t } = useTranslation();
@@ -51,7 +52,8 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
     providerId: booking.provider.id,
     offering: { serviceId: booking.serviceId, roomId: booking.roomId },
     movedBookingId: booking.id,
-    initialDate: getLocalDate(booking.start),
+    // The other slots of an affected day are likely to be affected too.
+    initialDate: addLocalDays(getLocalDate(booking.start), booking.weather ? 1 : 0),
   });
   const quoteQuery = useRescheduleQuoteQuery(booking.id, picker.slot?.start);
   const quote = quoteQuery.data;
@@ -104,6 +106,9 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
   return (
     <>
       <ScrollContent>
+        {booking.weather && (
+          <Notice tone="warning" icon="thunderstorm" message={t('weather.rescheduleNotice')} />
+        )}
         <ListGroup>
           <ListRow
             leading={<TintedIcon icon="calendar" tone="neutral" />}

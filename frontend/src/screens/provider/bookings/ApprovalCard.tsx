@@ -16,11 +16,13 @@ import { colors, spacing, tones } from '../../../constants/theme';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatPrice } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { getRequestKind } from '../../../utils/bookingRequests';
 
 const HEADINGS = {
   booking: { icon: 'radio-button-on', labelKey: 'dashboard.newRequest' },
   series: { icon: 'repeat', labelKey: 'series.request.title' },
   reschedule: { icon: 'swap-horizontal', labelKey: 'dashboard.moveRequest' },
+  refund: { icon: 'arrow-undo', labelKey: 'weather.refundRequest.label' },
 } as const;
 
 export default function ApprovalCard({ request }: { request: BookingRequest }) {
@@ -37,9 +39,8 @@ export default function ApprovalCard({ request }: { request: BookingRequest }) {
     color: foreground,
     iconColor: foreground,
   } as const;
+  const heading = HEADINGS[getRequestKind(request)];
   const remaining = { hours: Math.floor(remainingMin / 60), minutes: remainingMin % 60 };
-  const bookingKind = request.slots.length > 1 ? 'series' : 'booking';
-  const heading = HEADINGS[request.pendingReschedule ? 'reschedule' : bookingKind];
 
   return (
     <Card padding={0} gap={0}>
@@ -94,14 +95,21 @@ function RequestDetails({ request }: { request: BookingRequest }) {
             {formatPrice(request.totalHKD)}
           </AppText>
           <AppText variant="caption" color="contentSecondary">
-            {t('dashboard.netAmount', { price: formatPrice(request.netHKD) })}
+            {request.isRefundRequested
+              ? t('bookings.cancel.refund.provider')
+              : t('dashboard.netAmount', { price: formatPrice(request.netHKD) })}
           </AppText>
         </Column>
       </Row>
       <IconText icon="calendar-outline">
         <AppText variant="captionStrong">{formatPeriod(proposal)}</AppText>
-        {!request.pendingReschedule && !request.seriesId && ` · ${t('dashboard.paymentHeld')}`}
+        {getRequestKind(request) === 'booking' && ` · ${t('dashboard.paymentHeld')}`}
       </IconText>
+      {request.isWeatherAffected && (
+        <IconText icon="thunderstorm" iconColor="statusWarning">
+          {t('weather.affected')}
+        </IconText>
+      )}
       {lastSeriesSlot && (
         <IconText icon="repeat">
           {t('series.request.summary', {
