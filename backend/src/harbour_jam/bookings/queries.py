@@ -22,6 +22,7 @@ _DETAIL_QUERY = (
     SUMMARY_QUERY.options(
         joinedload(Booking.payment, innerjoin=True).joinedload(Payment.authorizations),
         joinedload(Booking.problem_report),
+        joinedload(Booking.weather_period),
     )
     .where(Booking.id == bindparam("booking_id"))
     .execution_options(populate_existing=True)

@@ -33,6 +33,7 @@ import tickets, { ticketsErrors } from './tickets';
 import tuner from './tuner';
 import venueEvents from './venueEvents';
 import verification, { verificationErrors } from './verification';
+import weather from './weather';
 
 export default {
   auth,
@@ -68,6 +69,7 @@ export default {
   tuner,
   venueEvents,
   verification,
+  weather,
   errors: {
     ...authErrors,
     ...bookingsErrors,
