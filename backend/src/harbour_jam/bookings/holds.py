@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.availability.periods import Period
@@ -23,6 +23,18 @@ from harbour_jam.providers.models import Offering
 from harbour_jam.providers.policy import resolve_duration
 from harbour_jam.providers.service import get_bookable_offering
 from harbour_jam.users.blocks import require_not_blocked
+
+_HOLD_QUERY = (
+    select(Hold)
+    .where(Hold.id == bindparam("hold_id"), Hold.client_id == bindparam("client_id"))
+    .options(joinedload(Hold.offering).joinedload(Offering.provider), joinedload(Hold.reservation))
+    .execution_options(populate_existing=True)
+)
+_LIVE_HOLDS_QUERY = select(Hold).where(
+    Hold.client_id == bindparam("client_id"),
+    Hold.expires_at > bindparam("now"),
+    Hold.reservation_id.is_not(None),
+)
 
 
 def create_hold(
@@ -106,14 +118,7 @@ def create_offer_hold(session: Session, offer: Offer, *, now: datetime) -> Hold:
 
 
 def find_hold(session: Session, *, hold_id: UUID, client_id: UUID) -> Hold | None:
-    return session.scalar(
-        select(Hold)
-        .where(Hold.id == hold_id, Hold.client_id == client_id)
-        .options(
-            joinedload(Hold.offering).joinedload(Offering.provider), joinedload(Hold.reservation)
-        )
-        .execution_options(populate_existing=True)
-    )
+    return session.scalar(_HOLD_QUERY, {"hold_id": hold_id, "client_id": client_id})
 
 
 def lock_hold(session: Session, *, hold: Hold) -> Hold | None:
@@ -148,10 +153,4 @@ def _insert_hold(session: Session, hold: Hold, *, now: datetime) -> Hold:
 
 
 def _list_live_holds(session: Session, *, client_id: UUID, now: datetime) -> list[Hold]:
-    return list(
-        session.scalars(
-            select(Hold).where(
-                Hold.client_id == client_id, Hold.expires_at > now, Hold.reservation_id.is_not(None)
-            )
-        )
-    )
+    return list(session.scalars(_LIVE_HOLDS_QUERY, {"client_id": client_id, "now": now}))

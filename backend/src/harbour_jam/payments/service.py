@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session, selectinload
 
 from harbour_jam.payments.models import (
@@ -15,6 +15,14 @@ from harbour_jam.payments.models import (
 )
 from harbour_jam.payments.operations import add_operation
 from harbour_jam.payments.sources import PaymentSource
+
+_LOCK_PAYMENT_QUERY = (
+    select(Payment)
+    .where(Payment.id == bindparam("payment_id"))
+    .options(selectinload(Payment.authorizations))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def create_payment(
@@ -33,13 +41,7 @@ def create_payment(
 
 
 def lock_payment(session: Session, *, payment_id: UUID) -> Payment:
-    return session.scalars(
-        select(Payment)
-        .where(Payment.id == payment_id)
-        .options(selectinload(Payment.authorizations))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    ).one()
+    return session.scalars(_LOCK_PAYMENT_QUERY, {"payment_id": payment_id}).one()
 
 
 def request_authorization(

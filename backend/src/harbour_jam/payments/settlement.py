@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload, sessionmaker
 
 from harbour_jam.gateways.payments import PaymentGateway
@@ -21,6 +21,16 @@ from harbour_jam.payments.models import (
 from harbour_jam.payments.operations import add_operation, record_result, send_operation
 from harbour_jam.payments.policy import calculate_retry_delay
 from harbour_jam.payments.service import lock_payment, renew_authorization
+
+_PENDING_OPERATION_QUERY = (
+    select(GatewayOperation)
+    .where(
+        GatewayOperation.payment_id == bindparam("payment_id"),
+        GatewayOperation.state == OperationState.PENDING,
+    )
+    .options(joinedload(GatewayOperation.authorization))
+    .order_by(GatewayOperation.sequence_number)
+)
 
 
 class PlannedOperation(NamedTuple):
@@ -88,15 +98,7 @@ def _prepare_next_operation(
 
 
 def _find_pending_operation(session: Session, *, payment: Payment) -> GatewayOperation | None:
-    return session.scalar(
-        select(GatewayOperation)
-        .where(
-            GatewayOperation.payment_id == payment.id,
-            GatewayOperation.state == OperationState.PENDING,
-        )
-        .options(joinedload(GatewayOperation.authorization))
-        .order_by(GatewayOperation.sequence_number)
-    )
+    return session.scalar(_PENDING_OPERATION_QUERY, {"payment_id": payment.id})
 
 
 def _add_next_operation(session: Session, *, payment: Payment, now: datetime) -> None:
