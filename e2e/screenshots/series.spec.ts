@@ -6,6 +6,7 @@ test('weekly series for a client', async ({ app }) => {
   const { t } = app;
   const sessions = t('series.sessions', { count: 3 });
   await repeatGuitarLesson(app);
+  await app.captureScreenshot('series-control');
   await app.findText(t('series.total', { sessions })).scrollIntoViewIfNeeded();
   await app.captureScreenshot('series-checkout');
   await app.pressButton(t('series.confirm', { sessions, price: 'HK$1,200' }));

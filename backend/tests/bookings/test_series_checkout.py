@@ -3,13 +3,17 @@ from datetime import date, timedelta
 import pytest
 
 from harbour_jam.availability.models import Blackout, Reservation, ReservationKind
+from harbour_jam.bookings import checkout
+from harbour_jam.bookings.errors import HoldExpiredError
+from harbour_jam.bookings.schemas import ConfirmRequest
 from tests.availability.test_pricing import LATE_NIGHT_RULE, build_rule
-from tests.fakes.payment_gateway import Fault
+from tests.fakes.payment_gateway import FakePaymentGateway, Fault
 from tests.support.bookings import get_booking, list_notification_kinds
 from tests.support.checkout import (
     book_slot,
     confirm_hold,
     create_card_method,
+    create_wallet_method,
     hold_slot,
     request_hold,
 )
@@ -164,6 +168,32 @@ def test_date_blocked_after_the_preview_books_nothing(client, factory, gateways,
     assert response.json()["code"] == "series_changed"
     assert list_booked_prices(client) == []
     assert gateways.payments.list_live_amounts_hkd() == []
+
+
+def test_date_blocked_during_the_authorisation_books_nothing(
+    client, factory, gateways, session_factory, clock, user, service, hold
+):
+    class BlockingGateway(FakePaymentGateway):
+        def authorize(self, **arguments):
+            factory.insert_row(Blackout(offering_id=service.id, date=date(2027, 1, 19)))
+            return super().authorize(**arguments)
+
+    gateway = BlockingGateway(get_current_time=gateways.get_current_time)
+    later_start = hold_series(client, hold, 2)["weeks"][1]["start"]
+    request = ConfirmRequest(payment_method=create_wallet_method(), later_starts=[later_start])
+
+    with pytest.raises(HoldExpiredError):
+        checkout.confirm_hold(
+            session_factory,
+            gateway,
+            hold_id=hold["id"],
+            client_id=user.id,
+            request=request,
+            now=clock.now,
+        )
+
+    assert list_booked_prices(client) == []
+    assert gateway.list_live_amounts_hkd() == []
 
 
 def test_date_replaced_by_the_clients_other_hold_books_nothing(client, service, hold):

@@ -61,7 +61,7 @@ export default {
   },
   renewalDeclined: {
     client:
-      'We couldn’t renew the hold on your card. Use another by {{time}}, or this booking is cancelled.',
+      'We couldn’t hold the price on your card. Use another by {{time}}, or this booking is cancelled.',
     provider:
       'The client’s card was declined. Unless they replace it by {{time}}, this booking is cancelled.',
   },

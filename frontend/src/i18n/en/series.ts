@@ -28,6 +28,7 @@ export default {
     'These deadlines are for the first session. Every session has its own, and you can cancel any of them.',
   replacementNote: 'We keep this payment method for the later sessions of this weekly series too.',
   title: 'Weekly series',
+  firstAuthorization: 'Payment hold',
   weekly: 'Weekly',
   position: 'Session {{number}} of {{total}}',
   showAll: 'Show all {{sessions}}',
@@ -45,6 +46,8 @@ export default {
     free: 'You pay nothing for them. Any hold or charge is returned.',
     retained: 'This close to the start, you still pay {{retained}}. The rest costs you nothing.',
     byProvider: '{{name}} pays nothing for them, and you earn nothing from them.',
+    charge: 'Cancellation charge',
+    outcome: 'This session was cancelled without charge.',
     notAuthorized: 'Nothing has been held or charged for this session.',
   },
 };

@@ -63,7 +63,7 @@ export default {
     problem_upheld: '问题反馈成立，退款 {{refund}}。',
   },
   renewalDeclined: {
-    client: '重新预授权失败。请在 {{time}} 前更换支付方式，否则预约将被取消。',
+    client: '预授权失败。请在 {{time}} 前更换支付方式，否则预约将被取消。',
     provider: '客户的银行卡被拒。如未在 {{time}} 前更换，预约将被取消。',
   },
   chargeFailed: {

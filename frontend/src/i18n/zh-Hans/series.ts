@@ -25,6 +25,7 @@ export default {
   policy: '以上是第一次的截止时间。每次单独计算，也可单独取消。',
   replacementNote: '我们也会保存此支付方式，用于该每周预约之后的各次。',
   title: '每周预约',
+  firstAuthorization: '预授权',
   weekly: '每周',
   position: '第 {{number}} 次，共 {{total}} 次',
   showAll: '显示全部 {{sessions}}',
@@ -41,6 +42,8 @@ export default {
     free: '你无需付款，预授权或已扣款项都会退回。',
     retained: '由于临近开始时间，你仍需支付 {{retained}}，其余无需付款。',
     byProvider: '{{name}} 无需付款，你也不会获得相应收入。',
+    charge: '取消费用',
+    outcome: '本次预约已取消，不收取费用。',
     notAuthorized: '本次尚未预授权或扣款。',
   },
 } satisfies Translation<typeof english.default>;

@@ -63,7 +63,7 @@ export default {
     problem_upheld: '問題回報成立，退款 {{refund}}。',
   },
   renewalDeclined: {
-    client: '未能重新預先授權。請於 {{time}} 前更換付款方式，否則預約會被取消。',
+    client: '未能預先授權。請於 {{time}} 前更換付款方式，否則預約會被取消。',
     provider: '客戶的付款卡被拒。如未於 {{time}} 前更換，預約會被取消。',
   },
   chargeFailed: {

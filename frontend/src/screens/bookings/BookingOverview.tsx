@@ -43,6 +43,9 @@ export default function BookingOverview({ booking }: { booking: BookingResponse 
       return undefined;
     }
     const isOwnCancellation = lastEvent === `cancelled_by_${viewer}`;
+    if (isOwnCancellation && booking.paymentSteps.length === 0) {
+      return t('series.cancel.outcome');
+    }
     return t(`bookings.outcome.${isOwnCancellation ? 'cancelled_by_viewer' : lastEvent}`, {
       client: booking.client.displayName,
       provider: booking.provider.name,

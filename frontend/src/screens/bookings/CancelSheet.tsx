@@ -107,17 +107,20 @@ export default function CancelSheet({ booking, onClose }: CancelSheetProps) {
 
 function BookingRefund({ booking, quote }: { booking: BookingResponse; quote: RefundQuote }) {
   const { t } = useTranslation();
+  // A session that was never authorised has nothing to refund.
+  const movesNoMoney = booking.authState === 'scheduled' && quote.retainedHKD === 0;
+  const viewer = booking.isProviderView ? 'provider' : 'client';
 
   return (
     <Column gap={spacing.large}>
       <Column align="center" gap={spacing.tiny}>
         <AppText variant="captionStrong" color="contentSecondary">
-          {t(`bookings.cancel.refund.${booking.isProviderView ? 'provider' : 'client'}`)}
+          {t(movesNoMoney ? 'series.cancel.charge' : `bookings.cancel.refund.${viewer}`)}
         </AppText>
-        <AppText variant="display">{formatPrice(quote.refundHKD)}</AppText>
+        <AppText variant="display">{formatPrice(movesNoMoney ? 0 : quote.refundHKD)}</AppText>
         <AppText color="contentSecondary" align="center">
           {t(
-            booking.authState === 'scheduled' && quote.retainedHKD === 0
+            movesNoMoney
               ? 'series.cancel.notAuthorized'
               : `bookings.cancel.effect.${getEffect(booking, quote)}`,
             {

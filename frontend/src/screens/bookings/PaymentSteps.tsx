@@ -26,7 +26,10 @@ export default function PaymentSteps({ booking }: { booking: BookingResponse }) 
     booking.status === 'requested' ? 'bookings.stepIfAccepted' : 'bookings.stepPending',
   );
   const steps: Step[] = booking.paymentSteps.map(({ kind, amountHKD, at, isDone }) => ({
-    label: t(`bookings.${isDone ? 'step' : 'plannedStep'}.${kind}`),
+    label:
+      kind === 'authorize' && booking.authState === 'scheduled'
+        ? t('series.firstAuthorization')
+        : t(`bookings.${isDone ? 'step' : 'plannedStep'}.${kind}`),
     time: at ? formatDateTime(at) : undatedCaption,
     amount: hasMixedAmounts ? formatPrice(amountHKD) : undefined,
     isDone,
