@@ -52,6 +52,7 @@ export default {
     message:
       'If {{name}} agrees, the booking is cancelled and you get {{price}} back. If they decline or don’t reply in 24 hours, Harbour Jam decides.',
     confirm: 'Send request',
+    sent: 'Refund request sent',
     pending: 'Full refund requested',
     replyDeadline: 'Reply due by {{time}}',
     label: 'Refund request',

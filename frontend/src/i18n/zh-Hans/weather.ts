@@ -51,6 +51,7 @@ export default {
     message:
       '如 {{name}} 同意，预约将取消并退回 {{price}}。如对方拒绝或 24 小时内未回复，将由 Harbour Jam 决定。',
     confirm: '提交申请',
+    sent: '退款申请已发送',
     pending: '已申请全额退款',
     replyDeadline: '回复截止：{{time}}',
     label: '退款申请',

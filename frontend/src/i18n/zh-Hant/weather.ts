@@ -51,6 +51,7 @@ export default {
     message:
       '如 {{name}} 同意，預約會取消並退回 {{price}}。如對方拒絕或 24 小時內未有回覆，將由 Harbour Jam 決定。',
     confirm: '提交申請',
+    sent: '已送出退款申請',
     pending: '已申請全額退款',
     replyDeadline: '回覆期限：{{time}}',
     label: '退款申請',

@@ -19,7 +19,7 @@ export default function RefundRequestSheet({ booking, onClose }: RefundRequestSh
     mutate(undefined, {
       onSuccess() {
         onClose();
-        showToast('success', t('bookings.reschedule.sent'));
+        showToast('success', t('weather.refundRequest.sent'));
       },
     });
   }
