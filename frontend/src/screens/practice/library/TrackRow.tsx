@@ -39,8 +39,8 @@ export default function TrackRow({ track, onOpenOptions }: TrackRowProps) {
   const problem = !progress && findAnalysisProblem(track);
   const isActionInline = !useIsLargeText() && !isNarrow && !problem;
   const { music, stems } = track.stages;
-  const bestStemsState = totalMemoryBytes < MIN_SEPARATION_MEMORY_BYTES ? 'needsMemory' : 'done';
-  const canAnalyse = music !== 'done' || stems !== bestStemsState;
+  const lacksMemory = stems === 'needsMemory' && totalMemoryBytes < MIN_SEPARATION_MEMORY_BYTES;
+  const canAnalyse = music !== 'done' || (stems !== 'done' && !lacksMemory);
   const analyseButton = !progress && canAnalyse && (
     <ActionButton
       isCompact
