@@ -20,4 +20,8 @@ export default {
     title: 'Your music',
     text: 'Tracks that you import, and everything the tuner hears, stay on your phone. Import only music that you have the right to use.',
   },
+  credits: {
+    title: 'Credits',
+    text: 'Beats and chords use BeatNet by Heydari, Cwitkowitz and Duan (CC BY 4.0) and crema by Brian McFee (ISC). The stem model (CC BY-SA 4.0) was trained on Creative Commons music by Josh Woodward, Lorenzo’s Music and many others, all named in the Harbour Jam documentation. Audio decoding uses FFmpeg (LGPL).',
+  },
 };

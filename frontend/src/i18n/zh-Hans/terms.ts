@@ -23,4 +23,8 @@ export default {
     title: '你的音乐',
     text: '你导入的歌曲和调音器采集的声音只会留在你的手机上。请仅导入你有权使用的音乐。',
   },
+  credits: {
+    title: '致谢',
+    text: '节拍与和弦分析使用 Heydari、Cwitkowitz 和 Duan 的 BeatNet（CC BY 4.0）以及 Brian McFee 的 crema（ISC）。音轨分离模型（CC BY-SA 4.0）使用 Josh Woodward、Lorenzo’s Music 等音乐人的知识共享作品训练，完整名单见 Harbour Jam 的文档。音频解码使用 FFmpeg（LGPL）。',
+  },
 } satisfies Translation<typeof english.default>;

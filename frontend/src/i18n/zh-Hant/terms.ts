@@ -23,4 +23,8 @@ export default {
     title: '你的音樂',
     text: '你匯入的歌曲及調音器收到的聲音只會留在你的手機。請只匯入你有權使用的音樂。',
   },
+  credits: {
+    title: '鳴謝',
+    text: '節拍及和弦分析採用 Heydari、Cwitkowitz 及 Duan 的 BeatNet（CC BY 4.0）和 Brian McFee 的 crema（ISC）。音軌分離模型（CC BY-SA 4.0）以 Josh Woodward、Lorenzo’s Music 等音樂人的共享創意作品訓練，完整名單載於 Harbour Jam 的說明文件。音訊解碼採用 FFmpeg（LGPL）。',
+  },
 } satisfies Translation<typeof english.default>;

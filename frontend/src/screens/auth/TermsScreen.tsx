@@ -8,7 +8,7 @@ import ScrollContent from '../../components/ScrollContent';
 import SectionHeader from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
 
-const SECTIONS = ['bookings', 'cancellations', 'conduct', 'data', 'practice'] as const;
+const SECTIONS = ['bookings', 'cancellations', 'conduct', 'data', 'practice', 'credits'] as const;
 
 export default function TermsScreen() {
   const { t } = useTranslation();
