@@ -1,19 +1,7 @@
-import { AppDriver } from '../support/AppDriver';
 import { blockOtherUser, openMessageMenu, openThread, sendPhoto, sendText } from '../support/chat';
-import { expect, test as base } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 const BLOCK_NOTICE = "Not sent: contact details or off-platform payment aren't allowed.";
-
-/** `venueApp` is a second phone, signed in as Block 9 Studios. */
-const test = base.extend<{ venueApp: AppDriver }>({
-  venueApp: async ({ app, browser }, provideFixture) => {
-    const venueApp = new AppDriver(await browser.newPage(), app.locale);
-    await venueApp.openApp('2027-01-08T09:41:00+08:00');
-    await venueApp.signInAs('Venue');
-    await provideFixture(venueApp);
-    await venueApp.page.close();
-  },
-});
 
 test.beforeEach(({ app }) => app.signInAs('Client'));
 

@@ -6,7 +6,7 @@ import { AppDriver } from './AppDriver';
 export { expect } from '@playwright/test';
 
 /** `app` is at Welcome, on fresh demo data, at 09:41 on Friday 8 January 2027 in Hong Kong. */
-export const test = base.extend<{ app: AppDriver }, { server: TestServer }>({
+export const test = base.extend<{ app: AppDriver; venueApp: AppDriver }, { server: TestServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provideFixture) => {
@@ -22,5 +22,13 @@ export const test = base.extend<{ app: AppDriver }, { server: TestServer }>({
     const app = new AppDriver(page, locale!);
     await app.openApp(await response.json());
     await provideFixture(app);
+  },
+  // A second phone, signed in as Block 9 Studios.
+  venueApp: async ({ app, browser }, provideFixture) => {
+    const venueApp = new AppDriver(await browser.newPage(), app.locale);
+    await venueApp.openApp('2027-01-08T09:41:00+08:00');
+    await venueApp.signInAs('Venue');
+    await provideFixture(venueApp);
+    await venueApp.page.close();
   },
 });

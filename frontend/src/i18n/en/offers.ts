@@ -60,4 +60,6 @@ export default {
   },
   lostMessage: 'You haven’t been charged. Ask for a new offer in the chat.',
   backToChat: 'Back to chat',
+  policy:
+    'Reschedule up to twice at this price, at least 24 hours ahead, if {{name}} agrees. If they cancel, you get a full refund.',
 };

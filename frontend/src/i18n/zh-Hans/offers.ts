@@ -62,4 +62,6 @@ export default {
   },
   lostMessage: '未向你收取任何费用，可在聊天中请对方重新报价。',
   backToChat: '返回聊天',
+  policy:
+    '经 {{name}} 同意后可按此价格改期最多两次，需提前 24 小时提出。如对方取消，你将获得全额退款。',
 } satisfies Translation<typeof english.default>;

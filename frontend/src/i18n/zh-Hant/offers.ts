@@ -62,4 +62,6 @@ export default {
   },
   lostMessage: '你沒有被收取任何費用，可在對話中請對方重新報價。',
   backToChat: '返回對話',
+  policy:
+    '經 {{name}} 同意後可按此價錢改期最多兩次，須於 24 小時前提出。如對方取消，你可獲全數退款。',
 } satisfies Translation<typeof english.default>;

@@ -9,8 +9,14 @@ import BookingResultScreen from '../../screens/checkout/BookingResultScreen';
 import CheckoutScreen from '../../screens/checkout/CheckoutScreen';
 import RootStack from '../RootStack';
 
+export interface SlotSelection {
+  providerId: string;
+  offering: OfferingSelection;
+  start: string;
+}
+
 export type BookingRoutes = {
-  Checkout: { providerId: string; offering: OfferingSelection; start: string };
+  Checkout: SlotSelection | { offerId: string };
   BookingResult: { bookingId: string };
   BookingDetail: { bookingId: string };
   Reschedule: { bookingId: string };

@@ -40,6 +40,10 @@ export default function ChatListener() {
       queryKey: readerId === accountId ? chatKeys.overview : chatKeys.detail(readerId),
     }),
   );
+  useSocketEvent('offer:changed', ({ peerId }) => {
+    queryClient.invalidateQueries({ queryKey: chatKeys.history(peerId) });
+    queryClient.invalidateQueries({ queryKey: chatKeys.detail(peerId) });
+  });
   useSocketEvent('connect', () => queryClient.invalidateQueries({ queryKey: chatKeys.all }));
 
   return null;

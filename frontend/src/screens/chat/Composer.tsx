@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import IconText from '../../components/IconText';
 import ImageSourceSheet from '../../components/ImageSourceSheet';
 import Row from '../../components/Row';
 import { colors, MIN_TOUCH_SIZE, spacing, typography } from '../../constants/theme';
+import { useBusinessQuery } from '../../queries/business';
 import type { OutboxEntry } from '../../store/outboxStore';
 import { useOutbox } from './useOutbox';
 
@@ -25,6 +27,8 @@ interface ComposerProps {
 
 export default function Composer({ recipientId, inputRef }: ComposerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isProvider = Boolean(useBusinessQuery().data);
   const { fontScale } = useWindowDimensions();
   const draft = useOutbox((outbox) => outbox.draftsByRecipientId[recipientId] ?? '');
   const setDraft = useOutbox((outbox) => outbox.setDraft);
@@ -62,11 +66,20 @@ export default function Composer({ recipientId, inputRef }: ComposerProps) {
           )}
         </Row>
         <Row gap={6} align="flex-end">
-          <IconButton
-            icon="image-outline"
-            label={t('media.addPhoto')}
-            onPress={() => setIsPickerOpen(true)}
-          />
+          <Row gap={0}>
+            <IconButton
+              icon="image-outline"
+              label={t('media.addPhoto')}
+              onPress={() => setIsPickerOpen(true)}
+            />
+            {isProvider && (
+              <IconButton
+                icon="pricetag-outline"
+                label={t('offers.create')}
+                onPress={() => navigation.navigate('OfferEditor', { userId: recipientId })}
+              />
+            )}
+          </Row>
           <TextInput
             ref={inputRef}
             multiline

@@ -15,6 +15,7 @@ import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { countLocalDays } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
+import OfferBubble from '../offers/OfferBubble';
 import type { BubbleProps } from './bubbles/BubbleFrame';
 import ImageBubble from './bubbles/ImageBubble';
 import PlaceholderBubble from './bubbles/PlaceholderBubble';
@@ -25,7 +26,7 @@ import { BlockedNotice, FailedNotice } from './UnsentNotices';
 const BUBBLES_BY_KIND: Record<MessageKind, ComponentType<BubbleProps>> = {
   text: TextBubble,
   image: ImageBubble,
-  offer: PlaceholderBubble,
+  offer: OfferBubble,
   removed: PlaceholderBubble,
 };
 

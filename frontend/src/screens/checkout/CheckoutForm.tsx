@@ -27,7 +27,7 @@ import ChargeNote from './ChargeNote';
 import CheckoutSummary from './CheckoutSummary';
 import HoldExpiredSheet from './HoldExpiredSheet';
 import RepeatWeeklyCard from './RepeatWeeklyCard';
-import SlotTakenSheet, { isSlotLost } from './SlotTakenSheet';
+import SlotLostSheet, { isSlotLost } from './SlotLostSheet';
 import { useSeriesChoice } from './useSeriesChoice';
 
 export interface CheckoutValues {
@@ -54,6 +54,7 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
   const { field: weekCountField } = useController({ control: form.control, name: 'weekCount' });
   const series = useSeriesChoice(hold.id, weekCountField.value, weekCountField.onChange);
   const { preview, laterStarts } = series;
+  const isOffer = hold.offerId !== null;
   const isSeries = laterStarts.length > 0;
   const {
     mutate: confirmBooking,
@@ -115,9 +116,9 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
       <ScrollContent>
         <CheckoutSummary purchase={hold} />
         {isSlotLost(error) ? (
-          <SlotTakenSheet error={error} />
+          <SlotLostSheet error={error} />
         ) : (
-          <HoldExpiredSheet onHoldAgain={onHoldAgain} />
+          <HoldExpiredSheet isOffer={isOffer} onHoldAgain={onHoldAgain} />
         )}
       </ScrollContent>
     );
@@ -131,7 +132,7 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
           durationSec={hold.holdDurationSec}
         />
         <CheckoutSummary purchase={hold} isFirstOfSeries={isSeries} />
-        <RepeatWeeklyCard choice={series} disabled={mayBeBooked} />
+        {!isOffer && <RepeatWeeklyCard choice={series} disabled={mayBeBooked} />}
         {hold.locationType === 'client' && (
           <Card>
             <FormField
@@ -156,7 +157,7 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
             </AppText>
           )}
           <AppText variant="caption" color="contentSecondary">
-            {t('checkout.policy', { name: hold.provider.name })}
+            {t(isOffer ? 'offers.policy' : 'checkout.policy', { name: hold.provider.name })}
           </AppText>
         </Card>
         <PaymentMethodPicker choice={paymentChoice} />

@@ -11,7 +11,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useHoldQuery } from '../../queries/checkout';
 import { useServices } from '../../services/context';
 import CheckoutForm, { type CheckoutValues } from './CheckoutForm';
-import SlotTakenSheet, { isSlotLost } from './SlotTakenSheet';
+import SlotLostSheet, { isSlotLost } from './SlotLostSheet';
 
 export default function CheckoutScreen({ route }: RootScreenProps<'Checkout'>) {
   const { t } = useTranslation();
@@ -25,8 +25,10 @@ export default function CheckoutScreen({ route }: RootScreenProps<'Checkout'>) {
   );
 }
 
-function HeldCheckout({ offering, start }: RootScreenProps<'Checkout'>['route']['params']) {
-  const holdQuery = useHoldQuery({ ...offering, start });
+function HeldCheckout(selection: RootScreenProps<'Checkout'>['route']['params']) {
+  const holdQuery = useHoldQuery(
+    'offerId' in selection ? selection : { ...selection.offering, start: selection.start },
+  );
   // Kept here, so that typed text survives a change of slot or a new hold.
   const form = useForm<CheckoutValues>({
     defaultValues: { note: '', clientAddress: '', weekCount: null },
@@ -34,7 +36,7 @@ function HeldCheckout({ offering, start }: RootScreenProps<'Checkout'>['route'][
   const hold = holdQuery.data;
 
   if (isSlotLost(holdQuery.error)) {
-    return <SlotTakenSheet error={holdQuery.error} />;
+    return <SlotLostSheet error={holdQuery.error} />;
   }
   if (hasErrorCode(holdQuery.error, 'payments_unavailable')) {
     return <PaymentsUnavailable />;

@@ -5,7 +5,12 @@ import ActionButton from '../../components/ActionButton';
 import BottomSheet from '../../components/BottomSheet';
 import StateView from '../../components/StateView';
 
-export default function HoldExpiredSheet({ onHoldAgain }: { onHoldAgain: () => void }) {
+interface HoldExpiredSheetProps {
+  isOffer: boolean;
+  onHoldAgain: () => void;
+}
+
+export default function HoldExpiredSheet({ isOffer, onHoldAgain }: HoldExpiredSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -22,7 +27,7 @@ export default function HoldExpiredSheet({ onHoldAgain }: { onHoldAgain: () => v
       <ActionButton
         variant="text"
         isCompact
-        label={t('checkout.chooseAnotherDay')}
+        label={t(isOffer ? 'offers.backToChat' : 'checkout.chooseAnotherDay')}
         onPress={navigation.goBack}
       />
     </BottomSheet>

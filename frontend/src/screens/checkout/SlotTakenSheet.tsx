@@ -1,30 +1,34 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../../api/errors';
 import ActionButton from '../../components/ActionButton';
 import BottomSheet from '../../components/BottomSheet';
 import SlotGrid from '../../components/slots/SlotGrid';
 import StateView from '../../components/StateView';
 import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
+import type { SlotSelection } from '../../navigation/routes/bookings';
 import type { RootScreenProps } from '../../navigation/types';
 import { useSlotsQuery } from '../../queries/providers';
 import { getLocalDate } from '../../utils/dates';
 
 const MAX_ALTERNATIVES = 4;
 
-export function isSlotLost(error: unknown): boolean {
-  return hasErrorCode(error, 'slot_taken', 'slot_not_offered');
+interface SlotTakenSheetProps extends SlotSelection {
+  error: unknown;
 }
 
 /** Offers the nearest free times on the date of Checkout's slot. */
-export default function SlotTakenSheet({ error }: { error: unknown }) {
+export default function SlotTakenSheet({
+  providerId,
+  offering,
+  start,
+  error,
+}: SlotTakenSheetProps) {
   const { t } = useTranslation();
   const { formatDate, formatError } = useFormatters();
   const navigation = useNavigation<RootScreenProps<'Checkout'>['navigation']>();
-  const { providerId, offering, start } = useRoute<RootScreenProps<'Checkout'>['route']>().params;
   const slotsQuery = useSlotsQuery(providerId, { ...offering, date: getLocalDate(start) });
   const [pickedStart, setPickedStart] = useState<string>();
 
