@@ -62,6 +62,7 @@ async def store_message(sender_id, request):
         sender_id=sender_id,
         kind="text" if request.text else "image",
         image=None,
+        offer=None,
         state="blocked" if reason else "sent",
         reason=reason,
         is_review_requested=False,
