@@ -22,6 +22,6 @@ export default {
   },
   credits: {
     title: 'Credits',
-    text: 'Beats and chords use BeatNet by Heydari, Cwitkowitz and Duan (CC BY 4.0) and crema by Brian McFee (ISC). The stem model (CC BY-SA 4.0) was trained on Creative Commons music by Josh Woodward, Lorenzo’s Music and many others, all named in the Harbour Jam documentation. Audio decoding uses FFmpeg (LGPL).',
+    text: 'Beats and chords use BeatNet by Heydari, Cwitkowitz and Duan (CC BY 4.0) and crema by Brian McFee (BSD 2-Clause). The stem model (CC BY-SA 4.0) was trained on Creative Commons music by Josh Woodward, Lorenzo’s Music and many others, all named in the Harbour Jam documentation. Audio decoding uses FFmpeg (LGPL).',
   },
 };

@@ -25,6 +25,6 @@ export default {
   },
   credits: {
     title: '致谢',
-    text: '节拍与和弦分析使用 Heydari、Cwitkowitz 和 Duan 的 BeatNet（CC BY 4.0）以及 Brian McFee 的 crema（ISC）。音轨分离模型（CC BY-SA 4.0）使用 Josh Woodward、Lorenzo’s Music 等音乐人的知识共享作品训练，完整名单见 Harbour Jam 的文档。音频解码使用 FFmpeg（LGPL）。',
+    text: '节拍与和弦分析使用 Heydari、Cwitkowitz 和 Duan 的 BeatNet（CC BY 4.0）以及 Brian McFee 的 crema（BSD 2-Clause）。音轨分离模型（CC BY-SA 4.0）使用 Josh Woodward、Lorenzo’s Music 等音乐人的知识共享作品训练，完整名单见 Harbour Jam 的文档。音频解码使用 FFmpeg（LGPL）。',
   },
 } satisfies Translation<typeof english.default>;

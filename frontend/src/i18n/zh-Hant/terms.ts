@@ -25,6 +25,6 @@ export default {
   },
   credits: {
     title: '鳴謝',
-    text: '節拍及和弦分析採用 Heydari、Cwitkowitz 及 Duan 的 BeatNet（CC BY 4.0）和 Brian McFee 的 crema（ISC）。音軌分離模型（CC BY-SA 4.0）以 Josh Woodward、Lorenzo’s Music 等音樂人的共享創意作品訓練，完整名單載於 Harbour Jam 的說明文件。音訊解碼採用 FFmpeg（LGPL）。',
+    text: '節拍及和弦分析採用 Heydari、Cwitkowitz 及 Duan 的 BeatNet（CC BY 4.0）和 Brian McFee 的 crema（BSD 2-Clause）。音軌分離模型（CC BY-SA 4.0）以 Josh Woodward、Lorenzo’s Music 等音樂人的共享創意作品訓練，完整名單載於 Harbour Jam 的說明文件。音訊解碼採用 FFmpeg（LGPL）。',
   },
 } satisfies Translation<typeof english.default>;
