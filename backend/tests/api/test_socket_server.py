@@ -49,7 +49,7 @@ def test_event_does_not_reach_another_user(connect_socket, create_token, factory
 
 def test_event_of_another_database_is_not_delivered(connect_socket, create_token, settings, user):
     socket = connect_socket(create_token(user))
-    other_settings = settings.model_copy(update={"database_url": f"{settings.database_url}_other"})
+    other_settings = settings.model_copy(update={"database_url": "postgresql:///other"})
 
     emit_ping(other_settings, user, "other")
     emit_ping(settings, user, "own")

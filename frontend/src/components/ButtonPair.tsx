@@ -22,6 +22,7 @@ export default function ButtonPair({ secondary, primary }: ButtonPairProps) {
 }
 
 const styles = StyleSheet.create({
-  secondary: { flex: 1 },
-  primary: { flex: 1.5 },
+  // Sized from their labels, so that neither wraps while the other has space to spare.
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  primary: { flexGrow: 2, flexShrink: 1 },
 });
