@@ -1,12 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
-  withDelay,
   withRepeat,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
 
@@ -27,12 +25,14 @@ interface SkeletonProps {
 /** Pulses the SkeletonBlocks inside it. */
 export default function Skeleton({ children, isPadded }: SkeletonProps) {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0);
+  const [isVisible, setIsVisible] = useState(false);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    const pulse = withRepeat(withTiming(0.55, { duration: 500 }), -1, true);
-    opacity.set(withDelay(APPEARANCE_DELAY_MS, withSequence(withTiming(1), pulse)));
+    opacity.set(withRepeat(withTiming(0.55, { duration: 500 }), -1, true));
+    const timeout = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, [opacity]);
 
   return (
@@ -40,9 +40,9 @@ export default function Skeleton({ children, isPadded }: SkeletonProps) {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.skeleton, isPadded && styles.padded, pulseStyle]}
+      style={[isPadded && styles.padded, pulseStyle]}
     >
-      {children}
+      <View style={[styles.skeleton, !isVisible && styles.hidden]}>{children}</View>
     </Animated.View>
   );
 }
@@ -95,6 +95,7 @@ export function CardListSkeleton({ imageSize }: { imageSize: number }) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.small },
+  hidden: { opacity: 0 },
   padded: { paddingHorizontal: spacing.medium },
   block: { borderRadius: radii.button, backgroundColor: colors.backgroundRaised },
 });

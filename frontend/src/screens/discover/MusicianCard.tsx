@@ -36,7 +36,7 @@ export default function MusicianCard({ provider, onPress }: ResultCardProps) {
             {formatCategories(provider)}
           </AppText>
           <RatingLine provider={provider} />
-          <Row gap={0} justify="space-between" wraps>
+          <Row gap={spacing.tiny} justify="space-between" wraps>
             <Row gap={6}>
               <Icon name="ellipse" size={9} color={availabilityColor} />
               <AppText variant="captionStrong" color={availabilityColor}>
