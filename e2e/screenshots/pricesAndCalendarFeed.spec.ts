@@ -18,8 +18,8 @@ test('peak prices for a client', async ({ app }) => {
 test('price rule editor', async ({ app }) => {
   await app.signInAs('Venue');
   await openDashboard(app);
-  await pressExactButton(app, app.t('profile.rooms'));
-  await pressExactButton(app, app.t('prices.link'));
+  await pressExactButton(app, app.t('offerings.venue.title'));
+  await app.pressButton(app.t('prices.link'));
   await app.captureScreenshot('prices-editor');
   await app.fillField(app.t('offerings.hourlyPrice'), '１２０');
   await app.pressButton(new RegExp(`^${app.t('common.save')}`));

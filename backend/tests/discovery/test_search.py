@@ -1,5 +1,6 @@
 import pytest
 
+from harbour_jam.discovery.search import FIRST_BATCH_SIZE
 from harbour_jam.providers.codes import District, ProviderKind, RoomType
 from tests.support.checkout import book_slot
 from tests.support.factory import MONDAY, TUESDAY
@@ -120,6 +121,12 @@ def test_date_excludes_a_provider_who_is_closed(client, factory):
     assert search_names(client, date="2027-01-11") == []
 
 
+def test_date_includes_hours_that_run_past_midnight_into_it(client, factory):
+    factory.create_room(rules=[(MONDAY, "18:00", "02:00", 60)])
+
+    assert search_names(client, date="2027-01-12") == ["Dockside Studios"]
+
+
 def test_date_excludes_a_provider_who_is_fully_booked(client, factory):
     service = factory.create_service(rules=[(MONDAY, "10:00", "11:00", 60)])
     assert search_names(client, date="2027-01-11") == ["Carmen Leung"]
@@ -155,6 +162,15 @@ def test_pages_cover_every_provider_once(client, add_musician, filters):
 
     assert sorted(card["name"] for card in first_page["items"] + last_page["items"]) == list("ABC")
     assert (last_page["totalCount"], last_page["nextOffset"]) == (3, None)
+
+
+def test_date_filter_looks_past_a_batch_of_providers_without_slots(client, factory, add_musician):
+    for _ in range(FIRST_BATCH_SIZE):
+        top_rated = factory.create_provider(rating_avg=5, rating_count=10)
+        factory.create_service(top_rated, rules=[(MONDAY, "10:00", "10:30", 30)])
+    add_musician("Lok")
+
+    assert search_names(client, date="2027-01-11") == ["Lok"]
 
 
 def test_unlisted_provider_is_not_found(client, add_musician):

@@ -1,18 +1,17 @@
-"""Translates a search into SQL. The date filter is applied afterwards, in search.py."""
+"""Translates a search into SQL. Free slots are checked afterwards, in search.py."""
 
+from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, exists, func, select
 
+from harbour_jam.availability.models import AvailabilityRule
+from harbour_jam.availability.policy import ONE_DAY, get_weekday
 from harbour_jam.discovery.schemas import SearchQuery, SearchSort
 from harbour_jam.providers.codes import MusicianCategory, RoomType
 from harbour_jam.providers.models import Offering, Provider
 from harbour_jam.providers.search_terms import parse_search_terms
-
-# Ranking adds these imaginary reviews, so that one 5-star review does not outrank fifty at 4.9.
-PRIOR_REVIEW_COUNT = 5
-PRIOR_RATING = 4.0
 
 
 def build_offering_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
@@ -24,6 +23,8 @@ def build_offering_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
         conditions.append(Offering.price_hkd >= query.min_price_hkd)
     if query.max_price_hkd is not None:
         conditions.append(Offering.price_hkd <= query.max_price_hkd)
+    if query.date:
+        conditions.append(_build_open_condition(query.date))
     return conditions
 
 
@@ -37,6 +38,17 @@ def select_provider_ids(query: SearchQuery) -> Select[UUID]:
         select(Provider.id)
         .where(*_build_provider_conditions(query), matching_offerings.exists())
         .order_by(_build_ordering(query.sort, from_price.scalar_subquery()), Provider.id)
+    )
+
+
+def _build_open_condition(local_date: date) -> ColumnElement[bool]:
+    """Exclude offerings without opening hours on local_date, whose calendars need no check."""
+    starts_on_date = AvailabilityRule.weekday == get_weekday(local_date)
+    runs_into_date = (AvailabilityRule.weekday == get_weekday(local_date - ONE_DAY)) & (
+        AvailabilityRule.end_time <= AvailabilityRule.start_time
+    )
+    return exists().where(
+        AvailabilityRule.offering_id == Offering.id, starts_on_date | runs_into_date
     )
 
 
@@ -68,9 +80,7 @@ def _build_text_conditions(text: str) -> list[ColumnElement[bool]]:
 def _build_ordering(sort: SearchSort, from_price: ColumnElement[int]) -> ColumnElement[Any]:
     match sort:
         case SearchSort.RATING:
-            star_total = Provider.rating_avg * Provider.rating_count
-            weighted_total = star_total + PRIOR_RATING * PRIOR_REVIEW_COUNT
-            return (weighted_total / (Provider.rating_count + PRIOR_REVIEW_COUNT)).desc()
+            return Provider.ranking_score.desc()
         case SearchSort.REVIEW_COUNT:
             return Provider.rating_count.desc()
         case SearchSort.PRICE_ASCENDING:

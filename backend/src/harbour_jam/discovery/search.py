@@ -88,13 +88,15 @@ def _find_free_matches(
 ) -> MatchPage:
     if not get_local_date(now) <= free_date <= get_local_date(now + MAX_LEAD_TIME):
         return MatchPage(matches=[], total_count=0)
-    unchecked_ids = session.scalars(select_provider_ids(query)).all()
+    id_query = select_provider_ids(query)
     page_end = query.offset + query.limit
     free_matches: list[Match] = []
     # Calendars are checked in growing batches, and only until the next page is known to exist.
-    batch_size = FIRST_BATCH_SIZE
-    while unchecked_ids and len(free_matches) <= page_end:
-        batch_ids, unchecked_ids = unchecked_ids[:batch_size], unchecked_ids[batch_size:]
+    batch_size, checked_count, has_unchecked = FIRST_BATCH_SIZE, 0, True
+    while has_unchecked and len(free_matches) <= page_end:
+        batch_ids = session.scalars(id_query.offset(checked_count).limit(batch_size)).all()
+        checked_count += batch_size
+        has_unchecked = len(batch_ids) == batch_size
         matches = _load_matches(session, query=query, provider_ids=batch_ids)
         _fill_next_starts(
             session,
@@ -109,7 +111,7 @@ def _find_free_matches(
     return MatchPage(
         matches=free_matches[query.offset : page_end],
         total_count=len(free_matches),
-        is_total_exact=not unchecked_ids,
+        is_total_exact=not has_unchecked,
     )
 
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index, desc
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -16,6 +16,7 @@ class Provider(Entity):
     __tablename__ = "providers"
     __table_args__ = (
         Index(None, "kind", "district"),
+        Index("ix_providers_ranking", "kind", desc("ranking_score"), "id"),
         Index(None, "search_concepts", postgresql_using="gin"),
     )
 
@@ -37,6 +38,10 @@ class Provider(Entity):
     is_listed: Mapped[bool] = mapped_column(default=True)
     rating_avg: Mapped[float] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
+    # Adds five imaginary 4-star reviews, so that one 5-star review does not outrank fifty at 4.9.
+    ranking_score: Mapped[float] = mapped_column(
+        Computed("(rating_avg * rating_count + 4 * 5) / (rating_count + 5)", persisted=True)
+    )
     created_at: Mapped[datetime]
     # Derived by search_index.update_search_index.
     search_name: Mapped[str] = mapped_column(default="", deferred=True)

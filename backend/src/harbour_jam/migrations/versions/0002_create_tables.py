@@ -468,6 +468,12 @@ def upgrade() -> None:
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("rating_avg", sa.Double(), nullable=False),
         sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "ranking_score",
+            sa.Double(),
+            sa.Computed("(rating_avg * rating_count + 4 * 5) / (rating_count + 5)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("search_name", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
@@ -478,6 +484,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_providers_kind_district"), "providers", ["kind", "district"], unique=False
+    )
+    op.create_index(
+        "ix_providers_ranking",
+        "providers",
+        ["kind", sa.literal_column("ranking_score DESC"), "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_providers_search_concepts"),
