@@ -55,7 +55,7 @@ export default function OfferingCard({ offering, onRemove }: OfferingCardProps) 
       )}
       <ErrorNotice error={activeMutation.error} />
       <Divider />
-      <Row gap={spacing.large} justify="space-between" wraps>
+      <Row gap={spacing.small} justify="space-between" wraps>
         <LinkButton
           icon="create-outline"
           label={t('common.edit')}
