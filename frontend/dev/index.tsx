@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 import App from '../src/App';
 import type { AppServices, DeviceServices } from '../src/services/types';
 import { fakePaymentTokenizer } from './fakes/paymentTokenizer';
-import DemoSongButton from './practice/DemoSongButton';
 import { FakePushGateway } from './fakes/push';
+import DemoSongButton from './practice/DemoSongButton';
 import TestLogins from './TestLogins';
 
 // Native modules run code on import, so only the current platform's adapters may be loaded.
