@@ -64,9 +64,9 @@ CANCELLED_FOR_CLIENT = define_booking_kind(
     tone=NotificationTone.INFO,
     title=_CANCELLED,
     body=LocalizedText(
-        en="{title} with {name}, {starts_at}, is cancelled. Final charge: {total_hkd}.",
-        zh_hant="{name}「{title}」（{starts_at}）已取消，最終收費 {total_hkd}。",
-        zh_hans="{name}“{title}”（{starts_at}）已取消，最终费用 {total_hkd}。",
+        en="{title} with {name}, {starts_at}, is cancelled. Refund: {refund_hkd}.",
+        zh_hant="{name}「{title}」（{starts_at}）已取消，退款 {refund_hkd}。",
+        zh_hans="{name}“{title}”（{starts_at}）已取消，退款 {refund_hkd}。",
     ),
 )
 CANCELLED_FOR_PROVIDER = define_booking_kind(

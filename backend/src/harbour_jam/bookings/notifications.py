@@ -87,6 +87,5 @@ def _build_values(booking: Booking, *, other_name: str) -> dict[str, TemplateVal
         "reply_by": booking.request_expires_at or "",
         "pay_by": booking.payment_due_at or "",
         "price_hkd": booking.price_hkd,
-        "total_hkd": get_total_hkd(booking),
         "refund_hkd": booking.price_hkd - get_total_hkd(booking),
     }
