@@ -17,6 +17,14 @@ def test_cancelling_one_occurrence_keeps_the_others(client, series):
     assert list_statuses(client, series[0]) == ["confirmed", "cancelled", "confirmed"]
 
 
+def test_cancelling_an_unauthorised_occurrence_promises_no_refund(client, series):
+    cancel_booking(client, series[1]).raise_for_status()
+
+    notification = client.get("/notifications").json()["items"][0]
+
+    assert notification["body"]["en"].endswith("You haven’t been charged.")
+
+
 def test_cancelling_the_following_keeps_the_earlier_ones(client, series):
     cancel_with_following(client, series[1], refund_hkd=800).raise_for_status()
 

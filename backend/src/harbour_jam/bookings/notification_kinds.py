@@ -69,6 +69,16 @@ CANCELLED_FOR_CLIENT = define_booking_kind(
         zh_hans="{name}“{title}”（{starts_at}）已取消，退款 {refund_hkd}。",
     ),
 )
+CANCELLED_WITHOUT_PAYMENT = define_booking_kind(
+    code="booking_cancelled",
+    tone=NotificationTone.INFO,
+    title=_CANCELLED,
+    body=LocalizedText(
+        en="{title} with {name}, {starts_at}, is cancelled. You haven’t been charged.",
+        zh_hant="{name}「{title}」（{starts_at}）已取消，沒有扣除任何款項。",
+        zh_hans="{name}“{title}”（{starts_at}）已取消，未扣除任何款项。",
+    ),
+)
 CANCELLED_FOR_PROVIDER = define_booking_kind(
     code="booking_cancelled",
     tone=NotificationTone.INFO,

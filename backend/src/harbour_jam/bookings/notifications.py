@@ -35,6 +35,10 @@ def notify_new_booking(session: Session, booking: Booking, *, now: datetime) -> 
 
 def notify_event(session: Session, booking: Booking, event: BookingEvent, *, now: datetime) -> None:
     client_kind, provider_kind = _KINDS_BY_EVENT[event]
+    # A later session of a series has no authorisation yet, so there is nothing to refund.
+    moves_no_money = not booking.payment.authorizations and get_total_hkd(booking) == 0
+    if client_kind is kinds.CANCELLED_FOR_CLIENT and moves_no_money:
+        client_kind = kinds.CANCELLED_WITHOUT_PAYMENT
     notify_client(session, booking, client_kind, now=now)
     if provider_kind:
         notify_provider(session, booking, provider_kind, now=now)
