@@ -89,8 +89,7 @@ def _prepare_next_operation(
     session: Session, *, payment: Payment, now: datetime
 ) -> GatewayOperation | None:
     operation = _find_pending_operation(session, payment=payment)
-    if operation is None:
-        _add_next_operation(session, payment=payment, now=now)
+    if operation is None and _add_next_operation(session, payment=payment, now=now):
         operation = _find_pending_operation(session, payment=payment)
     if operation is None:
         payment.settle_at = None
@@ -101,7 +100,8 @@ def _find_pending_operation(session: Session, *, payment: Payment) -> GatewayOpe
     return session.scalar(_PENDING_OPERATION_QUERY, {"payment_id": payment.id})
 
 
-def _add_next_operation(session: Session, *, payment: Payment, now: datetime) -> None:
+def _add_next_operation(session: Session, *, payment: Payment, now: datetime) -> bool:
+    """Return False if the payment needs no further operation."""
     if plan := _plan_operation(payment, now=now):
         add_operation(
             session,
@@ -110,8 +110,11 @@ def _add_next_operation(session: Session, *, payment: Payment, now: datetime) ->
             amount_hkd=plan.amount_hkd,
             now=now,
         )
-    elif payment.shortfall_hkd > 0:
+        return True
+    if payment.shortfall_hkd > 0:
         renew_authorization(session, payment=payment, amount_hkd=payment.shortfall_hkd, now=now)
+        return True
+    return False
 
 
 def _plan_operation(payment: Payment, *, now: datetime) -> PlannedOperation | None:
