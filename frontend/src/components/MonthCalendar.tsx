@@ -3,15 +3,13 @@ import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { colors, spacing } from '../constants/theme';
 import { useCurrentTime } from '../hooks/useCurrentTime';
+import { useWeekdayFormatter, WEEKDAYS } from '../hooks/useWeekdayFormatter';
 import { useFormatters } from '../i18n/useFormatters';
-import { addLocalDays, getLocalDate } from '../utils/dates';
+import { getLocalDate } from '../utils/dates';
 import AppText from './AppText';
 import Column from './Column';
 import IconButton from './IconButton';
 import Row from './Row';
-
-/** Any week from Monday to Sunday supplies the weekday names. */
-const WEEK_DATES = Array.from({ length: 7 }, (_, index) => addLocalDays('2027-01-04', index));
 
 const CALENDAR_THEME: CalendarProps['theme'] = {
   calendarBackground: colors.transparent,
@@ -60,6 +58,7 @@ interface MonthHeaderProps {
 function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const formatWeekday = useWeekdayFormatter();
 
   return (
     <Column gap={spacing.tiny}>
@@ -81,9 +80,9 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
         />
       </Row>
       <Row gap={0}>
-        {WEEK_DATES.map((date) => (
-          <AppText key={date} variant="label" color="contentTertiary" align="center" grows>
-            {formatDate(date, 'weekday')}
+        {WEEKDAYS.map((weekday) => (
+          <AppText key={weekday} variant="label" color="contentTertiary" align="center" grows>
+            {formatWeekday(weekday, 'weekday')}
           </AppText>
         ))}
       </Row>

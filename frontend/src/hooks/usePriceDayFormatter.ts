@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PriceRule } from '../api/generated';
-import { useWeekdayFormatter } from './useWeekdayFormatter';
+import { useWeekdayFormatter, WEEKDAYS } from './useWeekdayFormatter';
 
 /** Stands beside the weekdays 0 to 6 in a list of a price rule's days. */
 export const PUBLIC_HOLIDAY = 7;
-export const PRICE_DAYS = [1, 2, 3, 4, 5, 6, 0, PUBLIC_HOLIDAY];
+export const PRICE_DAYS = [...WEEKDAYS, PUBLIC_HOLIDAY];
 
 export function listRuleDays(rule: PriceRule): number[] {
   return PRICE_DAYS.filter((day) =>

@@ -6,9 +6,8 @@ import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
 import Checkbox from '../../../components/Checkbox';
 import Column from '../../../components/Column';
-import { useWeekdayFormatter } from '../../../hooks/useWeekdayFormatter';
+import { useWeekdayFormatter, WEEKDAYS } from '../../../hooks/useWeekdayFormatter';
 import { toggleItem } from '../../../utils/lists';
-import { WEEKDAYS } from './weeklyHours';
 
 interface CopyHoursSheetProps {
   sourceWeekday: number;

@@ -12,7 +12,7 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../constants/theme';
-import { useWeekdayFormatter } from '../../../hooks/useWeekdayFormatter';
+import { useWeekdayFormatter, WEEKDAYS } from '../../../hooks/useWeekdayFormatter';
 import CopyHoursSheet from './CopyHoursSheet';
 import WeekdayColumn from './WeekdayColumn';
 import {
@@ -21,7 +21,6 @@ import {
   hasOverlap,
   listDayRanges,
   MAX_RANGES_PER_DAY,
-  WEEKDAYS,
   type WeeklyRange,
 } from './weeklyHours';
 

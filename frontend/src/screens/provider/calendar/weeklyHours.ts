@@ -12,8 +12,6 @@ export interface WeeklyRange extends TimeRange {
   weekday: number;
 }
 
-/** In the order in which they are displayed. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 export const MAX_RANGES_PER_DAY = 8;
 const MINUTES_IN_WEEK = daysInWeek * minutesInDay;
 
