@@ -136,7 +136,7 @@ def connect_socket(api, live_server_url, session_factory, settings, request):
 
     def open_socket(token):
         socket = SocketClient(live_server_url, token)
-        request.addfinalizer(socket.close)
+        request.addfinalizer(socket.close_connection)
         return socket
 
     return open_socket

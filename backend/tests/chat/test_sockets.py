@@ -34,7 +34,7 @@ def remote_teacher_socket(second_api_url, create_token, teacher):
     """A socket on another API process than that of student_socket."""
     socket = SocketClient(second_api_url, create_token(teacher.user))
     yield socket
-    socket.close()
+    socket.close_connection()
 
 
 def test_message_reaches_another_api_process(student_socket, remote_teacher_socket, teacher):

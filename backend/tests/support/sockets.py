@@ -29,7 +29,7 @@ class SocketClient:
         """Wait for the next payload of the event. The payload of "disconnect" is its reason."""
         return self._get_queue(name).get(timeout=EVENT_TIMEOUT_SEC)
 
-    def close(self):
+    def close_connection(self):
         self._client.disconnect()
 
     def _get_queue(self, name):
