@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, test } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createApiClient } from '../../frontend/src/api/client';
@@ -91,7 +91,12 @@ export class AppDriver {
     await setPageTime(this.page, now);
   }
 
-  /** Saves e2e/output/screenshots/LOCALE/NAME.png, after the data has loaded unless isLoading. */
+  getScreenshotPath(name: string): string {
+    const directoryName = `${this.locale}-${test.info().project.use.viewport!.width}`;
+    return path.join(__dirname, '..', 'output', 'screenshots', directoryName, `${name}.png`);
+  }
+
+  /** Saves the screen, after the data has loaded unless isLoading. */
   async captureScreenshot(name: string, { isLoading = false } = {}): Promise<void> {
     await this.page.waitForTimeout(500);
     if (!isLoading) {
@@ -110,8 +115,6 @@ export class AppDriver {
           }),
       );
     }, this.locale);
-    await this.page.screenshot({
-      path: path.join(__dirname, '..', 'output', 'screenshots', this.locale, `${name}.png`),
-    });
+    await this.page.screenshot({ path: this.getScreenshotPath(name) });
   }
 }

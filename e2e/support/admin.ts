@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
@@ -21,7 +19,7 @@ export const test = appTest.extend<{ admin: Page }>({
   },
 });
 
-/** Opens url, and saves e2e/output/screenshots/LOCALE/admin-NAME.png. */
+/** Opens url, and saves it as the screenshot admin-NAME. */
 export async function captureAdminPage(
   admin: Page,
   app: AppDriver,
@@ -30,7 +28,7 @@ export async function captureAdminPage(
 ): Promise<void> {
   await admin.goto(url);
   await admin.screenshot({
-    path: path.join(__dirname, '../output/screenshots', app.locale, `admin-${name}.png`),
+    path: app.getScreenshotPath(`admin-${name}`),
     fullPage: true,
   });
 }
