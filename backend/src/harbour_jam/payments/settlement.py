@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload, sessionmaker
 
+from harbour_jam.core.retries import calculate_retry_delay
 from harbour_jam.gateways.payments import PaymentGateway
 from harbour_jam.payments.errors import PaymentDeclinedError, PaymentPendingError
 from harbour_jam.payments.models import (
@@ -19,7 +20,6 @@ from harbour_jam.payments.models import (
     Payment,
 )
 from harbour_jam.payments.operations import add_operation, record_result, send_operation
-from harbour_jam.payments.policy import calculate_retry_delay
 from harbour_jam.payments.service import lock_payment, renew_authorization
 
 _PENDING_OPERATION_QUERY = (
