@@ -19,11 +19,16 @@ export type AccountRoutes = {
   Verification: undefined;
 };
 
+/** The only account screen that a suspended user can open. */
+export const deleteAccountScreen = (
+  <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+);
+
 export const accountScreens = (
   <>
     <RootStack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <RootStack.Screen name="Cards" component={CardsScreen} />
-    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    {deleteAccountScreen}
     <RootStack.Screen name="EditAccount" component={EditAccountScreen} />
     <RootStack.Screen name="Notifications" component={NotificationsScreen} />
     <RootStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
