@@ -3,7 +3,7 @@
 Jobs, reads and actions all apply the deadlines that are due, so a late job changes no outcome.
 """
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -23,6 +23,7 @@ from harbour_jam.bookings.transitions import apply_event
 from harbour_jam.bookings.weather.claims import escalate_claim
 from harbour_jam.bookings.weather.queries import list_active_periods
 from harbour_jam.bookings.weather.synchronization import is_weather_stale, synchronize_weather
+from harbour_jam.core.batches import process_items
 from harbour_jam.moderation.flags import open_flag
 from harbour_jam.moderation.models import FlagReason, FlagTarget
 from harbour_jam.payments.service import lock_payment, renew_authorization
@@ -62,16 +63,26 @@ def get_current_booking(
 def apply_due_deadlines(
     session_factory: sessionmaker[Session], *conditions: ColumnElement[bool], now: datetime
 ) -> None:
-    """Update the bookings that match conditions, each in a transaction of its own."""
+    """Update the bookings that match conditions and have a deadline that is due."""
     with session_factory.begin() as session:
         booking_ids = session.scalars(
             select(Booking.id)
             .where(Booking.next_deadline_at <= now, *conditions)
             .order_by(Booking.next_deadline_at)
         ).all()
-    for booking_id in booking_ids:
+    update_bookings(session_factory, booking_ids=booking_ids, now=now)
+
+
+def update_bookings(
+    session_factory: sessionmaker[Session], *, booking_ids: Iterable[UUID], now: datetime
+) -> None:
+    """Apply the weather and the due deadlines of each booking, in a transaction of its own."""
+
+    def update_booking(booking_id: UUID) -> None:
         with session_factory.begin() as session:
             lock_booking(session, booking_id=booking_id, viewer_id=None, now=now)
+
+    process_items(booking_ids, update_booking)
 
 
 def _expire_request(session: Session, booking: Booking, now: datetime) -> None:

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, joinedload, sessionmaker
 from harbour_jam.bookings.deadlines import apply_due_deadlines
 from harbour_jam.bookings.holds import release_hold
 from harbour_jam.bookings.models import Hold
+from harbour_jam.core.batches import process_items
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.payments.jobs import settle_due_payments
 
@@ -17,9 +18,12 @@ def release_expired_holds(
         expired_holds = session.scalars(
             select(Hold).where(Hold.expires_at <= now).options(joinedload(Hold.offering))
         ).all()
-    for hold in expired_holds:
+
+    def release_expired_hold(hold: Hold) -> None:
         with session_factory.begin() as session:
             release_hold(session, hold=hold, now=now)
+
+    process_items(expired_holds, release_expired_hold)
 
 
 def apply_booking_deadlines(

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import or_, select
 from sqlalchemy.orm import Session, joinedload, sessionmaker
 
-from harbour_jam.bookings.deadlines import lock_booking
+from harbour_jam.bookings.deadlines import update_bookings
 from harbour_jam.bookings.models import Booking, BookingStatus
 from harbour_jam.bookings.weather.queries import build_affected_condition, list_active_periods
 from harbour_jam.bookings.weather.synchronization import is_weather_stale
@@ -26,6 +26,4 @@ def apply_weather_periods(
         stale_ids = [
             booking.id for booking in bookings if is_weather_stale(booking, periods, now=now)
         ]
-    for booking_id in stale_ids:
-        with session_factory.begin() as session:
-            lock_booking(session, booking_id=booking_id, viewer_id=None, now=now)
+    update_bookings(session_factory, booking_ids=stale_ids, now=now)
