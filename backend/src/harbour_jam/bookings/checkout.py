@@ -23,10 +23,14 @@ from harbour_jam.bookings.series.notifications import notify_new_bookings
 from harbour_jam.bookings.series.payments import create_later_payment
 from harbour_jam.core.random_codes import generate_readable_code
 from harbour_jam.gateways.payments import PaymentGateway
-from harbour_jam.payments.models import AuthorizationState, Payment
-from harbour_jam.payments.service import create_payment, lock_payment, request_authorization
+from harbour_jam.payments.models import Payment
+from harbour_jam.payments.service import (
+    create_payment,
+    lock_payment,
+    request_checkout_authorization,
+)
 from harbour_jam.payments.settlement import require_authorized, settle_payment
-from harbour_jam.payments.sources import PaymentSource, resolve_source
+from harbour_jam.payments.sources import resolve_source
 from harbour_jam.providers.codes import LocationType
 from harbour_jam.users.blocks import require_not_blocked
 
@@ -87,7 +91,10 @@ def _pay_for_hold(
         )
         if not are_starts_held(session, locked_hold, later_starts=later_starts, now=now):
             raise SeriesChangedError(hold_id=hold.id)
-        payment = _start_payment(session, hold=locked_hold, source=source, now=now)
+        payment = _lock_or_create_payment(session, hold=locked_hold, now=now)
+        request_checkout_authorization(
+            session, payment=payment, source=source, amount_hkd=hold.price_hkd, now=now
+        )
 
     payment = settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
     require_authorized(payment.latest_authorization)
@@ -108,27 +115,17 @@ def _pay_for_hold(
         settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
 
 
-def _start_payment(
-    session: Session, *, hold: Hold, source: PaymentSource, now: datetime
-) -> Payment:
-    """Request an authorisation, unless an earlier attempt is unresolved or has succeeded."""
+def _lock_or_create_payment(session: Session, *, hold: Hold, now: datetime) -> Payment:
     if hold.payment_id:
-        payment = lock_payment(session, payment_id=hold.payment_id)
-        if payment.latest_authorization.state is not AuthorizationState.DECLINED:
-            return payment
-    else:
-        payment = create_payment(
-            session,
-            payer_id=hold.client_id,
-            payee_id=hold.offering.provider.user_id,
-            title=hold.offering.name,
-            now=now,
-        )
-        hold.payment = payment
-    request_authorization(
-        session, payment=payment, source=source, amount_hkd=hold.price_hkd, now=now
+        return lock_payment(session, payment_id=hold.payment_id)
+    hold.payment = create_payment(
+        session,
+        payer_id=hold.client_id,
+        payee_id=hold.offering.provider.user_id,
+        title=hold.offering.name,
+        now=now,
     )
-    return payment
+    return hold.payment
 
 
 def _save_bookings(

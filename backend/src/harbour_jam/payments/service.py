@@ -77,6 +77,16 @@ def request_authorization(
     return authorization
 
 
+def request_checkout_authorization(
+    session: Session, *, payment: Payment, source: PaymentSource, amount_hkd: int, now: datetime
+) -> None:
+    """Request an authorisation, unless an earlier attempt is unresolved or has succeeded."""
+    if all(attempt.state is AuthorizationState.DECLINED for attempt in payment.authorizations):
+        request_authorization(
+            session, payment=payment, source=source, amount_hkd=amount_hkd, now=now
+        )
+
+
 def get_reusable_source(payment: Payment) -> PaymentSource | None:
     if payment.source_reference is None:
         return None
