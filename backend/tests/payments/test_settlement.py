@@ -11,6 +11,7 @@ from harbour_jam.payments.service import (
 )
 from harbour_jam.payments.settlement import settle_payment
 from harbour_jam.payments.sources import PaymentSource
+from harbour_jam.payments.stalled_refunds import list_stalled_refunds
 from tests.fakes.payment_gateway import Fault
 from tests.support.bookings import sum_ledger
 
@@ -79,6 +80,20 @@ def test_job_finishes_an_interrupted_refund_once(
 
     assert gateways.payments.get_charged_hkd() == 300
     assert sum_ledger(session_factory) == (300, 30, 270)
+
+
+@pytest.mark.parametrize(("failure_count", "expected_count"), [(4, 0), (5, 1)])
+def test_refund_is_stalled_from_its_fifth_failure(
+    session_factory, gateways, settle_to_target, failure_count, expected_count
+):
+    settle_to_target(400)
+
+    for _ in range(failure_count):
+        gateways.payments.faults.append(Fault.DECLINE)
+        settle_to_target(300)
+
+    with session_factory.begin() as session:
+        assert len(list_stalled_refunds(session)) == expected_count
 
 
 def test_ledger_is_append_only(session_factory, settle_to_target):
