@@ -25,6 +25,18 @@ def test_cancelling_an_unauthorised_occurrence_promises_no_refund(client, series
     assert notification["body"]["en"].endswith("You haven’t been charged.")
 
 
+def test_cancelled_unauthorised_occurrence_reports_no_refund(client, series):
+    booking = cancel_booking(client, series[1]).json()
+
+    assert booking["refundHKD"] == 0
+
+
+def test_cancelled_authorised_occurrence_reports_its_price_as_refund(client, series):
+    booking = cancel_booking(client, series[0]).json()
+
+    assert booking["refundHKD"] == 400
+
+
 def test_cancelling_the_following_keeps_the_earlier_ones(client, series):
     cancel_with_following(client, series[1], refund_hkd=800).raise_for_status()
 

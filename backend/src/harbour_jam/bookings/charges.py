@@ -57,6 +57,11 @@ def get_total_hkd(booking: Booking) -> int:
     return booking.price_hkd if target_hkd is None else target_hkd
 
 
+def get_refund_hkd(booking: Booking) -> int:
+    """Return what goes back to the client. A later session of a series may have held nothing."""
+    return booking.price_hkd - get_total_hkd(booking) if booking.payment.was_authorized else 0
+
+
 def get_unpaid_hkd(booking: Booking) -> int:
     return get_total_hkd(booking) - booking.payment.retained_hkd
 

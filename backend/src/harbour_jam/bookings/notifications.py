@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from harbour_jam.bookings import notification_kinds as kinds
-from harbour_jam.bookings.charges import get_total_hkd
+from harbour_jam.bookings.charges import get_refund_hkd, get_total_hkd
 from harbour_jam.bookings.models import Booking, BookingEvent, BookingStatus
 from harbour_jam.notifications.kinds import NotificationKind
 from harbour_jam.notifications.service import TemplateValue, notify_user
@@ -36,7 +36,7 @@ def notify_new_booking(session: Session, booking: Booking, *, now: datetime) -> 
 def notify_event(session: Session, booking: Booking, event: BookingEvent, *, now: datetime) -> None:
     client_kind, provider_kind = _KINDS_BY_EVENT[event]
     # A later session of a series has no authorisation yet, so there is nothing to refund.
-    moves_no_money = not booking.payment.authorizations and get_total_hkd(booking) == 0
+    moves_no_money = not booking.payment.was_authorized and get_total_hkd(booking) == 0
     if client_kind is kinds.CANCELLED_FOR_CLIENT and moves_no_money:
         client_kind = kinds.CANCELLED_WITHOUT_PAYMENT
     notify_client(session, booking, client_kind, now=now)
@@ -91,5 +91,5 @@ def _build_values(booking: Booking, *, other_name: str) -> dict[str, TemplateVal
         "reply_by": booking.request_expires_at or "",
         "pay_by": booking.payment_due_at or "",
         "price_hkd": booking.price_hkd,
-        "refund_hkd": booking.price_hkd - get_total_hkd(booking),
+        "refund_hkd": get_refund_hkd(booking),
     }

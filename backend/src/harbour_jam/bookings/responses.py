@@ -10,7 +10,7 @@ from harbour_jam.availability.periods import Period
 from harbour_jam.availability.pricing import PriceSegment, list_price_segments, sum_segments_hkd
 from harbour_jam.bookings import policy
 from harbour_jam.bookings.actions import find_reschedule_refusal, list_allowed_actions
-from harbour_jam.bookings.charges import get_total_hkd
+from harbour_jam.bookings.charges import get_refund_hkd, get_total_hkd
 from harbour_jam.bookings.deadlines import get_current_booking
 from harbour_jam.bookings.models import Booking, BookingStatus, Hold
 from harbour_jam.bookings.refunds import build_refund_tiers, is_exempt_from_tiers, quote_refund_hkd
@@ -114,6 +114,7 @@ def _build_booking_response(booking: Booking, *, viewer_id: UUID, now: datetime)
         card_brand=payment.card_brand if is_client else None,
         card_last4=payment.card_last4 if is_client else None,
         total_hkd=get_total_hkd(booking),
+        refund_hkd=get_refund_hkd(booking),
         auth_state=get_payment_state(booking),
         has_payment_failed=payment.has_failed,
         payment_due_at=booking.payment_due_at if payment.has_failed else None,

@@ -220,6 +220,8 @@ class BookingResponse(BookingSummary):
     card_last4: str | None
     # The price less any refund.
     total_hkd: int
+    # What is refunded or released. 0 if the client's money was never held.
+    refund_hkd: int
     auth_state: BookingPaymentState
     has_payment_failed: bool
     payment_due_at: datetime | None

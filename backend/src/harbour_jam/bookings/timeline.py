@@ -25,15 +25,16 @@ def build_payment_steps(booking: Booking) -> list[PaymentStep]:
 
 
 def get_payment_state(booking: Booking) -> BookingPaymentState:
-    authorizations = booking.payment.authorizations
-    if any(authorization.refunded_hkd for authorization in authorizations):
+    payment = booking.payment
+    if any(authorization.refunded_hkd for authorization in payment.authorizations):
         return BookingPaymentState.REFUNDED
-    if booking.payment.retained_hkd > 0:
+    if payment.retained_hkd > 0:
         return BookingPaymentState.CAPTURED
-    if get_total_hkd(booking) == 0 and booking.payment.settle_at is None:
+    if get_total_hkd(booking) == 0 and payment.settle_at is None:
         return BookingPaymentState.VOIDED
-    is_authorized = any(authorization.processor_id for authorization in authorizations)
-    return BookingPaymentState.AUTHORIZED if is_authorized else BookingPaymentState.SCHEDULED
+    if payment.was_authorized:
+        return BookingPaymentState.AUTHORIZED
+    return BookingPaymentState.SCHEDULED
 
 
 def _generate_finished_steps(payment: Payment) -> Iterator[PaymentStep]:

@@ -100,6 +100,11 @@ class Payment(Entity):
         return self.is_declined and (self.target_hkd is None or self.shortfall_hkd > 0)
 
     @property
+    def was_authorized(self) -> bool:
+        """Whether the payer's money has ever been held."""
+        return any(authorization.processor_id for authorization in self.authorizations)
+
+    @property
     def latest_authorization(self) -> "Authorization":
         return self.authorizations[-1]
 
