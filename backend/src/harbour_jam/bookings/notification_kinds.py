@@ -192,7 +192,7 @@ CAPTURE_FAILED_FOR_PROVIDER = define_booking_kind(
     category=NotificationCategory.PAYMENTS,
     tone=NotificationTone.WARNING,
     title=LocalizedText(
-        en="A client’s payment didn’t go through", zh_hant="未能向客戶扣款", zh_hans="客户扣款失败"
+        en="A client’s payment didn’t go through", zh_hant="未能向客人扣款", zh_hans="客户扣款失败"
     ),
     body=LocalizedText(
         en="{name} hasn’t paid for {title}, {starts_at}. We’re following up.",
@@ -204,7 +204,7 @@ PROBLEM_REPORTED = define_booking_kind(
     code="problem_reported",
     tone=NotificationTone.WARNING,
     title=LocalizedText(
-        en="A client reported a problem", zh_hant="客戶回報了問題", zh_hans="客户反馈了问题"
+        en="A client reported a problem", zh_hant="客人報告了問題", zh_hans="客户反馈了问题"
     ),
     body=LocalizedText(
         en="Earnings from {title}, {starts_at}, are on hold while we look into it.",
@@ -215,7 +215,7 @@ PROBLEM_REPORTED = define_booking_kind(
 PROBLEM_UPHELD = define_booking_kind(
     code="problem_upheld",
     tone=NotificationTone.INFO,
-    title=LocalizedText(en="Problem report upheld", zh_hant="問題回報成立", zh_hans="问题反馈成立"),
+    title=LocalizedText(en="Problem report upheld", zh_hant="問題報告成立", zh_hans="问题反馈成立"),
     body=LocalizedText(
         en="We’re refunding {refund_hkd} for {title}, {starts_at}.",
         zh_hant="我們會就 {starts_at} 的「{title}」退款 {refund_hkd}。",
@@ -226,7 +226,7 @@ PROBLEM_DISMISSED = define_booking_kind(
     code="problem_dismissed",
     tone=NotificationTone.INFO,
     title=LocalizedText(
-        en="Problem report closed", zh_hant="問題回報已結案", zh_hans="问题反馈已处理"
+        en="Problem report closed", zh_hant="問題報告已結案", zh_hans="问题反馈已处理"
     ),
     body=LocalizedText(
         en="We looked into {title}, {starts_at}, and closed the report without a refund.",
