@@ -1,10 +1,13 @@
+from datetime import date
+
 import pytest
 
-from harbour_jam.discovery.search import FIRST_BATCH_SIZE
+from harbour_jam.availability.models import Blackout
+from harbour_jam.discovery.search import COUNT_LIMIT, SPARE_CANDIDATE_COUNT
 from harbour_jam.providers.codes import District, ProviderKind, RoomType
 from tests.support.checkout import book_slot
 from tests.support.factory import MONDAY, TUESDAY
-from tests.support.times import format_time
+from tests.support.times import format_time, parse_time
 
 
 def search_providers(client, **parameters):
@@ -127,6 +130,45 @@ def test_date_includes_hours_that_run_past_midnight_into_it(client, factory):
     assert search_names(client, date="2027-01-12") == ["Dockside Studios"]
 
 
+@pytest.mark.parametrize(("now", "expected_count"), [("19:00", 1), ("19:01", 0)])
+def test_today_includes_a_provider_until_the_last_slot_closes(
+    client, factory, clock, now, expected_count
+):
+    factory.create_service(rules=[(MONDAY, "10:00", "22:00", 60)])
+    clock.now = parse_time(f"01-11 {now}")
+
+    assert len(search_names(client, date="2027-01-11")) == expected_count
+
+
+def test_today_includes_a_session_that_ends_in_the_hours_of_tomorrow(client, factory, clock):
+    rules = [(MONDAY, "10:00", "00:00", 60), (TUESDAY, "00:00", "02:00", 60)]
+    factory.create_room(rules=rules, min_hours=3)
+    clock.now = parse_time("01-11 21:00")
+
+    assert search_names(client, date="2027-01-11") == ["Dockside Studios"]
+
+
+def test_date_excludes_a_blackout(client, factory):
+    factory.insert_row(Blackout(offering_id=factory.create_service().id, date=date(2027, 1, 11)))
+
+    assert search_names(client, date="2027-01-11") == []
+
+
+@pytest.mark.parametrize(
+    ("provider_count", "expected_total"),
+    [(COUNT_LIMIT - 1, (COUNT_LIMIT - 1, True)), (COUNT_LIMIT + 1, (COUNT_LIMIT, False))],
+)
+def test_total_is_a_lower_bound_from_the_count_limit(
+    client, factory, provider_count, expected_total
+):
+    for _ in range(provider_count):
+        factory.create_service(rules=[])
+
+    page = search_providers(client)
+
+    assert (page["totalCount"], page["isTotalExact"]) == expected_total
+
+
 def test_date_excludes_a_provider_who_is_fully_booked(client, factory):
     service = factory.create_service(rules=[(MONDAY, "10:00", "11:00", 60)])
     assert search_names(client, date="2027-01-11") == ["Carmen Leung"]
@@ -165,12 +207,12 @@ def test_pages_cover_every_provider_once(client, add_musician, filters):
 
 
 def test_date_filter_looks_past_a_batch_of_providers_without_slots(client, factory, add_musician):
-    for _ in range(FIRST_BATCH_SIZE):
+    for _ in range(1 + SPARE_CANDIDATE_COUNT):
         top_rated = factory.create_provider(rating_avg=5, rating_count=10)
         factory.create_service(top_rated, rules=[(MONDAY, "10:00", "10:30", 30)])
     add_musician("Lok")
 
-    assert search_names(client, date="2027-01-11") == ["Lok"]
+    assert search_names(client, date="2027-01-11", limit=1) == ["Lok"]
 
 
 def test_unlisted_provider_is_not_found(client, add_musician):

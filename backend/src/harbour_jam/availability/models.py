@@ -19,11 +19,15 @@ class AvailabilityRule(Entity):
     __table_args__ = (
         CheckConstraint("weekday BETWEEN 0 AND 6", name="weekday"),
         CheckConstraint("slot_min > 0", name="slot_min"),
+        Index(
+            None,
+            "offering_id",
+            "weekday",
+            postgresql_include=["start_time", "end_time", "slot_min"],
+        ),
     )
 
-    offering_id: Mapped[UUID] = mapped_column(
-        ForeignKey("offerings.id", ondelete="CASCADE"), index=True
-    )
+    offering_id: Mapped[UUID] = mapped_column(ForeignKey("offerings.id", ondelete="CASCADE"))
     weekday: Mapped[int]
     start_time: Mapped[dt.time]
     end_time: Mapped[dt.time]

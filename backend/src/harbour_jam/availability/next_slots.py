@@ -1,11 +1,12 @@
 from collections.abc import Sequence
 from datetime import date, datetime
+from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from harbour_jam.availability.calendars import load_calendars
-from harbour_jam.availability.policy import list_dates, list_slot_starts
+from harbour_jam.availability.policy import generate_slot_starts
 from harbour_jam.providers.models import Offering
 from harbour_jam.providers.policy import resolve_duration
 
@@ -29,16 +30,16 @@ def find_next_starts(
         viewer_id=viewer_id,
         now=now,
     )
-    dates = list_dates(first_date, last_date)
     starts_by_offering_id = {}
     for offering in offerings:
-        calendar = calendars[offering.id]
-        duration = resolve_duration(offering, hours=hours)
-        for local_date in dates:
-            starts = list_slot_starts(
-                calendar, duration=duration, first_date=local_date, last_date=local_date, now=now
-            )
-            if starts:
-                starts_by_offering_id[offering.id] = starts
-                break
+        starts = generate_slot_starts(
+            calendars[offering.id],
+            duration=resolve_duration(offering, hours=hours),
+            first_date=first_date,
+            last_date=last_date,
+            now=now,
+        )
+        for _, first_date_starts in groupby(starts, key=datetime.date):
+            starts_by_offering_id[offering.id] = list(first_date_starts)
+            break
     return starts_by_offering_id

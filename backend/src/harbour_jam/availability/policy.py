@@ -1,4 +1,4 @@
-"""The only definition of a free slot. Listing, search and booking all call list_slot_starts."""
+"""The only definition of a free slot. Listing, search and booking all use it."""
 
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
@@ -57,10 +57,10 @@ def list_dates(first_date: date, last_date: date) -> list[date]:
     return [first_date + ONE_DAY * index for index in range((last_date - first_date).days + 1)]
 
 
-def list_slot_starts(
+def generate_slot_starts(
     calendar: Calendar, *, duration: timedelta, first_date: date, last_date: date, now: datetime
-) -> list[datetime]:
-    """Return the free starts from first_date to last_date inclusive, sorted, in Hong Kong time."""
+) -> Iterator[datetime]:
+    """Yield the free starts from first_date to last_date inclusive, sorted, in Hong Kong time."""
     # The previous day's hours may run past midnight, and a session may end on the next day.
     openings = list_openings(calendar.rules, first_date - ONE_DAY, last_date + ONE_DAY)
     free_periods = subtract_periods(
@@ -69,16 +69,11 @@ def list_slot_starts(
     local_now = now.astimezone(HONG_KONG_TIMEZONE)
     earliest_start = max(combine_local_time(first_date), local_now + MIN_LEAD_TIME)
     latest_start = min(combine_local_time(last_date, time.max), local_now + MAX_LEAD_TIME)
-
-    starts = []
-    period_index = 0
-    for start in sorted(set(_generate_starts(openings, earliest_start, latest_start))):
-        end = start + duration
-        while period_index < len(free_periods) and free_periods[period_index].ends_at < end:
-            period_index += 1
-        if period_index < len(free_periods) and free_periods[period_index].starts_at <= start:
-            starts.append(start)
-    return starts
+    for starts_at, ends_at in free_periods:
+        min_start = max(starts_at, earliest_start).astimezone(HONG_KONG_TIMEZONE)
+        max_start = min(ends_at - duration, latest_start).astimezone(HONG_KONG_TIMEZONE)
+        if min_start <= max_start:
+            yield from sorted(set(_generate_rule_starts(openings, min_start, max_start)))
 
 
 def list_openings(rules: Sequence[WeeklyRule], first_date: date, last_date: date) -> list[Opening]:
@@ -94,14 +89,14 @@ def list_openings(rules: Sequence[WeeklyRule], first_date: date, last_date: date
     return openings
 
 
-def _generate_starts(
-    openings: Sequence[Opening], earliest_start: datetime, latest_start: datetime
+def _generate_rule_starts(
+    openings: Sequence[Opening], min_start: datetime, max_start: datetime
 ) -> Iterator[datetime]:
     for (start, closes_at), step in openings:
-        if closes_at <= earliest_start:
+        if closes_at <= min_start:
             continue
-        while start < closes_at and start <= latest_start:
-            if start >= earliest_start:
+        while start <= max_start and start < closes_at:
+            if start >= min_start:
                 yield start
             start += step
 

@@ -10,7 +10,7 @@ from harbour_jam.availability.calendars import load_calendars
 from harbour_jam.availability.errors import SlotNotOfferedError, SlotTakenError
 from harbour_jam.availability.models import Reservation, ReservationKind
 from harbour_jam.availability.periods import Period
-from harbour_jam.availability.policy import BusyPeriod, Calendar, list_slot_starts
+from harbour_jam.availability.policy import BusyPeriod, Calendar, generate_slot_starts
 from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.core.hong_kong_time import get_local_date
 from harbour_jam.providers.models import Offering
@@ -141,6 +141,6 @@ def delete_replaceable_holds(
 
 def is_listed(calendar: Calendar, *, period: Period, now: datetime) -> bool:
     start_date = get_local_date(period.starts_at)
-    return period.starts_at in list_slot_starts(
+    return period.starts_at in generate_slot_starts(
         calendar, duration=period.duration, first_date=start_date, last_date=start_date, now=now
     )

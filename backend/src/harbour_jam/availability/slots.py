@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Callable, Collection, Iterator
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from harbour_jam.availability.calendars import load_calendars
 from harbour_jam.availability.periods import Period
-from harbour_jam.availability.policy import MAX_LEAD_TIME, ONE_DAY, list_dates, list_slot_starts
+from harbour_jam.availability.policy import MAX_LEAD_TIME, ONE_DAY, generate_slot_starts, list_dates
 from harbour_jam.availability.pricing import calculate_prices_hkd
 from harbour_jam.availability.schemas import DateRangeQuery, Slot, SlotDay, SlotsResponse
 from harbour_jam.core.hong_kong_time import get_local_date
@@ -23,7 +23,7 @@ def list_slots(
     now: datetime,
     ignored_reservation_ids: Collection[UUID] = (),
 ) -> SlotsResponse:
-    def list_starts(first_date: date, last_date: date) -> list[datetime]:
+    def generate_starts(first_date: date, last_date: date) -> Iterator[datetime]:
         calendar = load_calendars(
             session,
             offerings=[offering],
@@ -33,12 +33,12 @@ def list_slots(
             now=now,
             ignored_reservation_ids=ignored_reservation_ids,
         )[offering.id]
-        return list_slot_starts(
+        return generate_slot_starts(
             calendar, duration=duration, first_date=first_date, last_date=last_date, now=now
         )
 
     last_date = query.date + ONE_DAY * (query.days - 1)
-    starts = list_starts(query.date, last_date)
+    starts = list(generate_starts(query.date, last_date))
     days = {day: SlotDay(date=day, slots=[]) for day in list_dates(query.date, last_date)}
     periods = [Period(start, start + duration) for start in starts]
     prices_hkd = calculate_prices_hkd(offering, periods=periods)
@@ -47,8 +47,16 @@ def list_slots(
 
     next_free_date = None
     if not starts:
-        later_starts = list_starts(
-            max(last_date + ONE_DAY, get_local_date(now)), get_local_date(now + MAX_LEAD_TIME)
-        )
-        next_free_date = later_starts[0].date() if later_starts else None
+        next_free_date = _find_free_date(generate_starts, first_date=last_date + ONE_DAY, now=now)
     return SlotsResponse(days=list(days.values()), next_free_date=next_free_date)
+
+
+def _find_free_date(
+    generate_starts: Callable[[date, date], Iterator[datetime]], *, first_date: date, now: datetime
+) -> date | None:
+    first_date = max(first_date, get_local_date(now))
+    # The first week usually has a slot, and takes far less time to check than every later date.
+    for last_date in (first_date + timedelta(weeks=1), get_local_date(now + MAX_LEAD_TIME)):
+        if start := next(generate_starts(first_date, last_date), None):
+            return start.date()
+    return None

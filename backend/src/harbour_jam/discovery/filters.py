@@ -1,20 +1,24 @@
 """Translates a search into SQL. Free slots are checked afterwards, in search.py."""
 
-from datetime import date
-from typing import Any
+from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, exists, func, select
 
-from harbour_jam.availability.models import AvailabilityRule
-from harbour_jam.availability.policy import ONE_DAY, get_weekday
+from harbour_jam.availability.candidates import build_candidate_condition
 from harbour_jam.discovery.schemas import SearchQuery, SearchSort
 from harbour_jam.providers.codes import MusicianCategory, RoomType
 from harbour_jam.providers.models import Offering, Provider
 from harbour_jam.providers.search_terms import parse_search_terms
 
+_PRICE_ORDERINGS = {
+    SearchSort.PRICE_ASCENDING: func.min(Offering.price_hkd).asc(),
+    SearchSort.PRICE_DESCENDING: func.min(Offering.price_hkd).desc(),
+}
 
-def build_offering_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
+
+def build_offering_conditions(query: SearchQuery, *, now: datetime) -> list[ColumnElement[bool]]:
     """Return the conditions that one and the same offering must meet."""
     conditions: list[ColumnElement[bool]] = [Offering.active.expression]
     if isinstance(query.category, RoomType):
@@ -24,31 +28,31 @@ def build_offering_conditions(query: SearchQuery) -> list[ColumnElement[bool]]:
     if query.max_price_hkd is not None:
         conditions.append(Offering.price_hkd <= query.max_price_hkd)
     if query.date:
-        conditions.append(_build_open_condition(query.date))
+        conditions.append(build_candidate_condition(query.date, now=now))
     return conditions
 
 
-def select_provider_ids(query: SearchQuery) -> Select[UUID]:
+def select_provider_ids(
+    query: SearchQuery, offering_conditions: Sequence[ColumnElement[bool]]
+) -> Select[UUID]:
     """Select the ids of the matching providers, in the order of query.sort."""
-    matching_offerings = select(Offering.id).where(
-        Offering.provider_id == Provider.id, *build_offering_conditions(query)
+    id_query = select(Provider.id).where(*_build_provider_conditions(query))
+    if query.sort in _PRICE_ORDERINGS:
+        return (
+            id_query.join(Provider.offerings)
+            .where(*offering_conditions)
+            .group_by(Provider.id)
+            .order_by(_PRICE_ORDERINGS[query.sort], Provider.id)
+        )
+    score = Provider.ranking_score if query.sort is SearchSort.RATING else Provider.rating_count
+    # Sorting in a subquery lets PostgreSQL stop checking offerings once it reaches the limit.
+    ranked = (
+        id_query.add_columns(score.label("score")).order_by(score.desc(), Provider.id).subquery()
     )
-    from_price = matching_offerings.with_only_columns(func.min(Offering.price_hkd))
     return (
-        select(Provider.id)
-        .where(*_build_provider_conditions(query), matching_offerings.exists())
-        .order_by(_build_ordering(query.sort, from_price.scalar_subquery()), Provider.id)
-    )
-
-
-def _build_open_condition(local_date: date) -> ColumnElement[bool]:
-    """Exclude offerings without opening hours on local_date, whose calendars need no check."""
-    starts_on_date = AvailabilityRule.weekday == get_weekday(local_date)
-    runs_into_date = (AvailabilityRule.weekday == get_weekday(local_date - ONE_DAY)) & (
-        AvailabilityRule.end_time <= AvailabilityRule.start_time
-    )
-    return exists().where(
-        AvailabilityRule.offering_id == Offering.id, starts_on_date | runs_into_date
+        select(ranked.c.id)
+        .where(exists().where(Offering.provider_id == ranked.c.id, *offering_conditions))
+        .order_by(ranked.c.score.desc(), ranked.c.id)
     )
 
 
@@ -75,15 +79,3 @@ def _build_text_conditions(text: str) -> list[ColumnElement[bool]]:
         is_named_so = Provider.search_name.contains(place_name, autoescape=True)
         conditions.append(Provider.district.in_(districts) | is_named_so)
     return conditions
-
-
-def _build_ordering(sort: SearchSort, from_price: ColumnElement[int]) -> ColumnElement[Any]:
-    match sort:
-        case SearchSort.RATING:
-            return Provider.ranking_score.desc()
-        case SearchSort.REVIEW_COUNT:
-            return Provider.rating_count.desc()
-        case SearchSort.PRICE_ASCENDING:
-            return from_price.asc()
-        case SearchSort.PRICE_DESCENDING:
-            return from_price.desc()

@@ -50,7 +50,7 @@ class ProviderCard(ProviderSummary):
 
 
 class SearchResponse(Page[ProviderCard]):
-    """With a date filter, totalCount is a lower bound unless isTotalExact."""
+    """totalCount is a lower bound unless isTotalExact."""
 
     total_count: int
     is_total_exact: bool

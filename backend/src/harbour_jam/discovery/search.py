@@ -4,21 +4,31 @@ from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, any_, bindparam, select
+from sqlalchemy.orm import Session, defer
 
 from harbour_jam.availability.next_slots import find_next_starts
-from harbour_jam.availability.policy import MAX_LEAD_TIME
+from harbour_jam.availability.policy import MAX_LEAD_TIME, MIN_LEAD_TIME
 from harbour_jam.core.hong_kong_time import get_local_date
 from harbour_jam.discovery.filters import build_offering_conditions, select_provider_ids
 from harbour_jam.discovery.responses import build_provider_card
 from harbour_jam.discovery.schemas import SearchQuery, SearchResponse
 from harbour_jam.providers.models import Offering, Provider
 
-FIRST_BATCH_SIZE = 28
+# Counting every match would take longer than finding a page. It exceeds the largest page size.
+COUNT_LIMIT = 100
+# A date search checks this many providers more than it needs, because some are fully booked.
+SPARE_CANDIDATE_COUNT = 4
 MAX_BATCH_SIZE = 1000
 # Most providers are free within the first horizon, so few need a longer one.
 NEXT_START_HORIZONS = (timedelta(days=1), timedelta(days=8), timedelta(days=60))
+
+_PROVIDERS_QUERY = select(Provider).where(Provider.id == any_(bindparam("provider_ids")))
+_OFFERINGS_QUERY = (
+    select(Offering)
+    .where(Offering.provider_id == any_(bindparam("provider_ids")))
+    .options(defer(Offering.price_rules, raiseload=True), defer(Offering.photo_ids, raiseload=True))
+)
 
 
 @dataclass(kw_only=True)
@@ -47,7 +57,7 @@ def search_providers(
     provider_ids = [match.provider_id for match in page.matches]
     providers = {
         provider.id: provider
-        for provider in session.scalars(select(Provider).where(Provider.id.in_(provider_ids)))
+        for provider in session.scalars(_PROVIDERS_QUERY, {"provider_ids": provider_ids})
     }
     next_offset = query.offset + query.limit
     return SearchResponse(
@@ -66,38 +76,43 @@ def search_providers(
 def _find_matches(
     session: Session, *, query: SearchQuery, viewer_id: UUID, now: datetime
 ) -> MatchPage:
-    id_query = select_provider_ids(query)
-    provider_ids = session.scalars(id_query.offset(query.offset).limit(query.limit)).all()
-    matches = _load_matches(session, query=query, provider_ids=provider_ids)
-    today = get_local_date(now)
+    conditions = build_offering_conditions(query, now=now)
+    max_count = query.offset + COUNT_LIMIT
+    provider_ids = session.scalars(select_provider_ids(query, conditions).limit(max_count)).all()
+    page_ids = provider_ids[query.offset : query.offset + query.limit]
+    matches = _load_matches(session, conditions, provider_ids=page_ids)
+    first_date = get_local_date(now + MIN_LEAD_TIME)
     for horizon in NEXT_START_HORIZONS:
         _fill_next_starts(
             session,
             matches=[match for match in matches if not match.next_starts],
-            first_date=today,
-            last_date=today + horizon,
+            first_date=first_date,
+            last_date=first_date + horizon,
             viewer_id=viewer_id,
             now=now,
         )
-    count_query = select(func.count()).select_from(id_query.order_by(None).subquery())
-    return MatchPage(matches=matches, total_count=session.scalars(count_query).one())
+    return MatchPage(
+        matches=matches, total_count=len(provider_ids), is_total_exact=len(provider_ids) < max_count
+    )
 
 
 def _find_free_matches(
     session: Session, *, query: SearchQuery, free_date: date, viewer_id: UUID, now: datetime
 ) -> MatchPage:
-    if not get_local_date(now) <= free_date <= get_local_date(now + MAX_LEAD_TIME):
+    if not get_local_date(now + MIN_LEAD_TIME) <= free_date <= get_local_date(now + MAX_LEAD_TIME):
         return MatchPage(matches=[], total_count=0)
-    id_query = select_provider_ids(query)
+    conditions = build_offering_conditions(query, now=now)
+    id_query = select_provider_ids(query, conditions)
     page_end = query.offset + query.limit
     free_matches: list[Match] = []
     # Calendars are checked in growing batches, and only until the next page is known to exist.
-    batch_size, checked_count, has_unchecked = FIRST_BATCH_SIZE, 0, True
+    batch_size = min(page_end + SPARE_CANDIDATE_COUNT, MAX_BATCH_SIZE)
+    checked_count, has_unchecked = 0, True
     while has_unchecked and len(free_matches) <= page_end:
         batch_ids = session.scalars(id_query.offset(checked_count).limit(batch_size)).all()
         checked_count += batch_size
         has_unchecked = len(batch_ids) == batch_size
-        matches = _load_matches(session, query=query, provider_ids=batch_ids)
+        matches = _load_matches(session, conditions, provider_ids=batch_ids)
         _fill_next_starts(
             session,
             matches=matches,
@@ -116,13 +131,14 @@ def _find_free_matches(
 
 
 def _load_matches(
-    session: Session, *, query: SearchQuery, provider_ids: Sequence[UUID]
+    session: Session,
+    offering_conditions: Sequence[ColumnElement[bool]],
+    *,
+    provider_ids: Sequence[UUID],
 ) -> list[Match]:
     offerings = defaultdict(list)
     for offering in session.scalars(
-        select(Offering).where(
-            Offering.provider_id.in_(provider_ids), *build_offering_conditions(query)
-        )
+        _OFFERINGS_QUERY.where(*offering_conditions), {"provider_ids": provider_ids}
     ):
         offerings[offering.provider_id].append(offering)
     return [
