@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ModalQueue } from './components/AppModal';
 import ToastHost from './components/ToastHost';
 import { paperTheme } from './constants/libraryThemes';
 import { colors } from './constants/theme';
@@ -45,7 +46,9 @@ export default function App({ services }: { services: AppServices }) {
           <ServerDataProvider key={accountId} accountId={accountId}>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />
-              <RootNavigator />
+              <ModalQueue>
+                <RootNavigator />
+              </ModalQueue>
             </PaperProvider>
           </ServerDataProvider>
           <ToastHost />

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../constants/theme';
+import { useBottomInset } from '../hooks/useBottomInset';
 
-/** Pins a screen's main action above the home indicator. */
+/** Pins a screen's main action above the home indicator or the keyboard. */
 export default function ActionBar({ children }: { children: ReactNode }) {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.tiny, spacing.compact);
+  const paddingBottom = Math.max(useBottomInset() + spacing.tiny, spacing.compact);
 
   return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
 }

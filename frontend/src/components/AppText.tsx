@@ -1,6 +1,12 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { type ColorName, colors, type TextVariant, typography } from '../constants/theme';
+import {
+  type ColorName,
+  colors,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '../constants/theme';
 import { useLocale } from '../store/localeStore';
 
 const CHINESE_LINE_HEIGHT_RATIO = 1.5;
@@ -29,6 +35,7 @@ export default function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         font,

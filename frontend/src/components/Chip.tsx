@@ -37,7 +37,7 @@ export default function Chip({
       style={[styles.chip, styles[variant], isSelected && styles[`${variant}Selected`]]}
     >
       {icon && <Icon name={icon} color={contentColor} />}
-      <AppText variant="captionStrong" color={contentColor}>
+      <AppText variant="captionStrong" color={contentColor} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -46,6 +46,7 @@ export default function Chip({
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
+  label: { flexShrink: 1 },
   filled: { backgroundColor: colors.backgroundCard },
   filledSelected: { backgroundColor: colors.accent },
   tinted: { backgroundColor: colors.backgroundRaised },

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Badge } from 'react-native-paper';
 
 import { type ColorName, colors, MIN_TOUCH_SIZE, radii } from '../constants/theme';
+import CountBadge from './CountBadge';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 
@@ -35,11 +35,7 @@ export default function IconButton({
       style={[styles.button, { backgroundColor: colors[backgroundColor] }]}
     >
       <Icon name={icon} size={size} color={color} />
-      {badgeCount > 0 && (
-        <Badge size={18} style={styles.badge}>
-          {badgeCount > 99 ? '99+' : badgeCount}
-        </Badge>
-      )}
+      <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>
   );
 }
@@ -52,13 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  badge: {
-    position: 'absolute',
-    top: 3,
-    right: 1,
-    backgroundColor: colors.accent,
-    color: colors.onAccent,
-    fontSize: 11,
-    fontWeight: '700',
-  },
+  badge: { position: 'absolute', top: 3, right: 1 },
 });

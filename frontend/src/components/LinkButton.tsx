@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { type ColorName, spacing } from '../constants/theme';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
@@ -23,10 +25,14 @@ export default function LinkButton({
     <Touchable aria-label={label} disabled={disabled} hitSlop={13} onPress={() => onPress()}>
       <Row gap={spacing.tiny}>
         {icon && <Icon name={icon} color={color} />}
-        <AppText variant="captionStrong" color={color}>
+        <AppText variant="captionStrong" color={color} style={styles.label}>
           {label}
         </AppText>
       </Row>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

@@ -43,17 +43,19 @@ export default function ListRow({
     <Row gap={spacing.compact} style={styles.row}>
       {leading}
       {icon && <Icon name={icon} size={22} color={color} />}
-      <Column grows>
-        <AppText variant="bodyStrong" color={color}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="contentSecondary">
-            {subtitle}
+      <Row gap={0} stacksOnLargeText style={styles.texts}>
+        <Column grows>
+          <AppText variant="bodyStrong" color={color}>
+            {title}
           </AppText>
-        ) : null}
-      </Column>
-      {value ? <AppText color="contentSecondary">{value}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="caption" color="contentSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {value ? <AppText color="contentSecondary">{value}</AppText> : null}
+      </Row>
       {trailing}
       {isRadio && <SelectionMark isSelected={isSelected} />}
       {hasChevron && <Icon name="chevron-forward" size={18} color="contentTertiary" />}
@@ -76,4 +78,5 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, paddingVertical: 10 },
+  texts: { flex: 1, columnGap: spacing.compact },
 });

@@ -24,7 +24,9 @@ export default function MenuButton({ icon, label, hint, onPress }: MenuButtonPro
       style={styles.menu}
     >
       {icon && <Icon name={icon} color="accent" />}
-      <AppText variant="captionStrong">{label}</AppText>
+      <AppText variant="captionStrong" style={styles.label}>
+        {label}
+      </AppText>
       <Icon name="chevron-down" size={14} />
     </Touchable>
   );
@@ -32,6 +34,7 @@ export default function MenuButton({ icon, label, hint, onPress }: MenuButtonPro
 
 const styles = StyleSheet.create({
   menu: {
+    flexShrink: 1,
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
@@ -40,4 +43,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.backgroundCard,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing, type Tone, tones } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import LinkButton, { type LinkButtonProps } from './LinkButton';
@@ -11,18 +12,29 @@ interface NoticeProps {
   icon: IconName;
   message: string;
   action?: LinkButtonProps;
+  /** Whether a screen reader speaks message when it appears. True by default for an error. */
+  isAnnounced?: boolean;
 }
 
-export default function Notice({ tone, icon, message, action }: NoticeProps) {
+export default function Notice({
+  tone,
+  icon,
+  message,
+  action,
+  isAnnounced = tone === 'error',
+}: NoticeProps) {
   const { foreground, container } = tones[tone];
+  useAnnouncement(isAnnounced ? message : undefined);
 
   return (
     <Row style={[styles.notice, { backgroundColor: colors[container] }]}>
       <Icon name={icon} size={18} color={foreground} />
-      <AppText role="alert" aria-live="polite" variant="captionStrong" color={foreground} grows>
-        {message}
-      </AppText>
-      {action && <LinkButton color="contentPrimary" {...action} />}
+      <Row stacksOnLargeText style={styles.content}>
+        <AppText role="alert" variant="captionStrong" color={foreground} grows>
+          {message}
+        </AppText>
+        {action && <LinkButton color="contentPrimary" {...action} />}
+      </Row>
     </Row>
   );
 }
@@ -34,4 +46,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     borderRadius: radii.field,
   },
+  content: { flex: 1 },
 });

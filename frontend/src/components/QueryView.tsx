@@ -1,7 +1,7 @@
 import type { QueryObserverBaseResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -35,7 +35,14 @@ export default function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   if (query.data === undefined) {
-    return <QueryPlaceholder query={query} skeleton={skeleton} isCompact={isCompact} />;
+    const placeholder = (
+      <QueryPlaceholder query={query} skeleton={skeleton} isCompact={isCompact} />
+    );
+    return isCompact ? (
+      placeholder
+    ) : (
+      <ScrollView contentContainerStyle={styles.placeholder}>{placeholder}</ScrollView>
+    );
   }
   return (
     <>
@@ -101,5 +108,6 @@ export function StaleDataBanner({ query }: { query: QueryStatus }) {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1 },
   banner: { paddingHorizontal: spacing.medium, paddingBottom: spacing.small },
 });

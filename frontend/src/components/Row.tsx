@@ -1,3 +1,4 @@
+import { Children, cloneElement, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing } from '../constants/theme';
@@ -19,6 +20,7 @@ export default function Row({
   wraps,
   stacksOnLargeText,
   style,
+  children,
   ...viewProps
 }: RowProps) {
   const isStacked = useIsLargeText() && stacksOnLargeText;
@@ -29,5 +31,16 @@ export default function Row({
     justifyContent: justify,
   };
 
-  return <View {...viewProps} style={[{ gap }, !isStacked && rowStyle, style]} />;
+  return (
+    <View {...viewProps} style={[{ gap }, !isStacked && rowStyle, style]}>
+      {isStacked ? Children.map(children, disableGrowth) : children}
+    </View>
+  );
+}
+
+/** In a column that is sized by its content, Yoga gives a child with `flex: 1` a height of 0. */
+function disableGrowth(child: ReactNode): ReactNode {
+  return isValidElement<{ grows?: boolean }>(child) && child.props.grows
+    ? cloneElement(child, { grows: false })
+    : child;
 }

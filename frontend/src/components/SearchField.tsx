@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, radii, spacing, typography } from '../constants/theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  typography,
+} from '../constants/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -25,6 +32,7 @@ export default function SearchField({ value, placeholder, onChange }: SearchFiel
         placeholder={placeholder}
         placeholderTextColor={colors.contentTertiary}
         selectionColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={100}

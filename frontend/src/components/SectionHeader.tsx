@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export default function SectionHeader({ title, children }: SectionHeaderProps) {
   return (
-    <Row>
+    <Row stacksOnLargeText>
       <AppText role="heading" variant="heading" grows>
         {title}
       </AppText>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useServices } from '../services/context';
 import AppText from './AppText';
 import Row from './Row';
@@ -18,9 +19,10 @@ export default function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Row role="tablist" align="stretch">
+    <Row role="tablist" align="stretch" wraps={isLargeText}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,7 +35,11 @@ export default function SegmentedControl<Value extends string>({
               haptics.playSelection();
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isLargeText && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="bodyStrong"
@@ -51,12 +57,13 @@ export default function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 40,
     justifyContent: 'center',
     padding: spacing.tiny,
     borderRadius: radii.field,
     backgroundColor: colors.backgroundCard,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.accent },
 });

@@ -17,7 +17,7 @@ export default function StatusTag({ label, tone, icon }: StatusTagProps) {
   return (
     <Row gap={spacing.tiny} style={[styles.tag, { backgroundColor: colors[container] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText variant="labelStrong" color={foreground}>
+      <AppText variant="labelStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -25,5 +25,11 @@ export default function StatusTag({ label, tone, icon }: StatusTagProps) {
 }
 
 const styles = StyleSheet.create({
-  tag: { minHeight: 24, paddingHorizontal: spacing.small, borderRadius: radii.tag },
+  tag: {
+    maxWidth: '100%',
+    minHeight: 24,
+    paddingHorizontal: spacing.small,
+    borderRadius: radii.tag,
+  },
+  label: { flexShrink: 1 },
 });

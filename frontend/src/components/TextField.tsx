@@ -1,7 +1,7 @@
 import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, radii, spacing, typography } from '../constants/theme';
+import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '../constants/theme';
 import FieldGroup, { type FieldGroupProps } from './form/FieldGroup';
 
 export interface TextFieldProps extends TextInputProps, FieldGroupProps {
@@ -12,6 +12,7 @@ export default function TextField({
   label,
   hint,
   error,
+  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -24,8 +25,14 @@ export default function TextField({
         aria-label={label}
         placeholderTextColor={colors.contentTertiary}
         selectionColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // A multiline field grows instead, so that iOS scrolls the form to keep its caret in view.
+        scrollEnabled={false}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -26,7 +26,7 @@ function createToastRenderer(tone: Tone, icon: IconName): ToastConfig[string] {
   return function renderToast({ text1 }) {
     return text1 ? (
       <View style={styles.toast}>
-        <Notice tone={tone} icon={icon} message={text1} />
+        <Notice tone={tone} icon={icon} message={text1} isAnnounced />
       </View>
     ) : null;
   };

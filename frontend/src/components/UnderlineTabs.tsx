@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import Row from './Row';
 import type { SegmentedControlProps } from './SegmentedControl';
@@ -11,8 +12,10 @@ export default function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row role="tablist" gap={0} align="stretch" style={styles.tabs}>
+    <Row role="tablist" gap={0} align="stretch" wraps={isLargeText} style={styles.tabs}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -21,7 +24,7 @@ export default function UnderlineTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isSelected && styles.selected]}
+            style={[styles.tab, !isLargeText && styles.equalWidth, isSelected && styles.selected]}
           >
             <AppText
               variant="bodyStrong"
@@ -44,11 +47,13 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.outlineSubtle,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingHorizontal: spacing.tiny,
     borderBottomWidth: 2,
     borderBottomColor: colors.transparent,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { borderBottomColor: colors.contentPrimary },
 });

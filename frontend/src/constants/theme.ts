@@ -84,5 +84,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MIN_TOUCH_SIZE = 44;
-/** Above this font scale, rows stack. Tab labels, the wordmark and diagrams stop growing at it. */
+/** Above this font scale, rows stack. Tab labels, badges, the wordmark and diagrams stop at it. */
 export const LARGE_FONT_SCALE = 1.3;
+/** Other text stops growing here. iOS goes up to 3.6, where a word is wider than the screen. */
+export const MAX_FONT_SCALE = 2;

@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '../components/AppText';
+import { formatBadgeCount } from '../components/CountBadge';
 import Icon from '../components/Icon';
 import RingAvatar from '../components/RingAvatar';
 import SignInPrompt from '../components/SignInPrompt';
-import { colors, LARGE_FONT_SCALE } from '../constants/theme';
+import { colors, LARGE_FONT_SCALE, typography } from '../constants/theme';
 import { useAccountQuery } from '../queries/account';
 import { useUnreadMessageCount } from '../queries/chat';
 import BookingsScreen from '../screens/bookings/BookingsScreen';
@@ -44,7 +45,7 @@ export default function HomeTabs() {
   const unreadCount = useUnreadMessageCount();
   const messagesOptions = createTabOptions(t('common.tabs.messages'), 'chatbubble');
   if (unreadCount > 0) {
-    messagesOptions.tabBarBadge = unreadCount > 99 ? '99+' : unreadCount;
+    messagesOptions.tabBarBadge = formatBadgeCount(unreadCount);
     messagesOptions.tabBarAccessibilityLabel += `, ${t('chat.unread', { count: unreadCount })}`;
   }
 
@@ -52,7 +53,12 @@ export default function HomeTabs() {
     <Tabs.Navigator
       initialRouteName={isSignedIn ? 'Discover' : 'Practice'}
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false, tabBarBadgeStyle: styles.badge }}
+      screenOptions={{
+        headerShown: false,
+        // The badge has a fixed height. The labels scale by themselves.
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: styles.badge,
+      }}
     >
       <Tabs.Screen
         name="Discover"
@@ -94,6 +100,9 @@ function createTabOptions(label: string, icon: TabIconName): BottomTabNavigation
         variant="micro"
         color={focused ? 'accent' : 'contentSecondary'}
         maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -102,10 +111,12 @@ function createTabOptions(label: string, icon: TabIconName): BottomTabNavigation
 }
 
 const styles = StyleSheet.create({
+  // The bar has a fixed height, and the label may use its item's padding.
+  label: { marginHorizontal: -5, lineHeight: typography.micro.lineHeight },
   badge: {
     backgroundColor: colors.accent,
     color: colors.onAccent,
-    fontSize: 11,
+    fontSize: typography.micro.fontSize,
     fontWeight: '700',
   },
 });
