@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../constants/theme';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset } from '../hooks/useKeyboard';
 
 /** Pins a screen's main action above the home indicator or the keyboard. */
 export default function ActionBar({ children }: { children: ReactNode }) {

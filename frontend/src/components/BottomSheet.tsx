@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, radii, spacing } from '../constants/theme';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset } from '../hooks/useKeyboard';
 import AppModal from './AppModal';
 import AppText from './AppText';
 import IconButton from './IconButton';

@@ -19,6 +19,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. Null removes it. */
   trailing?: ReactNode;
+  /** A tag or a text button. Unlike trailing, it moves below the title when text is large. */
+  accessory?: ReactNode;
   /** When set, the row is a radio button. */
   isSelected?: boolean;
   disabled?: boolean;
@@ -33,6 +35,7 @@ export default function ListRow({
   color,
   leading,
   trailing,
+  accessory,
   isSelected,
   disabled,
   onPress,
@@ -55,6 +58,7 @@ export default function ListRow({
           ) : null}
         </Column>
         {value ? <AppText color="contentSecondary">{value}</AppText> : null}
+        {accessory ? <Row>{accessory}</Row> : null}
       </Row>
       {trailing}
       {isRadio && <SelectionMark isSelected={isSelected} />}

@@ -1,31 +1,38 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import type { ProviderSummary } from '../api/generated';
-import type { TextVariant } from '../constants/theme';
-import AppText from './AppText';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { NO_BREAK_SPACE } from '../utils/text';
+import AppText, { type AppTextProps } from './AppText';
 import Icon from './Icon';
-import Row from './Row';
 
-interface ProviderNameProps {
+interface ProviderNameProps extends AppTextProps {
   provider: Pick<ProviderSummary, 'name' | 'verified'>;
-  variant?: TextVariant;
 }
 
-export default function ProviderName({ provider, variant = 'button' }: ProviderNameProps) {
+/** The verified badge is part of the text, so that it follows the last word of a wrapped name. */
+export default function ProviderName({ provider, ...textProps }: ProviderNameProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Row gap={6} style={styles.name}>
-      <AppText variant={variant} numberOfLines={2} style={styles.name}>
-        {provider.name}
-      </AppText>
+    <AppText
+      aria-label={provider.verified ? `${provider.name}, ${t('common.verified')}` : undefined}
+      variant="button"
+      numberOfLines={isLargeText ? 3 : 2}
+      lineBreakStrategyIOS="standard"
+      style={styles.name}
+      {...textProps}
+    >
+      <Text>{provider.name}</Text>
       {provider.verified && (
-        <View accessible role="img" aria-label={t('common.verified')}>
+        <>
+          {NO_BREAK_SPACE}
           <Icon name="check-decagram" size={17} color="statusInfo" />
-        </View>
+        </>
       )}
-    </Row>
+    </AppText>
   );
 }
 

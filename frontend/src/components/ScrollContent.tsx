@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -5,6 +6,7 @@ import { spacing } from '../constants/theme';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 
 interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }

@@ -54,7 +54,7 @@ export default function StateView({
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: spacing.small, paddingVertical: spacing.compact },
+  state: { alignItems: 'center', gap: spacing.small, padding: spacing.compact },
   filling: {
     flexGrow: 1,
     justifyContent: 'center',

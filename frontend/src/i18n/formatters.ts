@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 import { ApiError } from '../api/errors';
 import type { BookingSummary, Locale, ProviderSummary } from '../api/generated';
 import { countLocalDays, type DateInput, toHongKongTime } from '../utils/dates';
-import { joinDetails } from '../utils/text';
+import { joinDetails, NO_BREAK_SPACE } from '../utils/text';
 import type en from './en';
 
 const DATE_LOCALES = { en: enGB, 'zh-Hant': zhHK, 'zh-Hans': zhCN };
@@ -19,6 +19,8 @@ const CARD_BRAND_NAMES: Record<string, string> = {
   amex: 'Amex',
   unionpay: 'UnionPay',
 };
+
+type DateStyle = keyof typeof en.common.dateFormats;
 
 interface Period {
   start: string;
@@ -45,7 +47,7 @@ export function createFormatters(t: TFunction, locale: Locale) {
   const dateLocale = DATE_LOCALES[locale];
 
   /** The default style adds the year to a date outside the current year. */
-  function formatDate(value: DateInput, style?: keyof typeof en.common.dateFormats): string {
+  function formatDate(value: DateInput, style?: DateStyle): string {
     const time = toHongKongTime(value);
     const isCurrentYear = time.getFullYear() === toHongKongTime(Date.now()).getFullYear();
     const pattern = t(`common.dateFormats.${style ?? (isCurrentYear ? 'date' : 'dateWithYear')}`);
@@ -63,6 +65,12 @@ export function createFormatters(t: TFunction, locale: Locale) {
       return t(dayCount === 0 ? 'common.today' : 'common.tomorrow');
     }
     return formatDate(value, dayCount > 0 && dayCount < 7 ? 'weekday' : 'monthDay');
+  }
+
+  /** Today, Yesterday, or else the date in style. */
+  function formatPastDay(value: DateInput, style?: DateStyle): string {
+    const dayCount = countLocalDays(value, Date.now());
+    return [t('common.today'), t('common.yesterday')][dayCount] ?? formatDate(value, style);
   }
 
   function formatTimeRange({ start, end }: Period): string {
@@ -94,7 +102,9 @@ export function createFormatters(t: TFunction, locale: Locale) {
 
   /** brand and last4 are null for a wallet. */
   function formatPaymentMethod(brand: string | null, last4: string | null): string {
-    return brand ? `${CARD_BRAND_NAMES[brand] ?? brand} •••• ${last4}` : t('payment.wallet');
+    return brand
+      ? `${CARD_BRAND_NAMES[brand] ?? brand} ••••${NO_BREAK_SPACE}${last4}`
+      : t('payment.wallet');
   }
 
   /** The first two categories. A teacher's also names their instrument. */
@@ -138,6 +148,7 @@ export function createFormatters(t: TFunction, locale: Locale) {
     formatDuration,
     formatError,
     formatLocation,
+    formatPastDay,
     formatPaymentMethod,
     formatPeriod,
     formatPeriodDuration,

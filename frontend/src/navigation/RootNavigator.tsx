@@ -8,7 +8,7 @@ import NotificationListener from '../screens/notifications/NotificationListener'
 import TicketsPrefetcher from '../screens/tickets/TicketsPrefetcher';
 import { useSessionStore } from '../store/sessionStore';
 import RootStack from './RootStack';
-import { accountScreens } from './routes/account';
+import { accountScreens, deleteAccountScreen } from './routes/account';
 import { profileSetupScreen, signInScreens, termsScreen, welcomeScreen } from './routes/auth';
 import { bookingScreens } from './routes/bookings';
 import { chatScreens } from './routes/chat';
@@ -46,6 +46,7 @@ export default function RootNavigator() {
             {ticketScreens}
           </>
         )}
+        {status === 'suspended' && deleteAccountScreen}
         {termsScreen}
       </RootStack.Navigator>
       {status === 'signedIn' && <NotificationListener />}

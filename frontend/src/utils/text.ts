@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00A0';
+
 /** Converts the full-width letters and digits of Chinese keyboards to ASCII, and trims. */
 export function normalizeWidth(text: string): string {
   return text.normalize('NFKC').trim();

@@ -45,6 +45,7 @@ export default {
   discardMessage: 'What you changed here hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',
   chooseDate: 'Choose a date',

@@ -47,6 +47,7 @@ export default {
   discardMessage: '你的修改还没有保存。',
   discard: '放弃',
   keepEditing: '继续编辑',
+  yesterday: '昨天',
   today: '今天',
   tomorrow: '明天',
   chooseDate: '选择日期',

@@ -47,6 +47,7 @@ export default {
   discardMessage: '你的修改尚未儲存。',
   discard: '放棄',
   keepEditing: '繼續修改',
+  yesterday: '昨天',
   today: '今天',
   tomorrow: '明天',
   chooseDate: '選擇日期',
