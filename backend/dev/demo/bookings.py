@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
+from dev.demo.providers import get_demo_offering
 from dev.demo.users import get_demo_user
 from harbour_jam.availability.next_slots import find_next_starts
 from harbour_jam.bookings.checkout import confirm_hold
@@ -16,7 +17,6 @@ from harbour_jam.core.hong_kong_time import get_local_date
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.payments.models import SavedCard
 from harbour_jam.payments.schemas import CardMethod
-from harbour_jam.providers.models import Offering, Provider
 
 # Each entry is (client handle, provider handle, offering name, days ahead).
 UPCOMING_BOOKINGS = (
@@ -64,13 +64,8 @@ def book_offering(
     first_date = get_local_date(now) + timedelta(days=days_ahead)
     with session_factory.begin() as session:
         client = get_demo_user(session, client_handle)
-        owner = get_demo_user(session, provider_handle)
         card_id = session.scalars(select(SavedCard.id).where(SavedCard.user_id == client.id)).one()
-        offering = session.scalars(
-            select(Offering)
-            .join(Offering.provider)
-            .where(Provider.user_id == owner.id, Offering.name == offering_name)
-        ).one()
+        offering = get_demo_offering(session, provider_handle=provider_handle, name=offering_name)
         starts = find_next_starts(
             session,
             offerings=[offering],

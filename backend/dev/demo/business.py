@@ -6,7 +6,7 @@ from uuid import uuid4
 from sqlalchemy import update
 from sqlalchemy.orm import Session, sessionmaker
 
-from dev.demo.users import get_demo_user
+from dev.demo.providers import get_demo_provider
 from harbour_jam.availability.models import Blackout
 from harbour_jam.business.calendar.schemas import TimeBlockRequest
 from harbour_jam.business.calendar.time_blocks import save_time_block
@@ -17,8 +17,6 @@ from harbour_jam.notifications.models import Notification
 from harbour_jam.payouts import service as payouts
 from harbour_jam.payouts.jobs import create_weekly_payouts
 from harbour_jam.payouts.models import PayoutAccount
-from harbour_jam.providers.models import Provider
-from harbour_jam.providers.service import find_user_provider
 
 # Each entry is (handle, holder name, bank code, account number).
 PAYOUT_ACCOUNTS = (
@@ -44,11 +42,11 @@ def seed_calendars(
     with session_factory.begin() as session:
         session.add_all(
             Blackout(offering_id=offering.id, date=today + timedelta(days=days_ahead))
-            for offering in _get_provider(session, "carmenleung").offerings
+            for offering in get_demo_provider(session, "carmenleung").offerings
             for days_ahead in BLOCKED_DAYS_AHEAD
         )
         for handle, resource_index, start_hour, end_hour, note in TIME_BLOCKS:
-            provider = _get_provider(session, handle)
+            provider = get_demo_provider(session, handle)
             request = TimeBlockRequest(
                 resource_id=provider.resource_ids[resource_index],
                 starts_at=combine_local_time(today, time(start_hour)),
@@ -63,7 +61,7 @@ def seed_payouts(session_factory: sessionmaker[Session], gateways: Gateways, now
     with session_factory.begin() as session:
         for handle, holder_name, bank_code, account_number in PAYOUT_ACCOUNTS:
             account = PayoutAccount(
-                provider_id=_get_provider(session, handle).id,
+                provider_id=get_demo_provider(session, handle).id,
                 holder_name=holder_name,
                 bank_code=bank_code,
                 account_number=account_number,
@@ -88,9 +86,3 @@ def seed_payouts(session_factory: sessionmaker[Session], gateways: Gateways, now
             .where(Notification.subject_type == SubjectType.EARNINGS)
             .values(is_read=True, email_due_at=None)
         )
-
-
-def _get_provider(session: Session, handle: str) -> Provider:
-    provider = find_user_provider(session, user_id=get_demo_user(session, handle).id)
-    assert provider is not None
-    return provider

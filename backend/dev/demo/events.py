@@ -10,12 +10,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 from dev.demo.photos import add_photo
+from dev.demo.providers import get_demo_provider
 from dev.demo.users import get_demo_user
 from harbour_jam.core.hong_kong_time import combine_local_time, get_local_date
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.payments.models import SavedCard
 from harbour_jam.payments.schemas import CardMethod
-from harbour_jam.providers.models import Provider
 from harbour_jam.ticketing.checkout import confirm_order
 from harbour_jam.ticketing.door import check_in_ticket
 from harbour_jam.ticketing.editing import save_event
@@ -51,14 +51,13 @@ def _add_event(
     starts_at: datetime,
     now: datetime,
 ) -> Event:
-    owner = get_demo_user(session, entry["venue"])
-    venue = session.scalars(select(Provider).filter_by(user_id=owner.id)).one()
+    venue = get_demo_provider(session, entry["venue"])
     room_ids = {room.name: room.id for room in venue.offerings}
     request = EventRequest(
         title=entry["title"],
         description=entry.get("description", ""),
         image_id=add_photo(
-            session, gateways.storage, owner_id=owner.id, artwork=entry["artwork"], now=now
+            session, gateways.storage, owner_id=venue.user_id, artwork=entry["artwork"], now=now
         ),
         room_id=room_ids[entry["room"]] if "room" in entry else None,
         starts_at=starts_at,

@@ -1,14 +1,15 @@
 """Completed, paid and reviewed bookings. They are too old to refund, so the gateway is skipped."""
 
 from datetime import datetime, time, timedelta
+from itertools import cycle
 from random import Random
 from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload, sessionmaker
 
-from dev.demo.review_texts import get_review_texts
-from dev.demo.users import CLIENT_NAMES, get_demo_user
+from dev.demo.reviews import add_review_authors, add_reviews
+from dev.demo.users import get_demo_user
 from harbour_jam.availability.periods import Period
 from harbour_jam.availability.pricing import calculate_price_hkd
 from harbour_jam.bookings.checkout import generate_reference
@@ -25,7 +26,6 @@ from harbour_jam.payments.operations import OperationResult, add_operation, reco
 from harbour_jam.payments.service import create_payment
 from harbour_jam.providers.models import Offering, Provider
 from harbour_jam.providers.policy import resolve_duration
-from harbour_jam.reviews.models import Review
 from harbour_jam.reviews.service import recompute_rating
 from harbour_jam.users.models import User
 
@@ -37,49 +37,49 @@ def seed_booking_history(
     session_factory: sessionmaker[Session], gateways: Gateways, now: datetime
 ) -> None:
     random = Random(2027)
+    today = get_local_date(now)
     with session_factory.begin() as session:
-        clients = [get_demo_user(session, handle) for handle in CLIENT_NAMES]
+        authors = add_review_authors(session, now=now)
         test_login_ids = {get_demo_user(session, handle).id for handle in TEST_LOGIN_HANDLES}
         providers = session.scalars(
             select(Provider).options(selectinload(Provider.offerings)).order_by(Provider.name)
         ).all()
         for provider in providers:
             booking_count = random.randint(3, 8) if provider.verified else random.randint(0, 2)
-            four_star_share = 0.25
+            four_star_interval = random.randint(2, 6)
             if provider.user_id in test_login_ids:
-                booking_count, four_star_share = 36, 0.1
-            texts = get_review_texts(provider)
-            random.shuffle(texts)
-            for days_ago in sorted(random.sample(range(4, 62), booking_count)):
-                local_date = get_local_date(now) - timedelta(days=days_ago)
-                booking = add_completed_booking(
+                booking_count, four_star_interval = 36, 10
+            clients = cycle(random.sample(authors, len(authors)))
+            bookings = [
+                _add_completed_booking(
                     session,
-                    client=random.choice(clients),
+                    client=next(clients),
                     offering=random.choice([provider.offerings[0], *provider.offerings]),
-                    starts_at=combine_local_time(local_date, time(random.randint(14, 20))),
+                    starts_at=combine_local_time(
+                        today - timedelta(days=days_ago), time(random.randint(14, 20))
+                    ),
                 )
-                review = Review(
-                    booking=booking,
-                    author_id=booking.client_id,
-                    provider_id=provider.id,
-                    stars=4 if random.random() < four_star_share else 5,
-                    text=texts.pop() if texts else "",
-                    created_at=booking.ends_at + timedelta(hours=3),
-                )
-                booking.reviewed_at = review.created_at
-                session.add(review)
+                for days_ago in sorted(random.sample(range(4, 62), booking_count))
+            ]
+            add_reviews(
+                session,
+                provider=provider,
+                bookings=bookings,
+                four_star_interval=four_star_interval,
+                random=random,
+            )
         for provider in providers:
             recompute_rating(session, provider_id=provider.id)
 
 
-def add_completed_booking(
+def _add_completed_booking(
     session: Session, *, client: User, offering: Offering, starts_at: datetime
 ) -> Booking:
     duration = resolve_duration(offering)
     booked_at = starts_at - timedelta(days=4)
     booking = Booking(
         reference=generate_reference(),
-        client_id=client.id,
+        client=client,
         provider_id=offering.provider_id,
         offering_id=offering.id,
         payment=create_payment(

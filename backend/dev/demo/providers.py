@@ -3,10 +3,11 @@ from datetime import datetime, time, timedelta
 from pathlib import Path
 from typing import Any
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 from dev.demo.photos import add_photo
-from dev.demo.users import add_user
+from dev.demo.users import add_user, get_demo_user
 from harbour_jam.availability.models import AvailabilityRule
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.gateways.storage import FileStorage
@@ -46,6 +47,16 @@ def seed_providers(
             path = Path(__file__).with_name(f"{kind}s.toml")
             for handle, fields in tomllib.loads(path.read_text(encoding="utf-8")).items():
                 _add_provider(session, gateways.storage, kind, handle, fields, now)
+
+
+def get_demo_provider(session: Session, handle: str) -> Provider:
+    owner = get_demo_user(session, handle)
+    return session.scalars(select(Provider).filter_by(user_id=owner.id)).one()
+
+
+def get_demo_offering(session: Session, *, provider_handle: str, name: str) -> Offering:
+    provider = get_demo_provider(session, provider_handle)
+    return session.scalars(select(Offering).filter_by(provider_id=provider.id, name=name)).one()
 
 
 def _add_provider(

@@ -5,10 +5,10 @@ from datetime import datetime, timedelta
 from PIL import Image, ImageDraw
 from sqlalchemy.orm import Session, sessionmaker
 
+from dev.demo.providers import get_demo_provider
 from dev.demo.users import get_demo_user
 from harbour_jam.gateways.container import Gateways
 from harbour_jam.media.variants import ImageVariant, encode_variant
-from harbour_jam.providers.service import find_user_provider
 from harbour_jam.verification.models import DocumentType, RejectionReason
 from harbour_jam.verification.review import decide_submission
 from harbour_jam.verification.submissions import submit_document
@@ -31,8 +31,7 @@ def seed_verifications(
 ) -> None:
     with session_factory.begin() as session:
         for handle, document_type, name, hours_ago in SUBMISSIONS:
-            provider = find_user_provider(session, user_id=get_demo_user(session, handle).id)
-            assert provider is not None
+            provider = get_demo_provider(session, handle)
             submission = submit_document(
                 session,
                 gateways.storage,
