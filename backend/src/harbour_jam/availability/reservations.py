@@ -1,9 +1,9 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.availability.calendars import load_calendars
@@ -14,6 +14,10 @@ from harbour_jam.availability.policy import BusyPeriod, Calendar, generate_slot_
 from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.core.hong_kong_time import get_local_date
 from harbour_jam.providers.models import Offering
+
+_EXPIRING_QUERY = select(Reservation).where(
+    Reservation.resource_id == bindparam("resource_id"), Reservation.expires_at.is_not(None)
+)
 
 
 def lock_resource(session: Session, *, resource_id: UUID) -> None:
@@ -69,49 +73,33 @@ def require_unreserved_period(
             raise SlotTakenError(resource_id=offering.resource_id, starts_at=period.starts_at)
 
 
-def hold_slot(
+def hold_periods(
     session: Session,
     *,
     offering: Offering,
-    period: Period,
+    periods: Sequence[Period],
     holder_id: UUID,
     expires_at: datetime,
     now: datetime,
-) -> Reservation:
-    """Reserve a free slot until expires_at. The caller has locked the resource."""
-    require_free_slot(session, offering=offering, period=period, viewer_id=holder_id, now=now)
-    return hold_period(
-        session,
-        offering=offering,
-        period=period,
-        holder_id=holder_id,
-        expires_at=expires_at,
-        now=now,
+) -> list[Reservation]:
+    """Reserve periods until expires_at. The caller has locked the resource and found them free."""
+    delete_replaceable_holds(
+        session, offering=offering, periods=periods, user_id=holder_id, now=now
     )
-
-
-def hold_period(
-    session: Session,
-    *,
-    offering: Offering,
-    period: Period,
-    holder_id: UUID,
-    expires_at: datetime,
-    now: datetime,
-) -> Reservation:
-    """Reserve period until expires_at. The caller has locked the resource and found it free."""
-    delete_replaceable_holds(session, offering=offering, period=period, user_id=holder_id, now=now)
-    reservation = Reservation(
-        resource_id=offering.resource_id,
-        kind=ReservationKind.HOLD,
-        starts_at=period.starts_at,
-        ends_at=period.ends_at,
-        buffer_min=offering.buffer_min,
-        holder_id=holder_id,
-        expires_at=expires_at,
-    )
-    session.add(reservation)
-    return reservation
+    reservations = [
+        Reservation(
+            resource_id=offering.resource_id,
+            kind=ReservationKind.HOLD,
+            starts_at=starts_at,
+            ends_at=ends_at,
+            buffer_min=offering.buffer_min,
+            holder_id=holder_id,
+            expires_at=expires_at,
+        )
+        for starts_at, ends_at in periods
+    ]
+    session.add_all(reservations)
+    return reservations
 
 
 def convert_hold_to_booking(reservation: Reservation, *, expires_at: datetime | None) -> None:
@@ -121,20 +109,16 @@ def convert_hold_to_booking(reservation: Reservation, *, expires_at: datetime | 
 
 
 def delete_replaceable_holds(
-    session: Session, *, offering: Offering, period: Period, user_id: UUID, now: datetime
+    session: Session, *, offering: Offering, periods: Sequence[Period], user_id: UUID, now: datetime
 ) -> None:
-    """Delete the holds that the listing ignored: expired ones, and user_id's own near period."""
-    holds = session.scalars(
-        select(Reservation).where(
-            Reservation.resource_id == offering.resource_id, Reservation.expires_at.is_not(None)
-        )
-    )
-    for hold in holds:
+    """Delete the holds that the listing ignored: expired ones, and user_id's own near periods."""
+    for hold in session.scalars(_EXPIRING_QUERY, {"resource_id": offering.resource_id}):
         blocked_period = BusyPeriod(hold.starts_at, hold.ends_at, hold.buffer_min).add_buffer(
             other_buffer_min=offering.buffer_min
         )
         is_expired = hold.expires_at is not None and hold.expires_at <= now
-        if is_expired or (hold.holder_id == user_id and blocked_period.overlaps_period(period)):
+        is_near = any(blocked_period.overlaps_period(period) for period in periods)
+        if is_expired or (hold.holder_id == user_id and is_near):
             session.delete(hold)
     session.flush()
 

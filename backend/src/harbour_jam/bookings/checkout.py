@@ -29,10 +29,16 @@ from harbour_jam.payments.service import (
     lock_payment,
     request_checkout_authorization,
 )
-from harbour_jam.payments.settlement import require_authorized, settle_payment
+from harbour_jam.payments.settlement import (
+    finish_settlement,
+    require_authorized,
+    settle_payment,
+    start_settlement,
+)
 from harbour_jam.payments.sources import resolve_source
 from harbour_jam.providers.codes import LocationType
 from harbour_jam.users.blocks import require_not_blocked
+from harbour_jam.users.models import User
 
 
 def confirm_hold(
@@ -48,7 +54,9 @@ def confirm_hold(
     with session_factory.begin() as session:
         hold = holds.find_hold(session, hold_id=hold_id, client_id=client_id)
     if hold and hold.expires_at > now and _is_bookable(hold):
-        _pay_for_hold(session_factory, gateway, hold=hold, request=request, now=now)
+        is_authorized = _authorize_hold(session_factory, gateway, hold, request=request, now=now)
+        if is_authorized and _book_hold(session_factory, gateway, hold, request=request, now=now):
+            return
     with session_factory.begin() as session:
         if session.get(Booking, hold_id) is None:
             _raise_lost_hold_error(session, hold_id=hold_id, hold=hold, now=now)
@@ -63,14 +71,15 @@ def _is_bookable(hold: Hold) -> bool:
     return hold.reservation is not None and offering.active and offering.provider.is_listed
 
 
-def _pay_for_hold(
+def _authorize_hold(
     session_factory: sessionmaker[Session],
     gateway: PaymentGateway,
-    *,
     hold: Hold,
+    *,
     request: ConfirmRequest,
     now: datetime,
-) -> None:
+) -> bool:
+    """Return False if another call has confirmed or released hold."""
     if hold.offering.location_type is LocationType.CLIENT and not request.client_address:
         raise AddressRequiredError(offering_id=hold.offering_id)
     later_starts = request.later_starts
@@ -85,7 +94,7 @@ def _pay_for_hold(
     with session_factory.begin() as session:
         locked_hold = holds.lock_hold(session, hold=hold)
         if locked_hold is None:
-            return
+            return False
         require_not_blocked(
             session, user_id=hold.client_id, other_user_id=hold.offering.provider.user_id
         )
@@ -95,24 +104,36 @@ def _pay_for_hold(
         request_checkout_authorization(
             session, payment=payment, source=source, amount_hkd=hold.price_hkd, now=now
         )
-
-    payment = settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
+        settlement = start_settlement(session, payment=payment, now=now)
+    payment = finish_settlement(session_factory, gateway, settlement, now=now)
     require_authorized(payment.latest_authorization)
+    return True
 
+
+def _book_hold(
+    session_factory: sessionmaker[Session],
+    gateway: PaymentGateway,
+    hold: Hold,
+    *,
+    request: ConfirmRequest,
+    now: datetime,
+) -> bool:
+    """Return False if hold was confirmed, released or taken over during its authorisation."""
     with session_factory.begin() as session:
-        # The hold may have been confirmed, released or taken over during the gateway call.
         locked_hold = holds.lock_hold(session, hold=hold)
-        payment = lock_payment(session, payment_id=payment.id)
-        if (
-            locked_hold
-            and _is_bookable(locked_hold)
-            and are_starts_held(session, locked_hold, later_starts=later_starts, now=now)
-        ):
+        if locked_hold is None:
+            return False
+        payment = _lock_or_create_payment(session, hold=locked_hold, now=now)
+        is_held = _is_bookable(locked_hold) and are_starts_held(
+            session, locked_hold, later_starts=request.later_starts, now=now
+        )
+        if is_held:
             _save_bookings(session, hold=locked_hold, payment=payment, request=request, now=now)
-        elif locked_hold:
+        else:
             holds.release_hold(session, hold=locked_hold, now=now)
     if payment.settle_at is not None:
         settle_payment(session_factory, gateway, payment_id=payment.id, now=now)
+    return is_held
 
 
 def _lock_or_create_payment(session: Session, *, hold: Hold, now: datetime) -> Payment:
@@ -131,17 +152,19 @@ def _lock_or_create_payment(session: Session, *, hold: Hold, now: datetime) -> P
 def _save_bookings(
     session: Session, *, hold: Hold, payment: Payment, request: ConfirmRequest, now: datetime
 ) -> None:
+    occurrences = [
+        slot for slot in hold.later_occurrences if slot.starts_at in request.later_starts
+    ]
     bookings = [_add_booking(session, hold, slot=hold, payment=payment, request=request, now=now)]
-    for occurrence in hold.later_occurrences:
-        if occurrence.starts_at in request.later_starts:
-            later_payment = create_later_payment(session, first_payment=payment, now=now)
-            bookings.append(
-                _add_booking(
-                    session, hold, slot=occurrence, payment=later_payment, request=request, now=now
-                )
+    for occurrence in occurrences:
+        later_payment = create_later_payment(session, first_payment=payment, now=now)
+        bookings.append(
+            _add_booking(
+                session, hold, slot=occurrence, payment=later_payment, request=request, now=now
             )
-            # Deleting the hold deletes the reservations that its occurrences still have.
-            occurrence.reservation = None
+        )
+        # Deleting the hold deletes the reservations that its occurrences still have.
+        occurrence.reservation = None
     if hold.offer:
         mark_offer_accepted(session, hold.offer, booking_id=hold.id)
     session.delete(hold)
@@ -166,9 +189,10 @@ def _add_booking(
         series_id=hold.id if request.later_starts else None,
         offer_id=hold.offer_id,
         reference=generate_reference(),
-        client_id=hold.client_id,
+        client=session.get_one(User, hold.client_id),
         provider_id=offering.provider_id,
         offering_id=offering.id,
+        reschedule=None,
         reservation=slot.reservation,
         payment=payment,
         status=BookingStatus.REQUESTED if hold.needs_approval else BookingStatus.CONFIRMED,

@@ -3,7 +3,7 @@
 Jobs, reads and actions all apply the deadlines that are due, so a late job changes no outcome.
 """
 
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -21,6 +21,7 @@ from harbour_jam.bookings.scheduling import close_booking, discard_reschedule
 from harbour_jam.bookings.series.occurrences import close_request
 from harbour_jam.bookings.transitions import apply_event
 from harbour_jam.bookings.weather.claims import escalate_claim
+from harbour_jam.bookings.weather.models import WeatherPeriod
 from harbour_jam.bookings.weather.queries import list_active_periods
 from harbour_jam.bookings.weather.synchronization import is_weather_stale, synchronize_weather
 from harbour_jam.core.batches import process_items
@@ -54,10 +55,17 @@ def get_current_booking(
 ) -> Booking:
     """Return a booking as it stands at now. It is locked only if it needs an update."""
     booking = queries.get_booking(session, booking_id=booking_id, viewer_id=viewer_id)
-    is_due = booking.next_deadline_at is not None and booking.next_deadline_at <= now
-    if is_due or is_weather_stale(booking, list_active_periods(session, now=now), now=now):
+    if needs_update(booking, list_active_periods(session, now=now), now=now):
         return lock_booking(session, booking_id=booking_id, viewer_id=viewer_id, now=now)
     return booking
+
+
+def needs_update(
+    booking: Booking, active_periods: Sequence[WeatherPeriod], *, now: datetime
+) -> bool:
+    """Whether lock_booking would change booking."""
+    is_due = booking.next_deadline_at is not None and booking.next_deadline_at <= now
+    return is_due or is_weather_stale(booking, active_periods, now=now)
 
 
 def apply_due_deadlines(

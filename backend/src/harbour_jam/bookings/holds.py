@@ -7,9 +7,9 @@ from sqlalchemy.orm import Session, joinedload
 from harbour_jam.availability.periods import Period
 from harbour_jam.availability.pricing import calculate_price_hkd
 from harbour_jam.availability.reservations import (
-    hold_period,
-    hold_slot,
+    hold_periods,
     lock_resource,
+    require_free_slot,
     require_unreserved_period,
 )
 from harbour_jam.bookings.errors import SelfBookingError, TooManyHoldsError
@@ -55,30 +55,22 @@ def create_hold(
 
     _lock_client_holds(session, client_id=client_id)
     lock_resource(session, resource_id=offering.resource_id)
-    for hold in _list_live_holds(session, client_id=client_id, now=now):
+    live_holds = _list_live_holds(session, client_id=client_id, now=now)
+    for hold in live_holds:
         is_same_period = Period(hold.starts_at, hold.ends_at) == period
         if hold.offering_id == offering_id and is_same_period and hold.offer_id is None:
             return hold
 
-    expires_at = now + HOLD_DURATION
-    reservation = hold_slot(
-        session,
-        offering=offering,
-        period=period,
-        holder_id=client_id,
-        expires_at=expires_at,
-        now=now,
-    )
+    require_free_slot(session, offering=offering, period=period, viewer_id=client_id, now=now)
     hold = Hold(
         client_id=client_id,
         offering=offering,
-        reservation=reservation,
         starts_at=period.starts_at,
         ends_at=period.ends_at,
         price_hkd=calculate_price_hkd(offering, period=period),
-        expires_at=expires_at,
+        expires_at=now + HOLD_DURATION,
     )
-    return _insert_hold(session, hold, now=now)
+    return _insert_hold(session, hold, live_hold_count=len(live_holds), now=now)
 
 
 def create_offer_hold(session: Session, offer: Offer, *, now: datetime) -> Hold:
@@ -88,7 +80,8 @@ def create_offer_hold(session: Session, offer: Offer, *, now: datetime) -> Hold:
     _lock_client_holds(session, client_id=client_id)
     lock_offer(session, offer)
     require_open_offer(offer, now=now)
-    for hold in _list_live_holds(session, client_id=client_id, now=now):
+    live_holds = _list_live_holds(session, client_id=client_id, now=now)
+    for hold in live_holds:
         if hold.offer_id == offer.id:
             return hold
 
@@ -96,7 +89,6 @@ def create_offer_hold(session: Session, offer: Offer, *, now: datetime) -> Hold:
     require_unreserved_period(
         session, offering=offering, period=period, viewer_id=client_id, now=now
     )
-    expires_at = min(now + HOLD_DURATION, offer.expires_at)
     hold = Hold(
         client_id=client_id,
         offering=offering,
@@ -104,17 +96,9 @@ def create_offer_hold(session: Session, offer: Offer, *, now: datetime) -> Hold:
         starts_at=offer.starts_at,
         ends_at=offer.ends_at,
         price_hkd=offer.price_hkd,
-        expires_at=expires_at,
-        reservation=hold_period(
-            session,
-            offering=offering,
-            period=period,
-            holder_id=client_id,
-            expires_at=expires_at,
-            now=now,
-        ),
+        expires_at=min(now + HOLD_DURATION, offer.expires_at),
     )
-    return _insert_hold(session, hold, now=now)
+    return _insert_hold(session, hold, live_hold_count=len(live_holds), now=now)
 
 
 def find_hold(session: Session, *, hold_id: UUID, client_id: UUID) -> Hold | None:
@@ -143,9 +127,19 @@ def _lock_client_holds(session: Session, *, client_id: UUID) -> None:
     acquire_advisory_lock(session, key=f"holds:{client_id}")
 
 
-def _insert_hold(session: Session, hold: Hold, *, now: datetime) -> Hold:
-    # Counted after the reservation is made, which replaces the client's own overlapping holds.
-    if len(_list_live_holds(session, client_id=hold.client_id, now=now)) >= MAX_HOLD_COUNT:
+def _insert_hold(session: Session, hold: Hold, *, live_hold_count: int, now: datetime) -> Hold:
+    [hold.reservation] = hold_periods(
+        session,
+        offering=hold.offering,
+        periods=[Period(hold.starts_at, hold.ends_at)],
+        holder_id=hold.client_id,
+        expires_at=hold.expires_at,
+        now=now,
+    )
+    if live_hold_count >= MAX_HOLD_COUNT:
+        # The reservation may have replaced holds of the same client.
+        live_hold_count = len(_list_live_holds(session, client_id=hold.client_id, now=now))
+    if live_hold_count >= MAX_HOLD_COUNT:
         raise TooManyHoldsError(max_hold_count=MAX_HOLD_COUNT)
     session.add(hold)
     session.flush()

@@ -18,20 +18,17 @@ SUMMARY_QUERY = select(Booking).options(
     joinedload(Booking.offering, innerjoin=True),
     joinedload(Booking.reschedule),
 )
-_DETAIL_QUERY = (
-    SUMMARY_QUERY.options(
-        joinedload(Booking.payment, innerjoin=True).joinedload(Payment.authorizations),
-        joinedload(Booking.problem_report),
-        joinedload(Booking.weather_period),
-    )
-    .where(Booking.id == bindparam("booking_id"))
-    .execution_options(populate_existing=True)
-)
+DETAIL_QUERY = SUMMARY_QUERY.options(
+    joinedload(Booking.payment, innerjoin=True).joinedload(Payment.authorizations),
+    joinedload(Booking.problem_report),
+    joinedload(Booking.weather_period),
+).execution_options(populate_existing=True)
+_BOOKING_QUERY = DETAIL_QUERY.where(Booking.id == bindparam("booking_id"))
 
 
 def get_booking(session: Session, *, booking_id: UUID, viewer_id: UUID | None) -> Booking:
     """Return a booking whose client or provider is viewer_id. Jobs and admins pass None."""
-    booking = session.scalars(_DETAIL_QUERY, {"booking_id": booking_id}).unique().one_or_none()
+    booking = session.scalars(_BOOKING_QUERY, {"booking_id": booking_id}).unique().one_or_none()
     if booking is None or viewer_id not in (None, booking.client_id, booking.provider.user_id):
         raise NotFoundError(entity_name="booking", entity_id=booking_id)
     return booking

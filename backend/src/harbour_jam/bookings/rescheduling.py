@@ -152,7 +152,7 @@ def _start_attempt(
     session.flush()
     period = Period(quote.starts_at, quote.ends_at)
     delete_replaceable_holds(
-        session, offering=booking.offering, period=period, user_id=booking.client_id, now=now
+        session, offering=booking.offering, periods=[period], user_id=booking.client_id, now=now
     )
     # Both periods have the same length, so the new one cannot extend past both ends of the old.
     [added_period] = subtract_periods([period], [Period(booking.starts_at, booking.ends_at)])

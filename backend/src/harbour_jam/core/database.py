@@ -8,6 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column, sessionmaker
 from sqlalchemy.types import Uuid
 
+_ADVISORY_LOCK_QUERY = text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))")
+
 
 def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
@@ -55,4 +57,4 @@ def create_session_factory(database_url: str) -> sessionmaker[Session]:
 
 def acquire_advisory_lock(session: Session, *, key: str) -> None:
     """Wait for an exclusive lock on key. The end of the transaction releases it."""
-    session.execute(text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))"), {"key": key})
+    session.execute(_ADVISORY_LOCK_QUERY, {"key": key})

@@ -1,10 +1,11 @@
 """Records the intended state of a payment. settlement.py makes the gateway calls."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select, update
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.payments.models import (
     Authorization,
@@ -16,11 +17,17 @@ from harbour_jam.payments.models import (
 from harbour_jam.payments.operations import add_operation
 from harbour_jam.payments.sources import PaymentSource
 
-_LOCK_PAYMENT_QUERY = (
-    select(Payment)
-    .where(Payment.id == bindparam("payment_id"))
-    .options(selectinload(Payment.authorizations))
+_IS_REQUESTED_PAYMENT = Payment.id.in_(bindparam("payment_ids"))
+_LOCK_QUERY = (
+    select(Payment.id)
+    .where(_IS_REQUESTED_PAYMENT)
+    .order_by(Payment.id)
     .with_for_update(key_share=True)
+)
+_PAYMENTS_QUERY = (
+    select(Payment)
+    .where(_IS_REQUESTED_PAYMENT)
+    .options(joinedload(Payment.authorizations))
     .execution_options(populate_existing=True)
 )
 
@@ -41,7 +48,15 @@ def create_payment(
 
 
 def lock_payment(session: Session, *, payment_id: UUID) -> Payment:
-    return session.scalars(_LOCK_PAYMENT_QUERY, {"payment_id": payment_id}).one()
+    [payment] = lock_payments(session, payment_ids=[payment_id])
+    return payment
+
+
+def lock_payments(session: Session, *, payment_ids: list[UUID]) -> Sequence[Payment]:
+    parameters = {"payment_ids": payment_ids}
+    # A statement that waits for a lock would join the authorisations from before the wait.
+    session.execute(_LOCK_QUERY, parameters)
+    return session.scalars(_PAYMENTS_QUERY, parameters).unique().all()
 
 
 def request_authorization(

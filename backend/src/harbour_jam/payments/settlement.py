@@ -1,5 +1,6 @@
 """Moves a payment to its target, one stored gateway operation at a time."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -22,7 +23,7 @@ from harbour_jam.payments.models import (
 from harbour_jam.payments.operations import add_operation, record_result, send_operation
 from harbour_jam.payments.service import lock_payment, renew_authorization
 
-_PENDING_OPERATION_QUERY = (
+_PENDING_OPERATIONS_QUERY = (
     select(GatewayOperation)
     .where(
         GatewayOperation.payment_id == bindparam("payment_id"),
@@ -39,6 +40,12 @@ class PlannedOperation(NamedTuple):
     amount_hkd: int
 
 
+class Settlement(NamedTuple):
+    payment: Payment
+    # The operation to send next. None if the payment is settled.
+    operation: GatewayOperation | None
+
+
 def settle_payment(
     session_factory: sessionmaker[Session],
     gateway: PaymentGateway,
@@ -46,28 +53,46 @@ def settle_payment(
     payment_id: UUID,
     now: datetime,
 ) -> Payment:
+    with session_factory.begin() as session:
+        payment = lock_payment(session, payment_id=payment_id)
+        settlement = start_settlement(session, payment=payment, now=now)
+    return finish_settlement(session_factory, gateway, settlement, now=now)
+
+
+def start_settlement(session: Session, *, payment: Payment, now: datetime) -> Settlement:
+    """Store the next operation of a locked payment. Call finish_settlement after the commit."""
+    operations = _list_pending_operations(session, payment=payment)
+    return Settlement(payment, _prepare_next_operation(session, payment, operations, now=now))
+
+
+def finish_settlement(
+    session_factory: sessionmaker[Session],
+    gateway: PaymentGateway,
+    settlement: Settlement,
+    *,
+    now: datetime,
+) -> Payment:
     """Run operations until the payment is settled or one fails, and return the payment.
 
     Concurrent calls are safe: they send the same pending operation under the same idempotency
     key, and only the first records its result.
     """
-    with session_factory.begin() as session:
-        payment = lock_payment(session, payment_id=payment_id)
-        operation = _prepare_next_operation(session, payment=payment, now=now)
+    payment, operation = settlement
     while operation is not None:
         result = send_operation(gateway, operation)
         with session_factory.begin() as session:
-            payment = lock_payment(session, payment_id=payment_id)
+            payment = lock_payment(session, payment_id=payment.id)
+            operations = _list_pending_operations(session, payment=payment)
             operation = session.get_one(GatewayOperation, operation.id)
-            is_unrecorded = operation.state is OperationState.PENDING
-            if is_unrecorded and result.state is not OperationState.PENDING:
+            if operation in operations and result.state is not OperationState.PENDING:
                 record_result(session, operation=operation, result=result, now=now)
+                operations.remove(operation)
             if _needs_retry(operation):
                 payment.failure_count += 1
                 payment.settle_at = now + calculate_retry_delay(failure_count=payment.failure_count)
                 break
             payment.failure_count = 0
-            operation = _prepare_next_operation(session, payment=payment, now=now)
+            operation = _prepare_next_operation(session, payment, operations, now=now)
     return payment
 
 
@@ -85,36 +110,35 @@ def _needs_retry(operation: GatewayOperation) -> bool:
     return operation.state is OperationState.PENDING
 
 
+def _list_pending_operations(session: Session, *, payment: Payment) -> list[GatewayOperation]:
+    if not payment.authorizations:
+        return []
+    return list(session.scalars(_PENDING_OPERATIONS_QUERY, {"payment_id": payment.id}))
+
+
 def _prepare_next_operation(
-    session: Session, *, payment: Payment, now: datetime
+    session: Session,
+    payment: Payment,
+    pending_operations: Sequence[GatewayOperation],
+    *,
+    now: datetime,
 ) -> GatewayOperation | None:
-    operation = _find_pending_operation(session, payment=payment)
-    if operation is None and _add_next_operation(session, payment=payment, now=now):
-        operation = _find_pending_operation(session, payment=payment)
-    if operation is None:
-        payment.settle_at = None
-    return operation
-
-
-def _find_pending_operation(session: Session, *, payment: Payment) -> GatewayOperation | None:
-    return session.scalar(_PENDING_OPERATION_QUERY, {"payment_id": payment.id})
-
-
-def _add_next_operation(session: Session, *, payment: Payment, now: datetime) -> bool:
-    """Return False if the payment needs no further operation."""
+    if pending_operations:
+        return pending_operations[0]
     if plan := _plan_operation(payment, now=now):
-        add_operation(
+        return add_operation(
             session,
             authorization=plan.authorization,
             kind=plan.kind,
             amount_hkd=plan.amount_hkd,
             now=now,
         )
-        return True
     if payment.shortfall_hkd > 0:
         renew_authorization(session, payment=payment, amount_hkd=payment.shortfall_hkd, now=now)
-        return True
-    return False
+        if renewal_operations := _list_pending_operations(session, payment=payment):
+            return renewal_operations[0]
+    payment.settle_at = None
+    return None
 
 
 def _plan_operation(payment: Payment, *, now: datetime) -> PlannedOperation | None:

@@ -1,6 +1,6 @@
 """Extends a hold to the same time in later weeks. They expire with it and count as that hold."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from harbour_jam.availability.periods import Period
 from harbour_jam.availability.pricing import calculate_price_hkd
-from harbour_jam.availability.reservations import hold_slot
+from harbour_jam.availability.reservations import hold_periods
 from harbour_jam.bookings.errors import HoldExpiredError
 from harbour_jam.bookings.holds import find_hold, lock_hold
 from harbour_jam.bookings.models import HeldOccurrence, Hold
@@ -36,10 +36,9 @@ def hold_series(session: Session, hold: Hold, *, week_count: int, now: datetime)
     conflicts = find_conflicts(session, hold, periods=periods[1:], now=now)
     free_periods = [period for period in periods[1:] if period.starts_at not in conflicts]
     held_by_period = _get_held_occurrences(hold)
-    hold.later_occurrences = [
-        held_by_period.get(period) or _hold_occurrence(session, hold, period=period, now=now)
-        for period in free_periods
-    ]
+    new_periods = [period for period in free_periods if period not in held_by_period]
+    held_by_period |= _hold_occurrences(session, hold, periods=new_periods, now=now)
+    hold.later_occurrences = [held_by_period[period] for period in free_periods]
 
     prices_hkd = {hold.starts_at: hold.price_hkd} | {
         occurrence.starts_at: occurrence.price_hkd for occurrence in hold.later_occurrences
@@ -80,19 +79,23 @@ def _get_held_occurrences(hold: Hold) -> dict[Period, HeldOccurrence]:
     }
 
 
-def _hold_occurrence(
-    session: Session, hold: Hold, *, period: Period, now: datetime
-) -> HeldOccurrence:
-    return HeldOccurrence(
-        starts_at=period.starts_at,
-        ends_at=period.ends_at,
-        price_hkd=calculate_price_hkd(hold.offering, period=period),
-        reservation=hold_slot(
-            session,
-            offering=hold.offering,
-            period=period,
-            holder_id=hold.client_id,
-            expires_at=hold.expires_at,
-            now=now,
-        ),
+def _hold_occurrences(
+    session: Session, hold: Hold, *, periods: Sequence[Period], now: datetime
+) -> dict[Period, HeldOccurrence]:
+    reservations = hold_periods(
+        session,
+        offering=hold.offering,
+        periods=periods,
+        holder_id=hold.client_id,
+        expires_at=hold.expires_at,
+        now=now,
     )
+    return {
+        period: HeldOccurrence(
+            starts_at=period.starts_at,
+            ends_at=period.ends_at,
+            price_hkd=calculate_price_hkd(hold.offering, period=period),
+            reservation=reservation,
+        )
+        for period, reservation in zip(periods, reservations, strict=True)
+    }

@@ -1,39 +1,45 @@
-"""Changes several occurrences at once. They share a resource, whose lock the caller holds."""
+"""Several occurrences at once. They share a resource, which the caller locks to change them."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from operator import attrgetter
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Session, joinedload
 
 from harbour_jam.bookings.models import Booking, BookingEvent, BookingStatus
+from harbour_jam.bookings.queries import DETAIL_QUERY
 from harbour_jam.bookings.scheduling import close_booking_silently
 from harbour_jam.bookings.series.notifications import notify_shared_event
-from harbour_jam.payments.service import lock_payment
+from harbour_jam.payments.service import lock_payments
 
 
 def list_other_occurrences(
-    session: Session, booking: Booking, *conditions: ColumnElement[bool]
-) -> list[Booking]:
-    """Return the other bookings of the series of booking that match conditions, by start."""
+    session: Session, booking: Booking, condition: ColumnElement[bool]
+) -> Sequence[Booking]:
+    """Return the other bookings of the series that match condition, by start."""
     if booking.series_id is None:
         return []
-    return list(
-        session.scalars(
-            select(Booking)
-            .where(Booking.series_id == booking.series_id, Booking.id != booking.id, *conditions)
-            .order_by(Booking.starts_at)
-            .execution_options(populate_existing=True)
-        )
+    query = (
+        DETAIL_QUERY.options(joinedload(Booking.reservation))
+        .where(Booking.series_id == booking.series_id, Booking.id != booking.id, condition)
+        .order_by(Booking.starts_at)
     )
+    return session.scalars(query).unique().all()
+
+
+def lock_other_occurrences(
+    session: Session, booking: Booking, condition: ColumnElement[bool]
+) -> Sequence[Booking]:
+    others = list_other_occurrences(session, booking, condition)
+    if others:
+        lock_payments(session, payment_ids=[other.payment_id for other in others])
+    return others
 
 
 def lock_request(session: Session, booking: Booking) -> list[Booking]:
     """Return every booking that an answer to the locked, requested booking applies to."""
-    others = list_other_occurrences(session, booking, Booking.status == BookingStatus.REQUESTED)
-    for other in others:
-        lock_payment(session, payment_id=other.payment_id)
+    others = lock_other_occurrences(session, booking, Booking.status == BookingStatus.REQUESTED)
     return sorted([booking, *others], key=attrgetter("starts_at"))
 
 

@@ -7,9 +7,9 @@ from sqlalchemy.orm import Session
 
 from harbour_jam.bookings.deadlines import lock_booking
 from harbour_jam.bookings.models import OPEN_STATUSES, Booking
-from harbour_jam.bookings.series.occurrences import list_other_occurrences
+from harbour_jam.bookings.series.occurrences import lock_other_occurrences
 from harbour_jam.payments.models import Payment
-from harbour_jam.payments.service import create_payment, lock_payment
+from harbour_jam.payments.service import create_payment
 
 
 def create_later_payment(session: Session, *, first_payment: Payment, now: datetime) -> Payment:
@@ -30,9 +30,8 @@ def share_payment_method(session: Session, *, booking_id: UUID, now: datetime) -
     if booking.payment.source_reference is None:
         return
     is_unauthorized = Booking.status.in_(OPEN_STATUSES) & (Booking.renew_authorization_at > now)
-    for other in list_other_occurrences(session, booking, is_unauthorized):
-        payment = lock_payment(session, payment_id=other.payment_id)
-        _copy_payment_method(source=booking.payment, target=payment)
+    for other in lock_other_occurrences(session, booking, is_unauthorized):
+        _copy_payment_method(source=booking.payment, target=other.payment)
 
 
 def _copy_payment_method(*, source: Payment, target: Payment) -> None:

@@ -11,7 +11,7 @@ from harbour_jam.bookings.series.schemas import SeriesPreview, SeriesRefundQuote
 from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.gateways.dependencies import RequestTime
 from harbour_jam.payments.dependencies import RequiredPaymentGateway
-from harbour_jam.payments.settlement import settle_payment
+from harbour_jam.payments.settlement import finish_settlement, start_settlement
 
 router = APIRouter(prefix="/bookings/{booking_id}/series")
 
@@ -68,6 +68,9 @@ def cancel_series(
             expected_refund_hkd=body.refund_hkd,
             now=now,
         )
-    for booking in bookings:
-        settle_payment(session_factory, gateway, payment_id=booking.payment_id, now=now)
+        settlements = [
+            start_settlement(session, payment=booking.payment, now=now) for booking in bookings
+        ]
+    for settlement in settlements:
+        finish_settlement(session_factory, gateway, settlement, now=now)
     return load_booking_response(session_factory, booking_id=booking_id, viewer_id=user.id, now=now)

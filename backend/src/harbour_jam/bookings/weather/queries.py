@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.bookings.models import Booking, BookingStatus
@@ -16,6 +16,14 @@ OPEN_CLAIM_CONDITION = and_(
     Booking.weather_claim_state == WeatherClaimState.OPEN, Booking.status == BookingStatus.CONFIRMED
 )
 OPEN_ENDED_CONDITION = WeatherPeriod.ends_at.is_(None) & WeatherPeriod.withdrawn_at.is_(None)
+_PERIODS_ENDING_AFTER_QUERY = (
+    select(WeatherPeriod)
+    .where(
+        WeatherPeriod.withdrawn_at.is_(None),
+        WeatherPeriod.ends_at.is_(None) | (WeatherPeriod.ends_at > bindparam("timestamp")),
+    )
+    .order_by(WeatherPeriod.ends_at.desc().nulls_first(), WeatherPeriod.id)
+)
 
 
 def list_periods(session: Session, *, page: PageRequest) -> Sequence[WeatherPeriod]:
@@ -29,14 +37,7 @@ def list_periods(session: Session, *, page: PageRequest) -> Sequence[WeatherPeri
 
 def list_periods_ending_after(session: Session, timestamp: datetime) -> Sequence[WeatherPeriod]:
     """Return the latest end first. Withdrawn periods are left out."""
-    return session.scalars(
-        select(WeatherPeriod)
-        .where(
-            WeatherPeriod.withdrawn_at.is_(None),
-            WeatherPeriod.ends_at.is_(None) | (WeatherPeriod.ends_at > timestamp),
-        )
-        .order_by(WeatherPeriod.ends_at.desc().nulls_first(), WeatherPeriod.id)
-    ).all()
+    return session.scalars(_PERIODS_ENDING_AFTER_QUERY, {"timestamp": timestamp}).all()
 
 
 def list_active_periods(session: Session, *, now: datetime) -> Sequence[WeatherPeriod]:
