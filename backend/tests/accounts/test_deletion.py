@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from harbour_jam.core.database import Base
 from harbour_jam.users.models import UserRole
-from tests.support.admin import AdminBrowser, submit_document
+from tests.support.admin import AdminBrowser, report_content, submit_document
 from tests.support.bookings import cancel_booking, get_booking, submit_review, sum_ledger
 from tests.support.chat import ChatUser
 from tests.support.checkout import book_slot, confirm_hold, hold_slot
@@ -53,8 +53,7 @@ def user_content(admin_browser, service, student, teacher):
         author.send_image(peer)
         author.send_text(peer, f"I am {marker}")
         author.send_text(peer, f"block {marker}")
-        report = {"targetType": "profile", "targetId": str(author.id), "reason": "spam"}
-        peer.client.post("/reports", json=report | {"note": marker}).raise_for_status()
+        report_content(peer, "profile", author.id, note=marker)
         admin_browser.suspend_user(author, reason=marker)
         admin_browser.submit_form(f"/users/{author.id}/reinstate")
 
@@ -103,6 +102,18 @@ def test_no_table_keeps_personal_text(
     chat_user.client.delete("/me").raise_for_status()
 
     assert list_tables_containing(session_factory, chat_user.user.handle) == []
+
+
+def test_no_table_keeps_personal_text_of_a_suspended_user(
+    admin_browser, user_content, session_factory, student, teacher
+):
+    message = student.send_text(teacher, f"Signed, {student.user.display_name}")
+    report_content(teacher, "message", message["id"], note=student.user.email)
+    admin_browser.suspend_user(student, reason=STUDENT_MARKER)
+
+    student.client.delete("/me").raise_for_status()
+
+    assert list_tables_containing(session_factory, STUDENT_MARKER) == []
 
 
 def test_no_stored_file_remains(user_content, paid_out_booking, student, teacher, tmp_path):

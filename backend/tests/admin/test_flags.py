@@ -4,14 +4,9 @@ import pytest
 
 from harbour_jam.gateways.moderator import BlockReason
 from harbour_jam.media.models import MediaImage
-from tests.support.admin import list_audit_actions
+from tests.support.admin import list_audit_actions, report_content
 from tests.support.bookings import list_notification_kinds, submit_review
 from tests.support.images import request_upload, upload_image
-
-
-def report_content(reporter, target_type, target_id, reason="harassment"):
-    body = {"targetType": target_type, "targetId": str(target_id), "reason": reason}
-    reporter.client.post("/reports", json=body).raise_for_status()
 
 
 @pytest.fixture

@@ -58,3 +58,8 @@ def submit_document(client, provider_id):
 def list_audit_actions(session_factory):
     with session_factory.begin() as session:
         return session.scalars(select(AuditEntry.action).order_by(AuditEntry.sequence_number)).all()
+
+
+def report_content(reporter, target_type, target_id, reason="harassment", note=""):
+    body = {"targetType": target_type, "targetId": str(target_id), "reason": reason, "note": note}
+    reporter.client.post("/reports", json=body).raise_for_status()

@@ -1,10 +1,13 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, or_, update
+from pydantic import SecretStr
+from sqlalchemy import delete, update
 from sqlalchemy.orm import Session
 
+from harbour_jam.accounts.deletion_records import record_deletion
 from harbour_jam.accounts.errors import DeletionBlockedError
+from harbour_jam.accounts.evidence import erase_flag_notes, retain_flag_evidence
 from harbour_jam.accounts.schemas import BlockerKind, DeletionBlocker
 from harbour_jam.audit.models import AuditEntry
 from harbour_jam.auth.models import AuthSession, SignInCode
@@ -17,7 +20,6 @@ from harbour_jam.calendar_feed.tokens import delete_feed_token
 from harbour_jam.chat.administration import erase_user_messages
 from harbour_jam.gateways.storage import FileStorage
 from harbour_jam.media.deletion import erase_user_images
-from harbour_jam.moderation.models import Flag, FlagState
 from harbour_jam.notifications.inbox import erase_user_notifications
 from harbour_jam.payments.models import Payment, SavedCard
 from harbour_jam.payments.service import erase_payment_methods
@@ -39,18 +41,19 @@ ERASED_NAME = "Anonymous 匿名"
 ERASED_TITLE = "—"
 
 
-def list_deletion_blockers(
-    session: Session, *, user_id: UUID, now: datetime
-) -> list[DeletionBlocker]:
-    bookings = list_open_bookings(session, user_id=user_id)
-    client_booking_count = sum(booking.client_id == user_id for booking in bookings)
-    events = list_open_events(session, user_id=user_id, now=now)
+def list_deletion_blockers(session: Session, user: User, *, now: datetime) -> list[DeletionBlocker]:
+    bookings = list_open_bookings(session, user_id=user.id)
+    client_booking_count = sum(booking.client_id == user.id for booking in bookings)
+    events = list_open_events(session, user_id=user.id, now=now)
+    # A suspended user can neither show nor transfer a ticket.
+    can_use_tickets = user.status is UserStatus.ACTIVE
+    ticket_count = count_valid_tickets(session, user_id=user.id, now=now) if can_use_tickets else 0
     quantities = {
         BlockerKind.CLIENT_BOOKINGS: client_booking_count,
         BlockerKind.PROVIDER_BOOKINGS: len(bookings) - client_booking_count,
-        BlockerKind.TICKETS: count_valid_tickets(session, user_id=user_id, now=now),
+        BlockerKind.TICKETS: ticket_count,
         BlockerKind.EVENTS: sum(event.sold_count > 0 for event in events),
-        BlockerKind.EARNINGS: calculate_unpaid_earnings_hkd(session, user_id=user_id),
+        BlockerKind.EARNINGS: calculate_unpaid_earnings_hkd(session, user_id=user.id),
     }
     return [
         DeletionBlocker(kind=kind, quantity=quantity)
@@ -59,11 +62,18 @@ def list_deletion_blockers(
     ]
 
 
-def delete_user(session: Session, storage: FileStorage, *, user_id: UUID, now: datetime) -> None:
+def delete_user(
+    session: Session, storage: FileStorage, *, user_id: UUID, token_secret: SecretStr, now: datetime
+) -> None:
     """Erase everything personal and revoke every token. Financial rows stay, anonymised."""
     user = session.get_one(User, user_id, with_for_update={"key_share": True})
-    if blockers := list_deletion_blockers(session, user_id=user_id, now=now):
+    if user.status is UserStatus.DELETED:
+        return
+    if blockers := list_deletion_blockers(session, user, now=now):
         raise DeletionBlockedError(blocker_kinds=[blocker.kind for blocker in blockers])
+    open_flag_count = retain_flag_evidence(session, user, now=now)
+    if open_flag_count or user.status is UserStatus.SUSPENDED:
+        record_deletion(session, user, token_secret=token_secret, now=now)
     close_user_offers(session, user_id=user_id, now=now)
     erase_user_bookings(session, user_id=user_id, now=now)
     erase_ticketing_data(session, user_id=user_id, erased_title=ERASED_TITLE, now=now)
@@ -76,7 +86,8 @@ def delete_user(session: Session, storage: FileStorage, *, user_id: UUID, now: d
     delete_feed_token(session, user_id=user_id)
     erase_user_blocks(session, user_id=user_id)
     erase_user_notifications(session, user_id=user_id)
-    _anonymize_moderation_records(session, user_id=user_id, now=now)
+    erase_flag_notes(session, user)
+    session.execute(update(AuditEntry).filter_by(subject_user_id=user_id).values(note=""))
     _erase_identity(session, user)
     erase_user_submissions(session, storage, user_id=user_id)
     erase_user_images(session, storage, user_id=user_id)
@@ -93,20 +104,6 @@ def _anonymize_sales(session: Session, *, user_id: UUID) -> None:
         session.execute(update(Review).filter_by(provider_id=provider.id).values(text=""))
 
 
-def _anonymize_moderation_records(session: Session, *, user_id: UUID, now: datetime) -> None:
-    session.execute(
-        update(Flag)
-        .where(or_(Flag.subject_user_id == user_id, Flag.reporter_id == user_id))
-        .values(note="")
-    )
-    session.execute(
-        update(Flag)
-        .filter_by(subject_user_id=user_id, state=FlagState.OPEN)
-        .values(state=FlagState.RESOLVED, resolved_at=now)
-    )
-    session.execute(update(AuditEntry).filter_by(subject_user_id=user_id).values(note=""))
-
-
 def _erase_identity(session: Session, user: User) -> None:
     session.execute(delete(AuthSession).filter_by(email=user.email))
     session.execute(delete(SignInCode).filter_by(email=user.email))
@@ -115,4 +112,5 @@ def _erase_identity(session: Session, user: User) -> None:
     user.auth_id = uuid4()
     user.display_name = ERASED_NAME
     user.role = UserRole.CLIENT
+    user.suspension_reason = ""
     user.status = UserStatus.DELETED

@@ -67,4 +67,7 @@ class DeletionBlocker(ApiModel):
 
 
 class DeletionPreview(ApiModel):
+    """handle is included for the confirmation, because GET /me refuses a suspended account."""
+
+    handle: str
     blockers: list[DeletionBlocker]

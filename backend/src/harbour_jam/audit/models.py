@@ -18,6 +18,9 @@ class AuditAction(StrEnum):
     CONTENT_REMOVED = "content_removed"
     USER_SUSPENDED = "user_suspended"
     USER_REINSTATED = "user_reinstated"
+    # Recorded only for an account that was suspended or had an open flag.
+    ACCOUNT_DELETED = "account_deleted"
+    SUSPENSION_RESTORED = "suspension_restored"
     REPORT_UPHELD = "report_upheld"
     REPORT_DISMISSED = "report_dismissed"
     WEATHER_RECORDED = "weather_recorded"
@@ -40,7 +43,7 @@ class AuditEntry(Entity):
 
     # Orders entries that have the same created_at.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
-    # None for a server command.
+    # None for a server command, and for an entry that the server writes by itself.
     admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     action: Mapped[AuditAction]
     subject_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))

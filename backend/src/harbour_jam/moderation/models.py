@@ -71,6 +71,10 @@ class Flag(Entity):
     # None for a flag that the server opened.
     reporter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     note: Mapped[str] = mapped_column(default="")
+    # The flagged text, copied when the subject deletes their account. It is erased at
+    # retained_until, together with note.
+    retained_text: Mapped[str] = mapped_column(server_default="")
+    retained_until: Mapped[datetime | None] = mapped_column(index=True)
     state: Mapped[FlagState] = mapped_column(default=FlagState.OPEN)
     created_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]

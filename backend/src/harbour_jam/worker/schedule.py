@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session, sessionmaker
 
+from harbour_jam.accounts.jobs import erase_retained_data
 from harbour_jam.auth.jobs import delete_expired_credentials
 from harbour_jam.bookings.jobs import apply_booking_deadlines, release_expired_holds
 from harbour_jam.bookings.weather.jobs import apply_weather_periods
@@ -25,6 +26,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(minutes=10),
     delete_expired_documents: timedelta(minutes=10),
     delete_unattached_images: timedelta(hours=1),
+    erase_retained_data: timedelta(hours=1),
     screen_pending_images: timedelta(seconds=5),
     retry_pending_messages: timedelta(seconds=5),
     release_expired_holds: timedelta(minutes=1),

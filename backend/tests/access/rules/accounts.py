@@ -8,6 +8,6 @@ RULES = {
     # Also open to a first sign-in, which has no user yet.
     "POST /me": Rule(Audience.USER),
     "PATCH /me": Rule(Audience.USER),
-    "DELETE /me": Rule(Audience.USER),
-    "GET /me/deletion": Rule(Audience.USER),
+    "DELETE /me": Rule(Audience.SESSION),
+    "GET /me/deletion": Rule(Audience.SESSION),
 }

@@ -3,7 +3,6 @@ from uuid import UUID
 
 import pytest
 
-from harbour_jam.accounts.deletion import delete_user
 from harbour_jam.accounts.suspension import suspend_user
 from harbour_jam.chat.administration import remove_message
 from tests.fakes.payment_gateway import FakePaymentGateway
@@ -28,12 +27,8 @@ def suspend_party(session_factory, admin, clock):
 
 
 @pytest.fixture
-def delete_party(session_factory, gateways, clock):
-    def delete_in_transaction(party):
-        with session_factory.begin() as session:
-            delete_user(session, gateways.storage, user_id=party.id, now=clock.now)
-
-    return delete_in_transaction
+def delete_party():
+    return lambda party: party.client.delete("/me").raise_for_status()
 
 
 def list_emitted_states(party):

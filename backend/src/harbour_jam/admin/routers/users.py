@@ -8,6 +8,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.accounts import suspension
+from harbour_jam.accounts.deletion_records import suspend_deleted_user
 from harbour_jam.admin.pages import CurrentPage, get_row
 from harbour_jam.admin.rendering import redirect_to_page
 from harbour_jam.admin.security import AuthenticatedAdmin
@@ -61,7 +62,10 @@ def suspend_user(
     """flag_id names the flag that led here. It stays open, because its content needs a decision."""
     with session_factory.begin() as session:
         user = get_row(session, User, user_id)
-        suspension.suspend_user(session, user, admin_id=admin.id, reason=reason, now=now)
+        if user.status is UserStatus.DELETED:
+            suspend_deleted_user(session, user, admin_id=admin.id, reason=reason, now=now)
+        else:
+            suspension.suspend_user(session, user, admin_id=admin.id, reason=reason, now=now)
     gateways.realtime.close_user_sockets(user_id=user_id)
     section = "flags" if flag_id else "users"
     return redirect_to_page(section, selected=flag_id or user_id, notice="user_suspended")

@@ -1,6 +1,18 @@
 {% set is_profile = selected.target_type == "profile" %}
 {% set images_url = "/admin/flags/" ~ selected.id ~ "/images/" %}
 
+{% if subject.status == "deleted" %}
+{{ controls.notice("warning", t("flags.account_deleted")) }}
+{% endif %}
+
+{% if selected.retained_text %}
+<section class="card stack">
+  <h3>{{ t("flags.retained_text") }}</h3>
+  <p class="bubble flagged user-text">{{ selected.retained_text }}</p>
+  <p class="caption">{{ t("flags.retained_until", date=selected.retained_until | local_date) }}</p>
+</section>
+{% endif %}
+
 {% if evidence.messages %}
 <section class="card stack">
   <h3>{{ t("messages.recently_blocked" if is_profile else "messages.conversation") }}</h3>
@@ -44,6 +56,6 @@
 </section>
 {% elif evidence.booking %}
 {{ cards.booking_card(evidence.booking) }}
-{% elif not evidence.messages %}
+{% elif not evidence.messages and subject.status != "deleted" %}
 <p class="card secondary">{{ t("flags.no_content") }}</p>
 {% endif %}

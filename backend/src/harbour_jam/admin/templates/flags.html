@@ -41,8 +41,8 @@
           {{- t("flags.remove_selected" if selected.target_type == "profile" else "flags.remove") -}}
         </button>
         {% endif %}
-        {% if subject.status == "active" %}
-        {% set query = {"search": subject.handle, "selected": subject.id, "flag_id": selected.id} %}
+        {% if history.suspendable_user %}
+        {% set query = {"selected": history.suspendable_user.id, "flag_id": selected.id} %}
         <a class="button error" href="/admin/users?{{ query | urlencode }}#detail">{{ t("flags.suspend") }}</a>
         {% endif %}
       </div>

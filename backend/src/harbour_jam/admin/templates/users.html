@@ -22,7 +22,7 @@
 {% block detail %}
 <header>
   <h2>{{ selected.display_name }}</h2>
-  <p class="caption">@{{ selected.handle }} · {{ selected.email }}</p>
+  {% if selected.status != "deleted" %}<p class="caption">@{{ selected.handle }} · {{ selected.email }}</p>{% endif %}
 </header>
 <div class="columns">
   {% if selected.status == "active" %}
@@ -65,7 +65,7 @@
     <button class="button">{{ t("users.reinstate") }}</button>
   </form>
   {% else %}
-  <p class="card secondary">{{ t("user_status.deleted") }}</p>
+  {% include "deleted_user.html" %}
   {% endif %}
   {{ cards.history_card(history, t("history.title")) }}
 </div>

@@ -6,9 +6,11 @@
   <h3>{{ title }}</h3>
   <div class="row wraps">
     {{ controls.avatar(user.display_name, history.provider.photo_ids if history.provider else ()) }}
-    <a class="two-lines grows" href="/admin/users?search={{ user.handle }}&amp;selected={{ user.id }}">
+    <a class="two-lines grows" href="/admin/users?selected={{ user.id }}#detail">
       <strong>{{ user.display_name }}</strong>
+      {% if user.status != "deleted" %}
       <span class="caption">@{{ user.handle }} · {{ t("roles." ~ user.role) }}</span>
+      {% endif %}
     </a>
     {% if user.status != "active" %}
       {{ controls.tag("error", t("user_status." ~ user.status)) }}
