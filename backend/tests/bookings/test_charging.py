@@ -136,6 +136,15 @@ def test_failing_capture_is_reported_once(
     assert list_notification_kinds(gateways, owner).count("payment_capture_failed") == 1
 
 
+def test_booking_list_marks_a_failed_capture(client, gateways, booking, run_jobs_at):
+    gateways.payments.faults.append(Fault.DECLINE)
+
+    run_jobs_at("01-11 12:00")
+
+    [summary] = client.get("/bookings").json()["items"]
+    assert summary["hasPaymentFailed"]
+
+
 def test_failed_capture_is_retried(client, gateways, booking, run_jobs_at):
     gateways.payments.faults.append(Fault.DECLINE)
 

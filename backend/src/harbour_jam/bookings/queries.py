@@ -16,6 +16,7 @@ SUMMARY_QUERY = select(Booking).options(
     joinedload(Booking.client, innerjoin=True),
     joinedload(Booking.provider, innerjoin=True),
     joinedload(Booking.offering, innerjoin=True),
+    joinedload(Booking.payment, innerjoin=True),
     joinedload(Booking.reschedule),
 )
 DETAIL_QUERY = SUMMARY_QUERY.options(

@@ -76,6 +76,7 @@ def build_booking_summary(booking: Booking) -> BookingSummary:
         is_weather_affected=booking.is_weather_affected,
         has_open_weather_claim=booking.has_open_weather_claim,
         is_refund_requested=booking.is_refund_requested,
+        has_payment_failed=booking.payment.has_failed,
         series_id=booking.series_id,
     )
 
@@ -116,7 +117,6 @@ def _build_booking_response(booking: Booking, *, viewer_id: UUID, now: datetime)
         total_hkd=get_total_hkd(booking),
         refund_hkd=get_refund_hkd(booking),
         auth_state=get_payment_state(booking),
-        has_payment_failed=payment.has_failed,
         payment_due_at=booking.payment_due_at if payment.has_failed else None,
         payment_steps=build_payment_steps(booking),
         earning=None if is_client else _build_earning(booking),

@@ -156,6 +156,7 @@ class BookingSummary(ApiModel):
     is_weather_affected: bool
     has_open_weather_claim: bool
     is_refund_requested: bool
+    has_payment_failed: bool
     series_id: UUID | None
 
 
@@ -223,7 +224,6 @@ class BookingResponse(BookingSummary):
     # What is refunded or released. 0 if the client's money was never held.
     refund_hkd: int
     auth_state: BookingPaymentState
-    has_payment_failed: bool
     payment_due_at: datetime | None
     payment_steps: list[PaymentStep]
     # Only in the provider's view.
