@@ -1,10 +1,4 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApiClient } from '../api/context';
 import {
@@ -20,7 +14,7 @@ import { businessKeys } from './business';
 import { persistedQueryOptions } from './offlineCache';
 import { offsetPagination } from './pagination';
 
-export const earningsKeys = {
+const earningsKeys = {
   summary: (interval: EarningsInterval) => ['business', 'earnings', interval] as const,
   balance: ['business', 'balance'] as const,
   payouts: ['business', 'payouts'] as const,
@@ -33,7 +27,6 @@ export function useEarningsQuery(interval: EarningsInterval) {
   return useQuery({
     ...persistedQueryOptions,
     queryKey: earningsKeys.summary(interval),
-    placeholderData: keepPreviousData,
     queryFn: async ({ signal }) => {
       const response = await getEarnings({ client, query: { interval }, signal });
       return response.data;

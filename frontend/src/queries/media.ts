@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useApiClient } from '../api/context';
 import { hasErrorCode } from '../api/errors';
@@ -22,11 +22,7 @@ export function usePhotoUploads(onApproved: (photo: Photo) => void) {
   const { images } = useServices();
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
   const [controllers] = useState(() => new Map<LocalImage, AbortController>());
-  const onApprovedRef = useRef(onApproved);
 
-  useEffect(() => {
-    onApprovedRef.current = onApproved;
-  });
   useEffect(() => () => controllers.forEach((controller) => controller.abort()), [controllers]);
 
   function saveUpload(upload: PhotoUpload) {
@@ -57,7 +53,7 @@ export function usePhotoUploads(onApproved: (photo: Photo) => void) {
         ({ data } = await getUpload({ client, signal, path: { image_id: data.id } }));
       }
       removeUpload(image);
-      onApprovedRef.current(data.photo);
+      onApproved(data.photo);
     } catch (error) {
       if (!signal.aborted) {
         const status = hasErrorCode(error, 'content_blocked') ? 'refused' : 'failed';

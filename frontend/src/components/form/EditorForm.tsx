@@ -21,6 +21,8 @@ interface EditorFormProps<Values extends FieldValues, Output> {
   savedMessage?: string;
   fieldLabels?: Record<string, string>;
   photoField?: PhotoField;
+  /** False if the screen intercepts going back by itself. */
+  confirmsDiscard?: boolean;
   children: ReactNode;
 }
 
@@ -34,11 +36,13 @@ export default function EditorForm<Values extends FieldValues, Output>({
   savedMessage,
   fieldLabels,
   photoField,
+  confirmsDiscard = true,
   children,
 }: EditorFormProps<Values, Output>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, errors } = useFormState({ control: form.control });
+  const hasChanges = isDirty || Boolean(photoField?.hasChanges);
   const leaveScreen = useEffectEvent(() => {
     showToast('success', savedMessage ?? t('form.saved'));
     (onSaved ?? navigation.goBack)();
@@ -58,13 +62,11 @@ export default function EditorForm<Values extends FieldValues, Output>({
         label={saveLabel}
         mutation={mutation}
         fieldLabels={fieldLabels}
-        hasFieldErrors={Object.keys(errors).length > 0}
+        invalidFields={Object.keys(errors)}
         disabledReason={photoField?.isUploading ? t('form.uploadingHint') : undefined}
         onPress={form.handleSubmit((values) => onSubmit(values))}
       />
-      <UnsavedChangesGuard
-        hasChanges={(isDirty || Boolean(photoField?.hasChanges)) && !mutation.isSuccess}
-      />
+      <UnsavedChangesGuard hasChanges={confirmsDiscard && hasChanges && !mutation.isSuccess} />
     </FormProvider>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Photo } from '../../api/generated';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatters } from '../../i18n/useFormatters';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -33,6 +34,7 @@ export default function PhotoGrid({
 }: PhotoGridProps) {
   const { t } = useTranslation();
   const { formatError } = useFormatters();
+  const cellStyle = [styles.cell, useIsLargeText() && styles.wideCell];
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
   const [selectedPhoto, setSelectedPhoto] = useState<Photo | null>(null);
   const { photos, uploads } = field;
@@ -51,14 +53,14 @@ export default function PhotoGrid({
             key={photo.id}
             aria-label={t('form.photoNumber', { number: index + 1 })}
             onPress={() => setSelectedPhoto(photo)}
-            style={styles.cell}
+            style={cellStyle}
           >
             <RemotePhoto photo={photo} style={styles.photo} />
             {positionLabels[index] ? <PhotoLabel label={positionLabels[index]} /> : null}
           </Touchable>
         ))}
         {uploads.map((upload) => (
-          <View key={upload.image.uri} style={styles.cell}>
+          <View key={upload.image.uri} style={cellStyle}>
             <UploadTile
               upload={upload}
               onRetry={() => field.startUpload(upload.image)}
@@ -67,7 +69,7 @@ export default function PhotoGrid({
           </View>
         ))}
         {remainingCount > 0 && (
-          <View style={styles.cell}>
+          <View style={cellStyle}>
             <Touchable
               onPress={() => setIsSourceSheetOpen(true)}
               style={[styles.photo, styles.addButton]}
@@ -102,6 +104,7 @@ export default function PhotoGrid({
 const styles = StyleSheet.create({
   grid: { margin: -spacing.tiny },
   cell: { width: '33.33%', aspectRatio: 1, padding: spacing.tiny },
+  wideCell: { width: '50%' },
   photo: { flex: 1, borderRadius: radii.button },
   addButton: {
     alignItems: 'center',

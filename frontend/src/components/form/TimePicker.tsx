@@ -62,7 +62,7 @@ interface TimeCellProps {
 
 function TimeCell({ label, isSelected, onPress }: TimeCellProps) {
   const { haptics } = useServices();
-  const flexBasis = useIsLargeText() ? '22%' : '15%';
+  const flexBasis = useIsLargeText() ? '22%' : '14.5%';
 
   return (
     <Touchable

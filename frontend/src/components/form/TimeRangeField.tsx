@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { isOvernight, type TimeRange } from '../../utils/clockTimes';
 import AppText from '../AppText';
 import Column from '../Column';
@@ -11,6 +13,7 @@ import IconText from '../IconText';
 import Row from '../Row';
 import Touchable from '../Touchable';
 import TimePicker from './TimePicker';
+import { changeStartTime } from './timeRange';
 
 interface TimeRangeFieldProps {
   value: TimeRange;
@@ -22,6 +25,8 @@ interface TimeRangeFieldProps {
 /** From and To boxes. Pressing one expands its TimePicker below. */
 export default function TimeRangeField({ value, onChange, trailing }: TimeRangeFieldProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const [editedKey, setEditedKey] = useState<keyof TimeRange | null>(null);
 
   function renderTimeBox(key: keyof TimeRange) {
@@ -34,12 +39,12 @@ export default function TimeRangeField({ value, onChange, trailing }: TimeRangeF
           Keyboard.dismiss();
           setEditedKey(isEdited ? null : key);
         }}
-        style={[styles.box, isEdited && styles.edited]}
+        style={[styles.box, !isNarrow && styles.singleLine, isEdited && styles.edited]}
       >
         <AppText variant="label" color="contentSecondary">
           {t(`form.${key}`)}
         </AppText>
-        <AppText variant="title" isTabular>
+        <AppText variant={isLargeText ? 'bodyStrong' : 'title'} isTabular>
           {value[key]}
         </AppText>
       </Touchable>
@@ -50,7 +55,7 @@ export default function TimeRangeField({ value, onChange, trailing }: TimeRangeF
     <Column gap={spacing.small}>
       <Row gap={6}>
         {renderTimeBox('startTime')}
-        <Icon name="arrow-forward" color="contentSecondary" />
+        {!isLargeText && <Icon name="arrow-forward" color="contentSecondary" />}
         {renderTimeBox('endTime')}
         {trailing}
       </Row>
@@ -58,7 +63,13 @@ export default function TimeRangeField({ value, onChange, trailing }: TimeRangeF
       {editedKey && (
         <TimePicker
           value={value[editedKey]}
-          onChange={(time) => onChange({ ...value, [editedKey]: time })}
+          onChange={(time) =>
+            onChange(
+              editedKey === 'startTime'
+                ? changeStartTime(value, time)
+                : { ...value, endTime: time },
+            )
+          }
           onComplete={() => setEditedKey(null)}
         />
       )}
@@ -70,16 +81,13 @@ const styles = StyleSheet.create({
   box: {
     flex: 1,
     minHeight: 48,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: 10,
+    paddingVertical: spacing.tiny,
     borderRadius: radii.field,
     borderWidth: 1.5,
     borderColor: colors.backgroundRaised,
     backgroundColor: colors.backgroundRaised,
   },
+  singleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   edited: { borderColor: colors.accent },
 });

@@ -9,6 +9,6 @@ test.each(['1200', ' 1,200 ', 'HK$1,200', '$ 1200.00', '１，２００'])('%j i
 
 test.each(['', '0', '5001', '12.5', '12,5', '-3', 'ten'])('%j names the valid range', (text) => {
   expect(schema.safeParse(text).error?.issues[0]?.message).toBe(
-    'Enter a whole number from 1 to 5000.',
+    'Enter a whole number from 1 to 5,000.',
   );
 });

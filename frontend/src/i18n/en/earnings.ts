@@ -31,7 +31,8 @@ export default {
     paid: 'Paid',
     failed: 'Failed',
   },
-  failedMessage: 'It didn’t reach •••• {{last4}}, so it went back to your balance.',
+  failedMessage:
+    'It didn’t reach •••• {{last4}}, so it went back to your balance for the next payout.',
   balance: 'Balance',
   balanceHint: 'Clears 48 hours after each session. Paid out weekly.',
   nextPayout: '{{price}} pays out on {{date}}',
@@ -39,7 +40,7 @@ export default {
   verify: 'Verify',
   needsAccount: 'Add a bank account to get paid.',
   list: {
-    sales: 'By booking',
+    sales: 'Sales',
     payouts: 'Payouts',
   },
   empty: {

@@ -7,6 +7,7 @@ export default {
     title: 'Services',
     add: 'Add a service',
     edit: 'Edit service',
+    show: 'Show a service on your profile',
     name: 'Service name',
     namePlaceholder: 'Private piano lesson',
     empty: 'No services yet',
@@ -16,6 +17,7 @@ export default {
     title: 'Rooms',
     add: 'Add a room',
     edit: 'Edit room',
+    show: 'Show a room on your profile',
     name: 'Room name',
     namePlaceholder: 'Room A',
     empty: 'No rooms yet',
@@ -41,6 +43,8 @@ export default {
   access: 'Access instructions',
   accessHint:
     'Floor, door code and the like. Only a confirmed client sees them, from 24 hours before the start.',
+  onlineAccessHint:
+    'How to join the call. Only a confirmed client sees this, from 24 hours before the start.',
   hours: 'Hours',
   hidden: 'Hidden from clients',
   noHours: 'No hours yet',

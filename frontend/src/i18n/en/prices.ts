@@ -1,6 +1,8 @@
 export default {
   title: 'Peak prices',
   link: 'Prices',
+  ruleCount_one: '{{count}} peak price',
+  ruleCount_other: '{{count}} peak prices',
   hourly: 'Hourly prices',
   standard: 'Standard price',
   otherTimes: 'Other times',

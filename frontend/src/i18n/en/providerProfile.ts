@@ -6,13 +6,14 @@ export default {
   continue: 'Continue',
   create: 'Create my profile',
   created: 'Your profile is ready',
+  kindIsFinal: 'You can’t switch between the two after creating your profile.',
   stepTitle: {
     kind: 'What do you offer?',
     categories: 'Pick your categories',
     details: 'Introduce yourself',
   },
   stepMessage: {
-    kind: 'Listing is free. You set your own prices and hours.',
+    kind: 'Listing is free. You set your prices and hours, and we keep 10% of each sale.',
     categories: 'Choose all that apply. Clients search by these.',
     details: 'You can change all of this later.',
   },

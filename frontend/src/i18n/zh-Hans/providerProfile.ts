@@ -2,20 +2,21 @@ import type * as english from '../en/providerProfile';
 import type { Translation } from '../types';
 
 export default {
-  title: '主页',
+  title: '我的主页',
   becomeProvider: '成为服务方',
   becomeProviderHint: '教学、演出或出租场地',
   preview: '以客户视角预览',
   continue: '继续',
   create: '创建主页',
   created: '你的主页已创建',
+  kindIsFinal: '创建主页后无法更改类型。',
   stepTitle: {
     kind: '你提供什么？',
     categories: '选择类别',
     details: '介绍一下自己',
   },
   stepMessage: {
-    kind: '免费入驻，价格和时间由你决定。',
+    kind: '免费入驻，价格和时间由你决定。平台对每笔交易收取 10% 服务费。',
     categories: '可多选，客户会按类别搜索。',
     details: '这些信息以后都可以修改。',
   },
@@ -26,7 +27,7 @@ export default {
     address: '工作室地址（选填）',
     addressHint: '仅向预约已确认的客户展示。',
     bioPlaceholder: '你的风格、经历和使用的语言',
-    experience: '从业年数（选填）',
+    experience: '从业年限（选填）',
   },
   venue: {
     kind: '我经营场地',
@@ -35,7 +36,7 @@ export default {
     address: '地址',
     addressHint: '地址会公开展示，门禁密码请填在各房间的进门指引里。',
     bioPlaceholder: '你的房间、设备和交通方式',
-    experience: '经营年数（选填）',
+    experience: '经营年限（选填）',
   },
   photos: '照片',
   mainPhoto: '主图',

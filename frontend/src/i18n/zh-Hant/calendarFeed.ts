@@ -10,7 +10,7 @@ export default {
   copy: '複製連結',
   copied: '已複製連結',
   noCalendarApp: '請複製連結，再在日曆中以網址加入。',
-  privacy: '任何取得此連結的人都可查看你的行程，但當中不會包含門鎖密碼或住址。',
+  privacy: '任何取得此連結的人都可查看你的行程，但當中不會包含大門密碼或住址。',
   revoke: '停用此連結',
   revokeMessage: '使用此連結的日曆將停止更新。你可隨時建立新連結。',
 } satisfies Translation<typeof english.default>;

@@ -2,7 +2,7 @@ import type * as english from '../en/earnings';
 import type { Translation } from '../types';
 
 export const earningsErrors = {
-  provider_required: '請先建立服務檔案。',
+  provider_required: '請先建立專頁。',
   payout_already_recorded: '這筆款項已有記錄。',
   payout_frozen: '帳戶停用期間，款項暫停發放。',
 } satisfies Translation<typeof english.earningsErrors>;
@@ -10,7 +10,7 @@ export const earningsErrors = {
 export default {
   title: '收入',
   overview: '概覽',
-  period: '時期',
+  period: '期間',
   range: {
     day: '最近 7 日',
     week: '最近 8 星期',
@@ -34,15 +34,15 @@ export default {
     paid: '已發放',
     failed: '未能發放',
   },
-  failedMessage: '款項未能存入 •••• {{last4}}，已退回你的結餘。',
+  failedMessage: '款項未能存入 •••• {{last4}}，已退回你的結餘，並撥入下一次發放。',
   balance: '結餘',
   balanceHint: '每節完結 48 小時後入賬，每星期發放。',
   nextPayout: '{{date}}發放 {{price}}',
   needsVerification: '完成身份驗證後才會發放款項。',
   verify: '驗證',
-  needsAccount: '加入銀行戶口以收取款項。',
+  needsAccount: '設定銀行戶口以收取款項。',
   list: {
-    sales: '按預約',
+    sales: '收入明細',
     payouts: '發放記錄',
   },
   empty: {
@@ -54,7 +54,7 @@ export default {
     payouts: '已入賬的收入會於每個星期一合併發放。',
   },
   account: '收款戶口',
-  accountMessage: '款項會以銀行轉帳存入港幣戶口。處理中的款項仍會存入原有戶口。',
+  accountMessage: '款項會以銀行轉賬存入港幣戶口。處理中的款項仍會存入原有戶口。',
   currentAccount: '現時的戶口',
   holderName: '戶口持有人',
   holderNameHint: '須與銀行記錄完全相同。',

@@ -2,20 +2,21 @@ import type * as english from '../en/providerProfile';
 import type { Translation } from '../types';
 
 export default {
-  title: '服務檔案',
+  title: '專頁',
   becomeProvider: '成為服務提供者',
   becomeProviderHint: '教學、演出或出租場地',
   preview: '以客人身份預覽',
   continue: '繼續',
-  create: '建立檔案',
-  created: '你的檔案已建立',
+  create: '建立專頁',
+  created: '你的專頁已建立',
+  kindIsFinal: '建立專頁後便不能轉換類型。',
   stepTitle: {
     kind: '你提供甚麼？',
     categories: '選擇類別',
     details: '介紹一下自己',
   },
   stepMessage: {
-    kind: '免費刊登，價錢和時間由你決定。',
+    kind: '免費刊登，價錢和時間由你決定。平台會從每筆交易收取 10% 服務費。',
     categories: '可選多項，客人會按類別搜尋。',
     details: '這些資料日後都可以修改。',
   },
@@ -26,7 +27,7 @@ export default {
     address: '工作室地址（選填）',
     addressHint: '只會向已確認預約的客人顯示。',
     bioPlaceholder: '你的曲風、經驗及使用的語言',
-    experience: '經驗年數（選填）',
+    experience: '年資（選填）',
   },
   venue: {
     kind: '我經營場地',

@@ -9,10 +9,10 @@ export const verificationErrors = {
 } satisfies Translation<typeof english.verificationErrors>;
 
 export default {
-  title: '身分驗證',
+  title: '身份驗證',
   notVerified: '未驗證',
   benefitTitle: '取得驗證標誌',
-  benefitDetail: '讓客人知道你的身分已經核實。通過驗證後才可收取款項。',
+  benefitDetail: '讓客人知道你的身份已經核實。通過驗證後才可收取款項。',
   privacyTitle: '你的證件會保密',
   privacyDetail: '只有審核員可以查看，每次查看均有記錄。證件會在審核後 30 天刪除。',
   documentTitle: '你的證件',
@@ -23,7 +23,7 @@ export default {
   },
   addPhoto: '加入證件相片',
   changePhoto: '更換相片',
-  photoHint: '請拍攝證件的四個角，避免反光。姓名須與你的專頁或收款戶口相符。',
+  photoHint: '請確保證件四角完整入鏡，並避免反光。姓名須與你的專頁或收款戶口相符。',
   submit: '提交審核',
   replace: '更換證件',
   resubmit: '重新提交證件',

@@ -8,7 +8,7 @@ import AppBar from '../../components/AppBar';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import ErrorNotice from '../../components/ErrorNotice';
+import SaveBar from '../../components/form/SaveBar';
 import IconText from '../../components/IconText';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -47,22 +47,21 @@ export default function CalendarFeedScreen() {
               />
               {url !== null && <FeedAddress feedUrl={apiUrl + url} />}
             </ScrollContent>
-            <ActionBar>
-              <ErrorNotice error={enableMutation.error} />
-              {url === null ? (
-                <ActionButton
-                  label={t('calendarFeed.enable')}
-                  isLoading={enableMutation.isPending}
-                  onPress={() => enableMutation.mutate(true)}
-                />
-              ) : (
+            {url === null ? (
+              <SaveBar
+                label={t('calendarFeed.enable')}
+                mutation={enableMutation}
+                onPress={() => enableMutation.mutate(true)}
+              />
+            ) : (
+              <ActionBar>
                 <ActionButton
                   icon="calendar"
                   label={t('calendarFeed.subscribe')}
                   onPress={() => openCalendarApp(apiUrl + url)}
                 />
-              )}
-            </ActionBar>
+              </ActionBar>
+            )}
           </>
         )}
       </QueryView>

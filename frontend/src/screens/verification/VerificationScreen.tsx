@@ -1,46 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ProviderSummary, VerificationResponse } from '../../api/generated';
-import AppBar from '../../components/AppBar';
+import type { BusinessResponse, VerificationResponse } from '../../api/generated';
 import QueryView from '../../components/QueryView';
-import Screen from '../../components/Screen';
 import { BlocksSkeleton } from '../../components/Skeleton';
-import { useBusinessQuery } from '../../queries/business';
 import { useVerificationQuery } from '../../queries/verification';
+import BusinessScreen from '../provider/BusinessScreen';
 import DocumentForm from './DocumentForm';
+import { getReviewStatus } from './reviewStatus';
 import VerificationStatus from './VerificationStatus';
-
-const SKELETON = <BlocksSkeleton heights={[180, 160, 80]} />;
-
-interface ProviderProps {
-  provider: Pick<ProviderSummary, 'id' | 'kind'>;
-}
 
 export default function VerificationScreen() {
   const { t } = useTranslation();
-  const businessQuery = useBusinessQuery();
 
   return (
-    <Screen>
-      <AppBar title={t('verification.title')} />
-      <QueryView query={businessQuery} skeleton={SKELETON}>
-        {(provider) => provider && <ProviderVerification provider={provider} />}
-      </QueryView>
-    </Screen>
+    <BusinessScreen title={t('verification.title')}>
+      {(business) => <BusinessVerification business={business} />}
+    </BusinessScreen>
   );
 }
 
-function ProviderVerification({ provider }: ProviderProps) {
-  const verificationQuery = useVerificationQuery(provider.id);
+function BusinessVerification({ business }: { business: BusinessResponse }) {
+  const verificationQuery = useVerificationQuery(business.id);
 
   return (
-    <QueryView query={verificationQuery} skeleton={SKELETON}>
+    <QueryView query={verificationQuery} skeleton={<BlocksSkeleton heights={[180, 160, 80]} />}>
       {(verification) => (
         // A new submission changes the key, which closes the form.
         <StatusOrForm
           key={verification.latestSubmission?.id}
-          provider={provider}
+          business={business}
           verification={verification}
         />
       )}
@@ -48,23 +37,30 @@ function ProviderVerification({ provider }: ProviderProps) {
   );
 }
 
-function StatusOrForm({
-  provider,
-  verification,
-}: ProviderProps & { verification: VerificationResponse }) {
+interface StatusOrFormProps {
+  business: BusinessResponse;
+  verification: VerificationResponse;
+}
+
+function StatusOrForm({ business, verification }: StatusOrFormProps) {
   const { verified, latestSubmission } = verification;
+  const status = getReviewStatus(verification);
   const [isReplacing, setIsReplacing] = useState(false);
 
-  return isReplacing || (!verified && !latestSubmission) ? (
+  return status && !isReplacing ? (
+    <VerificationStatus
+      status={status}
+      submission={latestSubmission}
+      onReplace={() => setIsReplacing(true)}
+    />
+  ) : (
     <DocumentForm
-      providerId={provider.id}
+      providerId={business.id}
       initialType={
         latestSubmission?.documentType ??
-        (provider.kind === 'venue' ? 'business_registration' : 'identity_card')
+        (business.kind === 'venue' ? 'business_registration' : 'identity_card')
       }
       isVerified={verified}
     />
-  ) : (
-    <VerificationStatus verification={verification} onReplace={() => setIsReplacing(true)} />
   );
 }

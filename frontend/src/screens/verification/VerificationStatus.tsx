@@ -1,42 +1,37 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SubmissionResponse, VerificationResponse } from '../../api/generated';
+import type { SubmissionResponse } from '../../api/generated';
 import ActionBar from '../../components/ActionBar';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import type { IconName } from '../../components/Icon';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import ScrollContent from '../../components/ScrollContent';
 import StateView from '../../components/StateView';
 import TintedIcon from '../../components/TintedIcon';
-import { spacing, type Tone } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
-
-type Status = 'pending' | 'approved' | 'rejected';
-
-const STATUS_STYLES: Record<Status, { tone: Tone; icon: IconName }> = {
-  pending: { tone: 'warning', icon: 'time' },
-  approved: { tone: 'info', icon: 'check-decagram' },
-  rejected: { tone: 'error', icon: 'close-circle' },
-};
+import { REVIEW_STATUS_APPEARANCES, type ReviewStatus } from './reviewStatus';
 
 interface VerificationStatusProps {
-  verification: VerificationResponse;
+  status: ReviewStatus;
+  submission: SubmissionResponse | null;
   onReplace: () => void;
 }
 
-export default function VerificationStatus({ verification, onReplace }: VerificationStatusProps) {
+export default function VerificationStatus({
+  status,
+  submission,
+  onReplace,
+}: VerificationStatusProps) {
   const { t } = useTranslation();
-  const submission = verification.latestSubmission;
-  const status = getStatus(verification);
 
   return (
     <>
       <ScrollContent>
         <StateView
-          {...STATUS_STYLES[status]}
+          {...REVIEW_STATUS_APPEARANCES[status]}
           title={t(`verification.${status}.title`)}
           message={t(`verification.${status}.message`)}
           isCompact
@@ -64,19 +59,12 @@ export default function VerificationStatus({ verification, onReplace }: Verifica
   );
 }
 
-function getStatus({ verified, latestSubmission }: VerificationResponse): Status {
-  if (verified) {
-    return 'approved';
-  }
-  return latestSubmission?.state === 'pending' ? 'pending' : 'rejected';
-}
-
 function SubmissionSteps({
   submission,
   status,
 }: {
   submission: SubmissionResponse;
-  status: Status;
+  status: ReviewStatus;
 }) {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
@@ -98,7 +86,7 @@ function SubmissionSteps({
         subtitle={t('verification.steps.sent', { time: formatDateTime(createdAt) })}
       />
       <ListRow
-        leading={<TintedIcon {...STATUS_STYLES[status]} />}
+        leading={<TintedIcon {...REVIEW_STATUS_APPEARANCES[status]} />}
         title={t(`verification.${status}.step`)}
         subtitle={decidedAt ? formatDateTime(decidedAt) : t('verification.steps.waiting')}
       />

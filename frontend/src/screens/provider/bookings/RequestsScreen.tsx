@@ -18,7 +18,7 @@ export default function RequestsScreen({ navigation }: RootScreenProps<'Provider
       <AppBar title={t('dashboard.requests')} />
       <PagedList
         query={requestsQuery}
-        // The key keeps a recycled row from showing another request's error.
+        // The key keeps a recycled row from inheriting another request's pending answer.
         renderItem={(request) => <ApprovalCard key={request.id} request={request} />}
         skeleton={<BlocksSkeleton heights={[190, 190, 190]} isPadded={false} />}
         empty={

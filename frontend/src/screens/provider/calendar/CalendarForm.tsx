@@ -7,22 +7,21 @@ import type { BusinessResponse, CalendarResponse } from '../../../api/generated'
 import ActionButton from '../../../components/ActionButton';
 import BottomSheet from '../../../components/BottomSheet';
 import DiscardChangesSheet from '../../../components/DiscardChangesSheet';
-import ErrorNotice from '../../../components/ErrorNotice';
 import SaveBar from '../../../components/form/SaveBar';
 import SwitchRow from '../../../components/form/SwitchRow';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
-import Notice from '../../../components/Notice';
 import ScrollContent from '../../../components/ScrollContent';
 import { showToast } from '../../../components/ToastHost';
 import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
 import { spacing } from '../../../constants/theme';
-import { useLoadCalendarMutation, useSaveCalendarMutation } from '../../../queries/calendar';
+import { useSaveCalendarMutation } from '../../../queries/calendar';
 import { getShortestSessionMin, listOfferings, type OwnOffering } from '../ownOfferings';
 import BlockedDatesSection from './BlockedDatesSection';
 import ConflictList from './ConflictList';
+import NoHoursNotice from './NoHoursNotice';
 import OfferingSelector from './OfferingSelector';
-import { countSlots, type WeeklyRange } from './weeklyHours';
+import type { WeeklyRange } from './weeklyHours';
 import WeeklyHoursSection from './WeeklyHoursSection';
 
 interface CalendarValues {
@@ -47,7 +46,6 @@ export default function CalendarForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveMutation = useSaveCalendarMutation(offering.id);
-  const loadMutation = useLoadCalendarMutation();
   const [edits, setEdits] = useState<Partial<CalendarValues>>({});
   const [blocksAllOfferings, setBlocksAllOfferings] = useState(business.kind === 'musician');
   const [nextOfferingId, setNextOfferingId] = useState<string | null>(null);
@@ -62,7 +60,6 @@ export default function CalendarForm({
   const { ranges, slotMin, blockedDates } = values;
   const hasChanges = JSON.stringify(values) !== JSON.stringify(savedValues);
   const offerings = listOfferings(business);
-  const template = offerings.find(({ id, hasHours }) => hasHours && id !== offering.id);
 
   function editValues(changes: Partial<CalendarValues>) {
     setEdits((previousEdits) => ({ ...previousEdits, ...changes }));
@@ -73,10 +70,12 @@ export default function CalendarForm({
     saveMutation.mutate(
       { rules, blockedDates, blocksAllOfferings },
       {
-        onSuccess: () => {
+        onSuccess: (conflicts) => {
           // Edits that were made during the request remain unsaved.
           setEdits((currentEdits) => (currentEdits === edits ? {} : currentEdits));
-          showToast('success', t('form.saved'));
+          if (conflicts.length === 0) {
+            showToast('success', t('form.saved'));
+          }
         },
       },
     );
@@ -92,25 +91,16 @@ export default function CalendarForm({
           onSelectOffering={hasChanges ? setNextOfferingId : onSelectOffering}
           onChangeSlotMin={(value) => editValues({ slotMin: value })}
         />
-        {template && ranges.length === 0 && (
-          <Notice
-            tone="info"
-            icon="copy-outline"
-            message={t('calendar.reuseHours', { name: template.name })}
-            action={{
-              label: t('calendar.copyHours'),
-              disabled: loadMutation.isPending,
-              onPress: () =>
-                loadMutation.mutate(template.id, {
-                  onSuccess: ({ rules }) => editValues({ ranges: rules }),
-                }),
-            }}
+        {ranges.length === 0 && (
+          <NoHoursNotice
+            sourceOffering={offerings.find(({ id, hasHours }) => hasHours && id !== offering.id)}
+            onCopy={(value) => editValues({ ranges: value })}
           />
         )}
-        <ErrorNotice error={loadMutation.error} />
         <WeeklyHoursSection
           ranges={ranges}
-          slotCounts={countSlots(ranges, { slotMin, sessionMin })}
+          slotMin={slotMin}
+          sessionMin={sessionMin}
           onChange={(value) => editValues({ ranges: value })}
         />
         <BlockedDatesSection

@@ -12,6 +12,7 @@ import ListRow from '../../../components/ListRow';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/theme';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { getShortestSessionMin, type OwnOffering } from '../ownOfferings';
 
@@ -35,20 +36,25 @@ export default function OfferingSelector({
 }: OfferingSelectorProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
+  const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(false);
   const slotOptions = new Set([...COMMON_SLOT_MINUTES, slotMin, getShortestSessionMin(offering)]);
+  const slotLength = (
+    <AppText variant="caption" color="contentSecondary">
+      {t('calendar.slotLength', { slotMin })}
+    </AppText>
+  );
 
   return (
     <Card padding={0} gap={0} style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Row style={styles.summary}>
           <Icon name="pricetags-outline" size={18} color="accent" />
-          <AppText variant="bodyStrong" grows>
-            {offering.name}
-          </AppText>
-          <AppText variant="caption" color="contentSecondary">
-            {t('calendar.slotLength', { slotMin })}
-          </AppText>
+          <Column grows>
+            <AppText variant="bodyStrong">{offering.name}</AppText>
+            {isNarrow && slotLength}
+          </Column>
+          {!isNarrow && slotLength}
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
         </Row>
       </Touchable>
@@ -82,6 +88,10 @@ export default function OfferingSelector({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.button },
-  summary: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.compact },
+  summary: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.compact,
+    paddingVertical: spacing.small,
+  },
   options: { paddingHorizontal: spacing.compact, paddingBottom: spacing.compact },
 });

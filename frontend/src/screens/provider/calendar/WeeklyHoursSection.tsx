@@ -13,11 +13,13 @@ import Row from '../../../components/Row';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../constants/theme';
 import { useWeekdayFormatter, WEEKDAYS } from '../../../hooks/useWeekdayFormatter';
+import { useFormatters } from '../../../i18n/useFormatters';
 import CopyHoursSheet from './CopyHoursSheet';
 import WeekdayColumn from './WeekdayColumn';
 import {
   addRange,
   copyDay,
+  countSlots,
   hasOverlap,
   listDayRanges,
   MAX_RANGES_PER_DAY,
@@ -26,21 +28,24 @@ import {
 
 interface WeeklyHoursSectionProps {
   ranges: WeeklyRange[];
-  /** Indexed by weekday. */
-  slotCounts: number[];
+  slotMin: number;
+  sessionMin: number;
   onChange: (ranges: WeeklyRange[]) => void;
 }
 
 export default function WeeklyHoursSection({
   ranges,
-  slotCounts,
+  slotMin,
+  sessionMin,
   onChange,
 }: WeeklyHoursSectionProps) {
   const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
   const formatWeekday = useWeekdayFormatter();
   const [selectedWeekday, setSelectedWeekday] = useState(1);
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   const dayRanges = listDayRanges(ranges, selectedWeekday);
+  const slotCounts = countSlots(ranges, { slotMin, sessionMin });
 
   return (
     <Column gap={spacing.small}>
@@ -82,9 +87,16 @@ export default function WeeklyHoursSection({
         {hasOverlap(dayRanges) && (
           <Notice tone="warning" icon="layers-outline" message={t('calendar.overlap')} />
         )}
+        {dayRanges.length > 0 && slotCounts[selectedWeekday] === 0 && (
+          <Notice
+            tone="warning"
+            icon="hourglass-outline"
+            message={t('calendar.tooShort', { duration: formatDuration(sessionMin) })}
+          />
+        )}
         <Row gap={spacing.compact} justify="space-between" wraps style={styles.footer}>
           <AppText variant="caption" color="contentSecondary">
-            {t('calendar.slotsOnDay', {
+            {t(dayRanges.length > 0 ? 'calendar.slotsOnDay' : 'calendar.closedOnDay', {
               count: slotCounts[selectedWeekday],
               day: formatWeekday(selectedWeekday),
             })}
@@ -101,7 +113,7 @@ export default function WeeklyHoursSection({
               icon="add-circle-outline"
               label={t('calendar.addHours')}
               disabled={dayRanges.length >= MAX_RANGES_PER_DAY}
-              onPress={() => onChange(addRange(ranges, selectedWeekday))}
+              onPress={() => onChange(addRange(ranges, selectedWeekday, sessionMin))}
             />
           </Row>
         </Row>

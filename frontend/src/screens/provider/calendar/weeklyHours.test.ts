@@ -45,7 +45,11 @@ test('copying a day replaces the hours of the target days only', () => {
 });
 
 test('an added range starts an hour after the last one', () => {
-  expect(addRange([createRange(1, '18:00', '22:00')], 1)[1]).toEqual(
+  expect(addRange([createRange(1, '18:00', '22:00')], 1, 60)[1]).toEqual(
     createRange(1, '23:00', '01:00'),
   );
+});
+
+test('an added range is long enough for one session', () => {
+  expect(addRange([], 6, 210)).toEqual([createRange(6, '10:00', '14:00')]);
 });

@@ -19,13 +19,18 @@ export function listDayRanges(ranges: WeeklyRange[], weekday: number): WeeklyRan
   return ranges.filter((range) => range.weekday === weekday);
 }
 
-/** Adds two hours: in the morning of a day off, or else an hour after the day's last range. */
-export function addRange(ranges: WeeklyRange[], weekday: number): WeeklyRange[] {
+/** Adds a range that fits sessionMin: at 10:00, or an hour after the day's last range. */
+export function addRange(
+  ranges: WeeklyRange[],
+  weekday: number,
+  sessionMin: number,
+): WeeklyRange[] {
   const lastEndTime = listDayRanges(ranges, weekday).at(-1)?.endTime ?? '09:00';
   const startMin = parseClockTime(lastEndTime) + 60;
+  const endMin = startMin + Math.max(2, Math.ceil(sessionMin / 60)) * 60;
   return [
     ...ranges,
-    { weekday, startTime: formatClockTime(startMin), endTime: formatClockTime(startMin + 120) },
+    { weekday, startTime: formatClockTime(startMin), endTime: formatClockTime(endMin) },
   ];
 }
 

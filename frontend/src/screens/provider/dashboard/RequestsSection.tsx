@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import Card from '../../../components/Card';
 import Column from '../../../components/Column';
-import IconText from '../../../components/IconText';
 import LinkButton from '../../../components/LinkButton';
+import ListGroup from '../../../components/ListGroup';
+import ListRow from '../../../components/ListRow';
 import QueryView from '../../../components/QueryView';
 import SectionHeader from '../../../components/SectionHeader';
 import { BlocksSkeleton } from '../../../components/Skeleton';
+import TintedIcon from '../../../components/TintedIcon';
 import { spacing } from '../../../constants/theme';
 import { useBookingRequestsQuery } from '../../../queries/business';
 import ApprovalCard from '../bookings/ApprovalCard';
@@ -38,11 +39,12 @@ export default function RequestsSection() {
           mostUrgentRequest ? (
             <ApprovalCard key={mostUrgentRequest.id} request={mostUrgentRequest} />
           ) : (
-            <Card>
-              <IconText icon="checkmark-done" iconColor="statusSuccess">
-                {t('dashboard.noRequests')}
-              </IconText>
-            </Card>
+            <ListGroup>
+              <ListRow
+                leading={<TintedIcon icon="checkmark-done" tone="success" />}
+                title={t('dashboard.noRequests')}
+              />
+            </ListGroup>
           )
         }
       </QueryView>

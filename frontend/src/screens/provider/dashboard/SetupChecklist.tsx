@@ -7,67 +7,84 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
-import SectionHeader from '../../../components/SectionHeader';
+import Row from '../../../components/Row';
 import StatusTag from '../../../components/StatusTag';
-import { spacing } from '../../../constants/theme';
+import { spacing, tones } from '../../../constants/theme';
+import { REVIEW_STATUS_APPEARANCES, useReviewStatus } from '../../verification/reviewStatus';
+import { listOfferings } from '../ownOfferings';
 import StepBar from '../StepBar';
+
+const ROUTES_BY_STEP = {
+  offering: 'OfferingEditor',
+  hours: 'ProviderCalendar',
+  address: 'ProfileEditor',
+  photo: 'ProfileEditor',
+  payout_account: 'PayoutAccount',
+  verification: 'Verification',
+} as const;
 
 export default function SetupChecklist({ business }: { business: BusinessResponse }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { checklist, isBookable } = business;
-  const doneCount = checklist.filter((item) => item.isDone).length;
-  const openStep: Record<SetupStep, () => void> = {
-    offering: () => navigation.navigate('OfferingEditor'),
-    hours: () => navigation.navigate('ProviderCalendar'),
-    address: () => navigation.navigate('ProfileEditor'),
-    photo: () => navigation.navigate('ProfileEditor'),
-    payout_account: () => navigation.navigate('PayoutAccount'),
-    verification: () => navigation.navigate('Verification'),
-  };
+  const remainingSteps = checklist.filter(({ isDone }) => !isDone).map(({ step }) => step);
 
-  if (doneCount === checklist.length) {
+  if (remainingSteps.length === 0) {
     return null;
   }
   return (
     <Card gap={spacing.small}>
-      <SectionHeader title={t('dashboard.setupTitle')}>
+      <Row justify="space-between" wraps>
+        <AppText role="heading" variant="heading">
+          {t('dashboard.setupTitle')}
+        </AppText>
         {isBookable ? (
           <StatusTag tone="success" icon="checkmark-circle" label={t('dashboard.bookable')} />
         ) : (
           <StatusTag tone="warning" icon="time" label={t('dashboard.notBookable')} />
         )}
-      </SectionHeader>
-      <StepBar stepCount={checklist.length} filledCount={doneCount} />
+      </Row>
+      <StepBar
+        stepCount={checklist.length}
+        filledCount={checklist.length - remainingSteps.length}
+      />
       <Column>
-        {checklist.map(({ step, isDone }) => (
-          <ListRow
-            key={step}
-            title={
-              step === 'offering'
-                ? t(`offerings.${business.kind}.add`)
-                : t(`dashboard.step.${step}`)
-            }
-            subtitle={isDone ? undefined : t(`dashboard.stepHint.${step}`)}
-            color={isDone ? 'contentSecondary' : 'contentPrimary'}
-            leading={
-              <Icon
-                name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={isDone ? 'statusSuccess' : 'outlineControl'}
-              />
-            }
-            trailing={
-              isDone ? (
-                <AppText variant="caption" color="contentTertiary">
-                  {t('common.done')}
-                </AppText>
-              ) : undefined
-            }
-            onPress={isDone ? undefined : openStep[step]}
-          />
+        {remainingSteps.map((step) => (
+          <StepRow key={step} business={business} step={step} />
         ))}
       </Column>
     </Card>
   );
+}
+
+function StepRow({ business, step }: { business: BusinessResponse; step: SetupStep }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reviewStatus = useReviewStatus(business.id);
+  const rowProps = {
+    title: step === 'offering' ? t(`offerings.${business.kind}.add`) : t(`dashboard.step.${step}`),
+    subtitle: t(`dashboard.stepHint.${step}`),
+    leading: <Icon name="ellipse-outline" size={24} color="outlineControl" />,
+    onPress: () => navigation.navigate(ROUTES_BY_STEP[step]),
+  };
+
+  if (step === 'offering' && listOfferings(business).length > 0) {
+    return (
+      <ListRow
+        {...rowProps}
+        title={t(`offerings.${business.kind}.show`)}
+        onPress={() => navigation.navigate('ProviderOfferings')}
+      />
+    );
+  }
+  if (step === 'verification' && reviewStatus) {
+    const { icon, tone } = REVIEW_STATUS_APPEARANCES[reviewStatus];
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t(`verification.${reviewStatus}.title`)}
+        leading={<Icon name={icon} size={24} color={tones[tone].foreground} />}
+      />
+    );
+  }
+  return <ListRow {...rowProps} />;
 }

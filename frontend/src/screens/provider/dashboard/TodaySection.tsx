@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -18,6 +18,7 @@ import { useScheduleQuery } from '../../../queries/calendar';
 import { getLocalDate } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { listScheduleEntries, type ScheduleEntry } from '../schedule/scheduleEntries';
+import NextBookingRow from './NextBookingRow';
 
 export default function TodaySection() {
   const { t } = useTranslation();
@@ -49,9 +50,7 @@ export default function TodaySection() {
               ))}
             </HorizontalList>
           ) : (
-            <Card>
-              <IconText icon="cafe-outline">{t('dashboard.nothingToday')}</IconText>
-            </Card>
+            <NextBookingRow />
           );
         }}
       </QueryView>
@@ -62,12 +61,13 @@ export default function TodaySection() {
 function EntryCard({ entry }: { entry: ScheduleEntry }) {
   const { formatTimeRange } = useFormatters();
   const navigation = useNavigation();
+  const maxWidth = useWindowDimensions().width - 2 * spacing.medium;
 
   return (
     <Card
       padding={10}
       gap={0}
-      style={styles.entry}
+      style={[styles.entry, { maxWidth }]}
       onPress={() =>
         entry.kind === 'booking'
           ? navigation.navigate('BookingDetail', { bookingId: entry.id })
@@ -83,7 +83,7 @@ function EntryCard({ entry }: { entry: ScheduleEntry }) {
       >
         {formatTimeRange(entry)}
       </IconText>
-      <AppText variant="caption" color="contentSecondary">
+      <AppText variant="caption" color="contentSecondary" numberOfLines={2}>
         {joinDetails(entry.title, entry.subtitle)}
       </AppText>
     </Card>

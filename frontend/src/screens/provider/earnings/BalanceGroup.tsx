@@ -1,22 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BusinessResponse } from '../../../api/generated';
 import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
+import Icon from '../../../components/Icon';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
+import Row from '../../../components/Row';
 import { BlocksSkeleton } from '../../../components/Skeleton';
+import { spacing } from '../../../constants/theme';
 import { formatPrice } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useBalanceQuery } from '../../../queries/earnings';
+import { useReviewStatus } from '../../verification/reviewStatus';
 
 export default function BalanceGroup({ business }: { business: BusinessResponse }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const balanceQuery = useBalanceQuery();
+  const isInReview = useReviewStatus(business.id) === 'pending';
   const { payoutAccount, verified } = business;
 
   return (
@@ -27,7 +34,7 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
           icon="shield-outline"
           message={t('earnings.needsVerification')}
           action={{
-            label: t('earnings.verify'),
+            label: t(isInReview ? 'verification.pending.step' : 'earnings.verify'),
             onPress: () => navigation.navigate('Verification'),
           }}
         />
@@ -39,18 +46,16 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
       >
         {({ balanceHKD, nextPayoutHKD, nextPayoutDate }) => (
           <ListGroup>
-            <ListRow
-              icon="wallet-outline"
-              title={t('earnings.balance')}
-              subtitle={
+            <BalanceRow
+              balanceHkd={balanceHKD}
+              caption={
                 verified && payoutAccount && nextPayoutHKD > 0
                   ? t('earnings.nextPayout', {
                       price: formatPrice(nextPayoutHKD),
-                      date: formatDate(nextPayoutDate, 'monthDay'),
+                      date: formatDate(nextPayoutDate),
                     })
                   : t('earnings.balanceHint')
               }
-              trailing={<AppText variant="price">{formatPrice(balanceHKD)}</AppText>}
             />
             <ListRow
               icon="business-outline"
@@ -65,3 +70,26 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
     </>
   );
 }
+
+function BalanceRow({ balanceHkd, caption }: { balanceHkd: number; caption: string }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row gap={spacing.compact} style={styles.balance}>
+      <Icon name="wallet-outline" size={22} />
+      <Column grows>
+        <Row gap={0} justify="space-between" wraps>
+          <AppText variant="bodyStrong">{t('earnings.balance')}</AppText>
+          <AppText variant="price">{formatPrice(balanceHkd)}</AppText>
+        </Row>
+        <AppText variant="caption" color="contentSecondary">
+          {caption}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  balance: { paddingVertical: spacing.compact },
+});

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EarningsInterval, type EarningsResponse } from '../../../api/generated';
+import { EarningsInterval } from '../../../api/generated';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Column from '../../../components/Column';
@@ -13,10 +13,8 @@ import SectionHeader from '../../../components/SectionHeader';
 import { BlocksSkeleton } from '../../../components/Skeleton';
 import Touchable from '../../../components/Touchable';
 import { spacing } from '../../../constants/theme';
-import { formatPrice } from '../../../i18n/formatters';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { useEarningsQuery } from '../../../queries/earnings';
-import EarningsChart from './EarningsChart';
+import EarningsFigures from './EarningsFigures';
 
 interface EarningsSectionProps {
   title: string;
@@ -68,60 +66,5 @@ export default function EarningsSection({ title, feePercent, children }: Earning
         />
       )}
     </Column>
-  );
-}
-
-interface EarningsFiguresProps {
-  earnings: EarningsResponse;
-  feePercent: number;
-}
-
-/** The totals, or the amounts of the bar that the user has pressed. */
-function EarningsFigures({ earnings, feePercent }: EarningsFiguresProps) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const selectedPeriod = selectedIndex === null ? undefined : earnings.periods[selectedIndex];
-  const { grossHKD, feeHKD, netHKD } = selectedPeriod ?? earnings;
-  const dateStyle = earnings.interval === 'month' ? 'month' : 'monthDay';
-
-  return (
-    <>
-      <Row justify="space-between" align="flex-end" wraps>
-        <Column>
-          <AppText variant="label" color="contentSecondary">
-            {selectedPeriod
-              ? t(`earnings.netOf.${earnings.interval}`, {
-                  date: formatDate(selectedPeriod.firstDate, dateStyle),
-                })
-              : t('earnings.net')}
-          </AppText>
-          <AppText variant="display">{formatPrice(netHKD)}</AppText>
-        </Column>
-        <Column align="flex-end" gap={spacing.tiny}>
-          <AmountLine label={t('earnings.gross')} amountHkd={grossHKD} />
-          <AmountLine label={t('earnings.fee', { feePercent })} amountHkd={-feeHKD} />
-        </Column>
-      </Row>
-      <EarningsChart
-        bars={earnings.periods.map((period) => ({
-          label: formatDate(period.firstDate, dateStyle),
-          amountHkd: period.netHKD,
-        }))}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
-      />
-    </>
-  );
-}
-
-function AmountLine({ label, amountHkd }: { label: string; amountHkd: number }) {
-  return (
-    <Row>
-      <AppText variant="label" color="contentSecondary">
-        {label}
-      </AppText>
-      <AppText variant="labelStrong">{formatPrice(amountHkd)}</AppText>
-    </Row>
   );
 }

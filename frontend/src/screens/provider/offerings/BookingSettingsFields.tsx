@@ -11,7 +11,15 @@ import type { OfferingValues } from './offeringSchema';
 
 const BUFFER_MINUTES = [0, 10, 15, 30, 45, 60, 120];
 
-export default function BookingSettingsFields({ requestError }: { requestError: unknown }) {
+interface BookingSettingsFieldsProps {
+  requestError: unknown;
+  isOnlineService?: boolean;
+}
+
+export default function BookingSettingsFields({
+  requestError,
+  isOnlineService,
+}: BookingSettingsFieldsProps) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { control } = useFormContext<OfferingValues>();
@@ -41,7 +49,7 @@ export default function BookingSettingsFields({ requestError }: { requestError: 
         control={control}
         name="accessInstructions"
         label={t('offerings.access')}
-        hint={t('offerings.accessHint')}
+        hint={t(isOnlineService ? 'offerings.onlineAccessHint' : 'offerings.accessHint')}
         requestError={requestError}
         maxLength={MAX_LONG_TEXT_LENGTH}
         multiline

@@ -2,19 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BusinessResponse } from '../../../api/generated';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useBusinessQuery } from '../../../queries/business';
 import BusinessScreen from '../BusinessScreen';
 import RoomForm from './RoomForm';
 import ServiceForm from './ServiceForm';
-
-export interface OfferingFormProps {
-  business: BusinessResponse;
-  /** Not yet in business if the offering is new. */
-  offeringId: string;
-  onSaved: () => void;
-}
 
 export default function OfferingEditorScreen({
   navigation,

@@ -15,8 +15,12 @@ import FormField from '../../../components/FormField';
 import { useSaveRoomMutation } from '../../../queries/business';
 import { MAX_NAME_LENGTH } from '../../../utils/validation';
 import BookingSettingsFields from './BookingSettingsFields';
-import type { OfferingFormProps } from './OfferingEditorScreen';
-import { createOfferingSchema, getOfferingDefaults, PRICE_RANGE_HKD } from './offeringSchema';
+import {
+  createOfferingSchema,
+  getOfferingDefaults,
+  type OfferingFormProps,
+  PRICE_RANGE_HKD,
+} from './offeringSchema';
 
 const ROOM_TYPES = Object.values(RoomType);
 const HOURS_RANGE = { min: 1, max: 24 };

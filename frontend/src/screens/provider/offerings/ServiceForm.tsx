@@ -12,8 +12,12 @@ import FormField from '../../../components/FormField';
 import { useSaveServiceMutation } from '../../../queries/business';
 import { MAX_NAME_LENGTH } from '../../../utils/validation';
 import BookingSettingsFields from './BookingSettingsFields';
-import type { OfferingFormProps } from './OfferingEditorScreen';
-import { createOfferingSchema, getOfferingDefaults, PRICE_RANGE_HKD } from './offeringSchema';
+import {
+  createOfferingSchema,
+  getOfferingDefaults,
+  type OfferingFormProps,
+  PRICE_RANGE_HKD,
+} from './offeringSchema';
 
 export default function ServiceForm({ business, offeringId, onSaved }: OfferingFormProps) {
   const { t } = useTranslation();
@@ -76,7 +80,10 @@ export default function ServiceForm({ business, offeringId, onSaved }: OfferingF
         value={locationType.value}
         onChange={locationType.onChange}
       />
-      <BookingSettingsFields requestError={saveMutation.error} />
+      <BookingSettingsFields
+        requestError={saveMutation.error}
+        isOnlineService={locationType.value === 'online'}
+      />
     </EditorForm>
   );
 }

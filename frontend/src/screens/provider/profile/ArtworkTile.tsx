@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProviderKind } from '../../../api/generated';
 import AppText from '../../../components/AppText';
-import Column from '../../../components/Column';
 import SelectionMark from '../../../components/SelectionMark';
 import Touchable from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Category } from './useProfileForm';
 
 const ARTWORK: Record<ProviderKind | Category, number> = {
@@ -47,25 +47,27 @@ export default function ArtworkTile({
   isSelected,
   onPress,
 }: ArtworkTileProps) {
+  const fillsRow = useIsLargeText() || Boolean(subtitle);
+
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, Boolean(subtitle) && styles.wide]}
+      style={[styles.tile, fillsRow && styles.fullWidth, Boolean(subtitle) && styles.tall]}
     >
       <Image source={ARTWORK[subject]} style={StyleSheet.absoluteFill} />
       <LinearGradient
         colors={[colors.transparent, colors.scrim, colors.backgroundCard]}
-        locations={[0, 0.35, 1]}
+        locations={[0, 0.3, 0.8]}
         style={styles.caption}
       >
-        <Column grows>
-          <AppText variant={subtitle ? 'title' : 'bodyStrong'}>{title}</AppText>
-          {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
-        </Column>
-        <SelectionMark isSelected={isSelected} />
+        <AppText variant={subtitle ? 'title' : 'bodyStrong'}>{title}</AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </LinearGradient>
+      <View style={styles.mark}>
+        <SelectionMark isSelected={isSelected} />
+      </View>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.outline]} />}
     </Touchable>
   );
@@ -80,13 +82,20 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.card,
   },
-  wide: { flexBasis: '100%', minHeight: 230 },
-  caption: {
-    flexDirection: 'row',
+  fullWidth: { flexBasis: '100%' },
+  tall: { minHeight: 216 },
+  // The margin keeps part of the artwork visible above a long caption.
+  caption: { marginTop: 44, padding: spacing.compact, paddingTop: spacing.extraLarge },
+  mark: {
+    position: 'absolute',
+    top: spacing.small,
+    right: spacing.small,
+    width: 28,
+    height: 28,
     alignItems: 'center',
-    gap: spacing.tiny,
-    padding: spacing.compact,
-    paddingTop: spacing.extraLarge,
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.backgroundCard,
   },
   outline: { borderRadius: radii.card, borderWidth: 2, borderColor: colors.accent },
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import EditorForm from '../../../components/form/EditorForm';
 import { usePhotoField } from '../../../components/form/usePhotoField';
-import IconButton from '../../../components/IconButton';
+import IconText from '../../../components/IconText';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
@@ -24,7 +25,7 @@ import { toggleItem } from '../../../utils/lists';
 import StepBar from '../StepBar';
 import ArtworkTile from './ArtworkTile';
 import ProfileFields from './ProfileFields';
-import { CATEGORIES_BY_KIND, getScreenedFieldLabels, useProfileForm } from './useProfileForm';
+import { CATEGORIES_BY_KIND, getFieldLabels, useProfileForm } from './useProfileForm';
 
 const STEPS = ['kind', 'categories', 'details'] as const;
 
@@ -35,39 +36,41 @@ export default function BecomeProviderScreen({ navigation }: RootScreenProps<'Be
   const createMutation = useCreateBusinessMutation();
   const [step, setStep] = useState<Step>('kind');
   const [kind, setKind] = useState<ProviderKind>('musician');
-  const form = useProfileForm(kind, { name: useAccountQuery().data?.displayName });
+  const displayName = useAccountQuery().data?.displayName ?? '';
+  const form = useProfileForm(kind, { name: displayName });
   const photoField = usePhotoField();
   const categories = useController({ control: form.control, name: 'categories' }).field;
-  const previousStep = STEPS[STEPS.indexOf(step) - 1];
+  const hasChanges = form.formState.isDirty || photoField.hasChanges;
+
+  // The back button, the iOS swipe and Android's back gesture all return to the previous step.
+  usePreventRemove(step !== 'kind' && !createMutation.isSuccess, () =>
+    setStep(step === 'details' ? 'categories' : 'kind'),
+  );
 
   function selectKind(newKind: ProviderKind) {
-    if (newKind !== kind) {
-      setKind(newKind);
-      categories.onChange([]);
-      form.setValue('instruments', []);
+    if (newKind === kind) {
+      return;
     }
+    const defaultNames = { musician: displayName, venue: '' };
+    if (form.getValues('name') === defaultNames[kind]) {
+      form.setValue('name', defaultNames[newKind]);
+    }
+    form.setValue('instruments', []);
+    form.setValue('categories', []);
+    form.clearErrors();
+    setKind(newKind);
   }
 
   return (
     <Screen>
-      <AppBar
-        title={t('providerProfile.becomeProvider')}
-        leading={
-          previousStep && (
-            <IconButton
-              icon="chevron-back"
-              label={t('common.back')}
-              onPress={() => setStep(previousStep)}
-            />
-          )
-        }
-      />
+      <AppBar title={t('providerProfile.becomeProvider')} />
       {step === 'details' ? (
         <EditorForm
           form={form}
           photoField={photoField}
           mutation={createMutation}
-          fieldLabels={getScreenedFieldLabels(t, kind)}
+          confirmsDiscard={false}
+          fieldLabels={getFieldLabels(t, kind)}
           saveLabel={t('providerProfile.create')}
           savedMessage={t('providerProfile.created')}
           onSubmit={(values) =>
@@ -106,6 +109,11 @@ export default function BecomeProviderScreen({ navigation }: RootScreenProps<'Be
                     />
                   ))}
             </Row>
+            {step === 'kind' && (
+              <IconText icon="information-circle-outline" iconColor="contentSecondary">
+                {t('providerProfile.kindIsFinal')}
+              </IconText>
+            )}
           </ScrollContent>
           <ActionBar>
             <ActionButton
@@ -114,7 +122,7 @@ export default function BecomeProviderScreen({ navigation }: RootScreenProps<'Be
               onPress={() => setStep(step === 'kind' ? 'categories' : 'details')}
             />
           </ActionBar>
-          <UnsavedChangesGuard hasChanges={form.formState.isDirty || photoField.hasChanges} />
+          <UnsavedChangesGuard hasChanges={step === 'kind' && hasChanges} />
         </>
       )}
     </Screen>

@@ -10,7 +10,7 @@ import { usePhotoField } from '../../../components/form/usePhotoField';
 import { useUpdateProfileMutation } from '../../../queries/business';
 import BusinessScreen from '../BusinessScreen';
 import ProfileFields from './ProfileFields';
-import { CATEGORIES_BY_KIND, getScreenedFieldLabels, useProfileForm } from './useProfileForm';
+import { CATEGORIES_BY_KIND, getFieldLabels, useProfileForm } from './useProfileForm';
 
 export default function ProfileEditorScreen() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ function ProfileEditor({ business }: { business: BusinessResponse }) {
       form={form}
       photoField={photoField}
       mutation={updateMutation}
-      fieldLabels={getScreenedFieldLabels(t, business.kind)}
+      fieldLabels={getFieldLabels(t, business.kind)}
       onSubmit={(values) => updateMutation.mutate({ ...values, photoIds: photoField.photoIds })}
     >
       <ActionButton

@@ -13,7 +13,7 @@ import {
   MAX_SHORT_TEXT_LENGTH,
 } from '../../../utils/validation';
 import DistrictField from './DistrictField';
-import { getScreenedFieldLabels, type ProfileValues } from './useProfileForm';
+import { getFieldLabels, type ProfileValues } from './useProfileForm';
 
 interface ProfileFieldsProps {
   kind: ProviderKind;
@@ -27,7 +27,7 @@ export default function ProfileFields({ kind, photoField, requestError }: Profil
   const { control } = useFormContext<ProfileValues>();
   const instruments = useController({ control, name: 'instruments' }).field;
   const fieldProps = { control, requestError };
-  const labels = getScreenedFieldLabels(t, kind);
+  const labels = getFieldLabels(t, kind);
 
   return (
     <>
@@ -46,7 +46,6 @@ export default function ProfileFields({ kind, photoField, requestError }: Profil
         autoComplete="street-address"
         maxLength={MAX_SHORT_TEXT_LENGTH}
         multiline
-        style={styles.address}
       />
       <FormField
         {...fieldProps}
@@ -61,7 +60,7 @@ export default function ProfileFields({ kind, photoField, requestError }: Profil
       <FormField
         {...fieldProps}
         name="experienceYears"
-        label={t(`providerProfile.${kind}.experience`)}
+        label={labels.experienceYears}
         inputMode="numeric"
       />
       {kind === 'musician' && (
@@ -78,6 +77,5 @@ export default function ProfileFields({ kind, photoField, requestError }: Profil
 }
 
 const styles = StyleSheet.create({
-  address: { minHeight: 68 },
   bio: { minHeight: 132 },
 });

@@ -40,12 +40,14 @@ export function useProfileForm(kind: ProviderKind, profile: Partial<BusinessResp
   });
 }
 
-/** The labels of the fields that the server screens. */
-export function getScreenedFieldLabels(t: TFunction, kind: ProviderKind) {
+export function getFieldLabels(t: TFunction, kind: ProviderKind) {
   return {
     name: t(`providerProfile.${kind}.name`),
     bio: t('providerProfile.bio'),
     address: t(`providerProfile.${kind}.address`),
+    district: t('providerProfile.district'),
+    categories: t('providerProfile.categories'),
+    experienceYears: t(`providerProfile.${kind}.experience`),
   };
 }
 

@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -42,6 +43,8 @@ export default function DayGrid({
   const { width, fontScale } = useWindowDimensions();
   const now = useCurrentTime();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
   const namesStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
@@ -55,6 +58,17 @@ export default function DayGrid({
     ...resources.flatMap((resource) => resource.openPeriods),
   ]);
   const elapsedHours = (now - Math.min(...hours)) / millisecondsInHour;
+  const showsCurrentTime = elapsedHours >= 0 && elapsedHours < hours.length;
+
+  function scrollToCurrentTime() {
+    if (showsCurrentTime && !hasScrolledRef.current) {
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(elapsedHours - 1, 0) * hourHeight,
+        animated: false,
+      });
+    }
+    hasScrolledRef.current = true;
+  }
 
   return (
     <>
@@ -69,7 +83,12 @@ export default function DayGrid({
           ))}
         </Animated.View>
       </View>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={scrollToCurrentTime}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         <Row gap={0} align="flex-start">
           <View aria-hidden style={[styles.axis, { width: axisWidth }]}>
             {hours.map((hourMs) => (
@@ -103,7 +122,7 @@ export default function DayGrid({
               />
             ))}
           </Animated.ScrollView>
-          {elapsedHours >= 0 && elapsedHours < hours.length && (
+          {showsCurrentTime && (
             <View
               style={[styles.currentTime, { top: elapsedHours * hourHeight, left: axisWidth }]}
             />

@@ -10,7 +10,7 @@ import { formatTime } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { joinDetails } from '../../../utils/text';
 import type { ScheduleEntry } from './scheduleEntries';
-import { positionPeriod } from './timeline';
+import { overlapsAnother, positionPeriod } from './timeline';
 
 interface ResourceColumnProps {
   resource: ScheduleResource;
@@ -54,6 +54,8 @@ export default function ResourceColumn({
       ))}
       {entries.map((entry) => {
         const { foreground, container } = tones[entry.tone];
+        // Only a booking and a block can overlap, so two halves keep every entry visible.
+        const halfStyle = entry.kind === 'booking' ? styles.leftHalf : styles.rightHalf;
         return (
           <Touchable
             key={entry.id}
@@ -67,6 +69,7 @@ export default function ResourceColumn({
             style={[
               styles.entry,
               positionPeriod(entry, originMs, hourHeight),
+              overlapsAnother(entry, entries) && halfStyle,
               { borderColor: colors[foreground], backgroundColor: colors[container] },
             ]}
           >
@@ -112,4 +115,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     borderWidth: 1,
   },
+  leftHalf: { right: '50%' },
+  rightHalf: { left: '50%' },
 });

@@ -45,6 +45,8 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
       navigation.navigate('BookingDetail', { bookingId: id });
     } else if (kind === 'timeBlock') {
       setEditedBlock(blocks.find((block) => block.id === id));
+    } else {
+      navigation.navigate('VenueEvents');
     }
   }
 
@@ -73,6 +75,7 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
           firstResource ? (
             <>
               <DayGrid
+                key={date}
                 date={date}
                 resources={resources}
                 entries={listScheduleEntries(schedule, t)}

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScheduleBlock, ScheduleResource } from '../../../api/generated';
 import ActionButton from '../../../components/ActionButton';
-import BottomSheet from '../../../components/BottomSheet';
 import ButtonPair from '../../../components/ButtonPair';
-import ErrorNotice from '../../../components/ErrorNotice';
 import ChipField from '../../../components/form/ChipField';
 import FieldGroup from '../../../components/form/FieldGroup';
+import SaveNotice from '../../../components/form/SaveNotice';
 import TimeRangeField from '../../../components/form/TimeRangeField';
+import FormSheet from '../../../components/FormSheet';
 import TextField from '../../../components/TextField';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatTime } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useDeleteTimeBlockMutation, useSaveTimeBlockMutation } from '../../../queries/calendar';
@@ -33,17 +34,21 @@ export default function TimeBlockSheet({
 }: TimeBlockSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isOnline = useIsOnline();
   const saveMutation = useSaveTimeBlockMutation(block.id);
   const deleteMutation = useDeleteTimeBlockMutation();
   const [resourceId, setResourceId] = useState(block.resourceId);
-  const [range, setRange] = useState({
-    startTime: formatTime(block.start),
-    endTime: formatTime(block.end),
-  });
+  const initialRange = { startTime: formatTime(block.start), endTime: formatTime(block.end) };
+  const [range, setRange] = useState(initialRange);
   const [note, setNote] = useState(block.note);
   const date = getLocalDate(block.start);
   const conflicts = saveMutation.data ?? [];
   const hasConflicts = conflicts.length > 0;
+  const hasChanges =
+    note !== block.note ||
+    resourceId !== block.resourceId ||
+    range.startTime !== initialRange.startTime ||
+    range.endTime !== initialRange.endTime;
 
   function saveBlock() {
     saveMutation.mutate(
@@ -54,23 +59,33 @@ export default function TimeBlockSheet({
 
   const mainAction = hasConflicts
     ? { label: t('common.done'), onPress: onClose }
-    : { label: t('common.save'), isLoading: saveMutation.isPending, onPress: saveBlock };
+    : {
+        label: t('common.save'),
+        disabled: !isOnline || deleteMutation.isPending,
+        isLoading: saveMutation.isPending,
+        onPress: saveBlock,
+      };
   const unblockAction = {
     label: t('calendar.unblock'),
+    disabled: !isOnline || saveMutation.isPending,
     isLoading: deleteMutation.isPending,
     onPress: () => deleteMutation.mutate(block.id, { onSuccess: onClose }),
   };
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(hasConflicts ? 'calendar.conflictsTitle' : 'calendar.blockTime')}
+      hasChanges={hasChanges && !saveMutation.isSuccess}
       onClose={onClose}
       footer={
-        isSaved ? (
-          <ButtonPair secondary={unblockAction} primary={mainAction} />
-        ) : (
-          <ActionButton {...mainAction} />
-        )
+        <>
+          <SaveNotice error={saveMutation.error ?? deleteMutation.error} />
+          {isSaved ? (
+            <ButtonPair secondary={unblockAction} primary={mainAction} />
+          ) : (
+            <ActionButton {...mainAction} />
+          )}
+        </>
       }
     >
       {hasConflicts ? (
@@ -98,7 +113,6 @@ export default function TimeBlockSheet({
           />
         </>
       )}
-      <ErrorNotice error={saveMutation.error ?? deleteMutation.error} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

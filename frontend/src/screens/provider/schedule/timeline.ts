@@ -1,3 +1,4 @@
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { OpenPeriod } from '../../../api/generated';
@@ -17,6 +18,11 @@ export function listVisibleHours(date: string, periods: OpenPeriod[]): number[] 
     { length: Math.ceil(Math.max(...bounds)) - firstHour },
     (_, index) => (firstHour + index) * millisecondsInHour,
   );
+}
+
+/** Whether another of periods covers part of period. */
+export function overlapsAnother(period: OpenPeriod, periods: OpenPeriod[]): boolean {
+  return periods.some((other) => other !== period && areIntervalsOverlapping(period, other));
 }
 
 /** Returns the vertical position of period in a grid that begins at originMs. */
