@@ -33,6 +33,14 @@ test('tomorrow starts at midnight in Hong Kong', () => {
   expect(getFormatters().formatRelativeDay('2027-01-09T00:00:00+08:00')).toBe('Tomorrow');
 });
 
+test.each([
+  ['2027-01-08T00:00:00+08:00', 'Today'],
+  ['2027-01-07T23:59:00+08:00', 'Yesterday'],
+  ['2027-01-06T23:59:00+08:00', 'Wed 6 Jan'],
+])('the past day of %s is %s', (timestamp, expected) => {
+  expect(getFormatters().formatPastDay(timestamp)).toBe(expected);
+});
+
 test('an end on the next day is marked', () => {
   const period = { start: '2027-01-12T22:00:00+08:00', end: '2027-01-13T01:00:00+08:00' };
 

@@ -4,11 +4,12 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
 import { zhHK } from 'date-fns/locale/zh-HK';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import { ApiError } from '../api/errors';
 import type { BookingSummary, Locale, ProviderSummary } from '../api/generated';
-import { countLocalDays, type DateInput, toHongKongTime } from '../utils/dates';
+import { countLocalDays, type DateInput, getLocalDate, getLocalTime } from '../utils/dates';
 import { joinDetails, NO_BREAK_SPACE } from '../utils/text';
 import type en from './en';
 
@@ -32,8 +33,9 @@ export function formatPrice(amountHkd: number): string {
   return `${amountHkd < 0 ? '−' : ''}HK$${digits}`;
 }
 
+/** Every locale uses the 24-hour clock. */
 export function formatTime(value: DateInput): string {
-  return format(toHongKongTime(value), 'HH:mm');
+  return getLocalTime(value);
 }
 
 /** Formats a length of time as m:ss. */
@@ -48,10 +50,10 @@ export function createFormatters(t: TFunction, locale: Locale) {
 
   /** The default style adds the year to a date outside the current year. */
   function formatDate(value: DateInput, style?: DateStyle): string {
-    const time = toHongKongTime(value);
-    const isCurrentYear = time.getFullYear() === toHongKongTime(Date.now()).getFullYear();
+    const date = getLocalDate(value);
+    const isCurrentYear = date.slice(0, 4) === getLocalDate(Date.now()).slice(0, 4);
     const pattern = t(`common.dateFormats.${style ?? (isCurrentYear ? 'date' : 'dateWithYear')}`);
-    return format(time, pattern, { locale: dateLocale });
+    return format(parseISO(date), pattern, { locale: dateLocale });
   }
 
   function formatDateTime(value: DateInput): string {

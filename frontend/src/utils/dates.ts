@@ -1,28 +1,46 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { lightFormat } from 'date-fns/lightFormat';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-/** Hong Kong has no daylight saving, and a fixed offset needs no time zone data. */
-const HONG_KONG_OFFSET = '+08:00';
+/**
+ * Hong Kong has no daylight saving, so arithmetic replaces a time zone library. Those call
+ * Intl.DateTimeFormat several times for each date, which on Hermes is a slow call into the system.
+ */
+const HONG_KONG_OFFSET_MS = 8 * millisecondsInHour;
 
-/** An ISO timestamp, a `yyyy-MM-dd` date in Hong Kong, or epoch milliseconds. */
+/**
+ * An ISO timestamp, a `yyyy-MM-dd` date in Hong Kong, or epoch milliseconds. A date without a time
+ * parses as midnight UTC, which falls on the same date in Hong Kong.
+ */
 export type DateInput = string | number;
 
-/** A date without a time parses as midnight UTC, which falls on the same date in Hong Kong. */
 export function toHongKongTime(value: DateInput): TZDate {
-  return new TZDate(new Date(value), HONG_KONG_OFFSET);
+  return new TZDate(new Date(value), '+08:00');
 }
 
 /** Returns the `yyyy-MM-dd` date in Hong Kong, whatever the phone's time zone. */
 export function getLocalDate(value: DateInput): string {
-  return lightFormat(toHongKongTime(value), 'yyyy-MM-dd');
+  return shiftToHongKong(value).toISOString().slice(0, 10);
+}
+
+/** Returns the `HH:mm` time in Hong Kong. */
+export function getLocalTime(value: DateInput): string {
+  return shiftToHongKong(value).toISOString().slice(11, 16);
+}
+
+/** Returns the weekday in Hong Kong. 0 is Sunday. */
+export function getLocalWeekday(value: DateInput): number {
+  return shiftToHongKong(value).getUTCDay();
 }
 
 export function addLocalDays(date: string, dayCount: number): string {
-  return getLocalDate(addDays(toHongKongTime(date), dayCount).getTime());
+  return getLocalDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
 export function countLocalDays(from: DateInput, to: DateInput): number {
-  return differenceInCalendarDays(toHongKongTime(to), toHongKongTime(from));
+  return (Date.parse(getLocalDate(to)) - Date.parse(getLocalDate(from))) / millisecondsInDay;
+}
+
+/** Returns a Date whose UTC fields are the date and time of value in Hong Kong. */
+function shiftToHongKong(value: DateInput): Date {
+  return new Date(new Date(value).getTime() + HONG_KONG_OFFSET_MS);
 }
