@@ -1,60 +1,65 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 
 import type { AudioOutput } from '../player';
+import { keepAwake } from './keepAwake';
 
-const KEEP_AWAKE_TAG = 'playback';
 const DEVICE_POLL_INTERVAL_MS = 200;
+
+const openOutputs = new Set<AudioOutput>();
 
 export function openAudioOutput(sampleRate: number, onInterruption: () => void): AudioOutput {
   const context = new AudioContext({ sampleRate });
-  const interruptions = AudioManager.addSystemEventListener('interruption', ({ type }) => {
-    if (type === 'began') onInterruption();
-  });
-  let unsubscribeFromRemoval: (() => void) | undefined;
+  let releaseFocus: (() => void) | undefined;
 
-  async function acquireFocus() {
-    if (unsubscribeFromRemoval) return;
-    unsubscribeFromRemoval = subscribeToOutputRemoval(onInterruption);
-    // On Android, this call is what requests the audio focus.
-    AudioManager.observeAudioInterruptions(true);
-    AudioManager.setAudioSessionOptions({
-      iosCategory: 'playback',
-      iosMode: 'default',
-      iosNotifyOthersOnDeactivation: false,
-    });
-    // The tuner leaves the iOS session inactive and record-only, while AudioManager still has it
-    // cached as active. Deactivating clears the cache, so that activating restores the category.
-    await AudioManager.setAudioSessionActivity(false);
-    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  function releaseFocusIfHeld() {
+    releaseFocus?.();
+    releaseFocus = undefined;
   }
 
-  async function releaseFocus() {
-    if (!unsubscribeFromRemoval) return;
-    unsubscribeFromRemoval();
-    unsubscribeFromRemoval = undefined;
-    AudioManager.observeAudioInterruptions(false);
-    await deactivateKeepAwake(KEEP_AWAKE_TAG);
-  }
-
-  return {
+  const output: AudioOutput = {
     context,
 
-    async activate() {
-      await acquireFocus();
-      await AudioManager.setAudioSessionActivity(true);
-      await context.resume();
+    // On iOS, resuming also activates the audio session in the playback category.
+    activate() {
+      releaseFocus ??= acquireFocus(onInterruption);
+      return context.resume();
     },
 
-    async deactivate() {
-      await Promise.all([releaseFocus(), context.suspend()]);
+    deactivate() {
+      releaseFocusIfHeld();
+      return context.suspend();
     },
 
-    async close() {
-      interruptions.remove();
-      await Promise.all([releaseFocus(), context.close()]);
+    close() {
+      openOutputs.delete(output);
+      releaseFocusIfHeld();
+      return context.close();
     },
+  };
+  openOutputs.add(output);
+  return output;
+}
+
+export async function deactivateAudioOutputs(): Promise<void> {
+  await Promise.all([...openOutputs].map((output) => output.deactivate()));
+}
+
+/** Returns the function that releases the focus. */
+function acquireFocus(onInterruption: () => void): () => void {
+  const subscription = AudioManager.addSystemEventListener('interruption', ({ type }) => {
+    if (type === 'began') onInterruption();
+  });
+  const unsubscribeFromRemoval = subscribeToOutputRemoval(onInterruption);
+  const allowSleep = keepAwake();
+  // On Android, this call is what requests the audio focus.
+  AudioManager.observeAudioInterruptions(true);
+
+  return () => {
+    AudioManager.observeAudioInterruptions(false);
+    allowSleep();
+    unsubscribeFromRemoval();
+    subscription.remove();
   };
 }
 

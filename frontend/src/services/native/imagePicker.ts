@@ -6,6 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { MODAL_DISMISSAL_MS } from '../../constants/modals';
 import { CameraPermissionError, type ImageSource, type LocalImage } from '../images';
 
 const MAX_SIDE_PIXELS = 1600;
@@ -13,11 +14,14 @@ const JPEG_QUALITY = 0.85;
 
 export async function pickImages(source: ImageSource, maxCount: number): Promise<LocalImage[]> {
   const { assets } = await (source === 'camera' ? openCamera() : openLibrary(maxCount));
+  // The picker is still closing, and the caller closes its own sheet as soon as this resolves.
+  const dismissal = new Promise((resolve) => setTimeout(resolve, MODAL_DISMISSAL_MS));
   const images: LocalImage[] = [];
   // One at a time, because a decoded 48-megapixel photo takes about 200 MB.
   for (const asset of assets?.slice(0, maxCount) ?? []) {
     images.push(await shrinkImage(asset));
   }
+  await dismissal;
   return images;
 }
 

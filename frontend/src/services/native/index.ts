@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { getLocales } from 'expo-localization';
-import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import type { DeviceServices } from '../types';
 import { haptics } from './haptics';
@@ -14,7 +14,12 @@ import { scanner } from './scanner';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const deviceServices: DeviceServices = {
-  secureStorage: { getItem: getItemAsync, setItem: setItemAsync },
+  secureStorage: {
+    getItem: getItemAsync,
+    // The default would restore the session token to another phone from a backup.
+    setItem: (key, value) =>
+      setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+  },
   haptics,
   images,
   practice: practiceServices,

@@ -3,17 +3,22 @@ import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AudioManager } from 'react-native-audio-api';
 
 import type { Microphone } from '../player';
-
-const KEEP_AWAKE_TAG = 'microphone';
+import { deactivateAudioOutputs } from './audioOutput';
+import { keepAwake } from './keepAwake';
 
 export const microphone: Microphone = {
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
   hasPermission: async () => (await getRecordingPermissionsAsync()).granted,
 
   async startCapture(onBuffer) {
+    // A paused player runs until it has faded out. On iOS it would restart when the session's
+    // category changes, restore the playback category, and so end the capture.
+    await deactivateAudioOutputs();
+
+    const allowSleep = keepAwake();
     const stream = new AudioModule.AudioStream({
       sampleRate: 48_000,
       channels: 1,
@@ -28,11 +33,13 @@ export const microphone: Microphone = {
       subscription.remove();
       stream.stop();
       stream.release();
-      void deactivateKeepAwake(KEEP_AWAKE_TAG);
+      allowSleep();
+      // The stream leaves the iOS session inactive and record-only. Unless AudioManager knows that
+      // it is inactive, it connects the next output before restoring the playback category.
+      void AudioManager.setAudioSessionActivity(false);
     }
 
     try {
-      await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
       await stream.start();
     } catch (error) {
       stopCapture();

@@ -1,17 +1,15 @@
 import { Asset } from 'expo-asset';
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { totalMemory } from 'expo-device';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as onnxRuntime from 'onnxruntime-react-native';
 import { decodeAudioData, getAudioDuration } from 'react-native-audio-api';
 
 import type { PracticeServices } from '../practice';
 import { createModelSession, wrapAudioBuffer } from '../practiceAdapters';
 import { pickAudioFile } from './audioPicker';
+import { playPreview } from './audioPreview';
+import { keepAwake } from './keepAwake';
 import { MODEL_ASSETS } from './modelAssets';
 import { getPracticeFile, practiceFiles } from './practiceFiles';
-
-const KEEP_AWAKE_TAG = 'analysis';
 
 export const practiceServices: PracticeServices = {
   files: practiceFiles,
@@ -32,25 +30,8 @@ export const practiceServices: PracticeServices = {
     return createModelSession(onnxRuntime, name, decodeURI(localUri!));
   },
 
-  keepAwake() {
-    void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
-  },
-
+  keepAwake,
   pickAudioFile,
-
-  playPreview(path, onEnd) {
-    void setAudioModeAsync({ playsInSilentMode: true });
-    // Deactivating the iOS audio session would silence a practice player that opens next.
-    const player = createAudioPlayer(getPracticeFile(path).uri, { keepAudioSessionActive: true });
-    player.addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && onEnd());
-    player.play();
-    return () => {
-      player.pause();
-      player.remove();
-      player.release();
-    };
-  },
-
+  playPreview,
   totalMemoryBytes: totalMemory ?? Infinity,
 };

@@ -1,13 +1,16 @@
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
+  clearLastNotificationResponse,
+  getLastNotificationResponse,
   getPermissionsAsync,
-  PermissionStatus,
+  type NotificationResponse,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
 } from 'expo-notifications';
+import { AppState } from 'react-native';
 
 import type { NotificationSubject, PushGateway } from '../push';
 
@@ -37,27 +40,43 @@ export function createLocalPushGateway(): PushGateway {
     },
 
     async send(userId, { title, body, ...subject }) {
-      // The system prompts only while it may still ask, so the first notification is the prompt.
-      if (userId === registeredAccountId && (await requestPermissionsAsync()).granted) {
+      if (userId === registeredAccountId && (await requestPermission())) {
         await scheduleNotificationAsync({
-          content: { title, body, data: { userId, subject } },
+          content: { title, body, sound: true, data: { userId, subject } },
           trigger: { channelId: ANDROID_CHANNEL_ID },
         });
       }
     },
 
     async isPermissionDenied() {
-      return (await getPermissionsAsync()).status === PermissionStatus.DENIED;
+      // Android reports the status as denied before it has ever asked.
+      const { granted, canAskAgain } = await getPermissionsAsync();
+      return !granted && !canAskAgain;
     },
 
     subscribeToTaps(listener) {
-      const subscription = addNotificationResponseReceivedListener(({ notification }) => {
+      function reportTap({ notification }: NotificationResponse) {
+        clearLastNotificationResponse();
         const { data } = notification.request.content;
         if (data?.userId === registeredAccountId) {
           listener(data.subject as NotificationSubject);
         }
-      });
+      }
+
+      // A tap that launched the app precedes every listener.
+      const launchResponse = getLastNotificationResponse();
+      if (launchResponse) reportTap(launchResponse);
+      const subscription = addNotificationResponseReceivedListener(reportTap);
       return () => subscription.remove();
     },
   };
+}
+
+/** The first notification that arrives while the app is on screen prompts the user. */
+async function requestPermission(): Promise<boolean> {
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  // On Android, even a needless request can pause the activity, which stops playback, and one from
+  // the background is not answered until the app is opened again.
+  const shouldPrompt = !granted && canAskAgain && AppState.currentState === 'active';
+  return shouldPrompt ? (await requestPermissionsAsync()).granted : granted;
 }
