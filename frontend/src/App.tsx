@@ -3,10 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ModalQueue } from './components/AppModal';
+import { loadIconFonts } from './components/Icon';
 import ToastHost from './components/ToastHost';
 import { paperTheme } from './constants/libraryThemes';
 import { colors } from './constants/theme';
@@ -26,6 +27,7 @@ export default function App({ services }: { services: AppServices }) {
     Promise.allSettled([
       restoreSession(services.secureStorage),
       restoreLocale(services.getLanguageTags()),
+      loadIconFonts(),
     ]).then(() => setIsRestored(true));
 
     onlineManager.setEventListener(services.subscribeToConnectivity);
@@ -44,12 +46,13 @@ export default function App({ services }: { services: AppServices }) {
       <ServicesContext value={services}>
         <SafeAreaProvider>
           <ServerDataProvider key={accountId} accountId={accountId}>
-            <PaperProvider theme={paperTheme}>
+            {/* PaperProvider would add a 1.3 MB icon font that no screen uses. */}
+            <ThemeProvider theme={paperTheme}>
               <StatusBar style="light" />
               <ModalQueue>
                 <RootNavigator />
               </ModalQueue>
-            </PaperProvider>
+            </ThemeProvider>
           </ServerDataProvider>
           <ToastHost />
         </SafeAreaProvider>

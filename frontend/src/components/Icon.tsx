@@ -1,19 +1,25 @@
+import createIconSet from '@expo/vector-icons/createIconSet';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 import { type ColorName, colors } from '../constants/theme';
 
-/** Symbols that Ionicons lacks. */
-const MATERIAL_ICON_NAMES = [
-  'check-decagram',
-  'guitar-acoustic',
-  'metronome',
-  'music-clef-bass',
-  'piano',
-  'violin',
-] as const;
+/** Symbols that Ionicons lacks. LOOK.md has the command that writes their font. */
+const MATERIAL_CODE_POINTS = {
+  'check-decagram': 0xf0791,
+  'guitar-acoustic': 0xf0771,
+  metronome: 0xf07da,
+  'music-clef-bass': 0xf0f6f,
+  piano: 0xf067d,
+  violin: 0xf060f,
+};
 
-type MaterialIconName = (typeof MATERIAL_ICON_NAMES)[number];
+const MaterialIcons = createIconSet(
+  MATERIAL_CODE_POINTS,
+  'material-subset',
+  require('../../assets/fonts/material-subset.ttf'),
+);
+
+type MaterialIconName = keyof typeof MATERIAL_CODE_POINTS;
 export type IconName = keyof typeof Ionicons.glyphMap | MaterialIconName;
 
 interface IconProps {
@@ -27,12 +33,17 @@ export default function Icon({ name, size = 15, color = 'contentPrimary' }: Icon
   const glyphProps = { size, color: colors[color], 'aria-hidden': true };
 
   return isMaterialIconName(name) ? (
-    <MaterialCommunityIcons name={name} {...glyphProps} />
+    <MaterialIcons name={name} {...glyphProps} />
   ) : (
     <Ionicons name={name} {...glyphProps} />
   );
 }
 
+/** An Icon has no size until its font is loaded, so loading it later would shift the layout. */
+export async function loadIconFonts(): Promise<void> {
+  await Promise.all([Ionicons.loadFont(), MaterialIcons.loadFont()]);
+}
+
 function isMaterialIconName(name: IconName): name is MaterialIconName {
-  return MATERIAL_ICON_NAMES.some((materialName) => materialName === name);
+  return name in MATERIAL_CODE_POINTS;
 }
