@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -10,12 +12,18 @@ interface SectionHeaderProps {
 }
 
 export default function SectionHeader({ title, children }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row stacksOnLargeText>
-      <AppText role="heading" variant="heading" grows>
+    <Row wraps={isLargeText}>
+      <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
       {children}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -112,7 +112,7 @@ function createTabOptions(label: string, icon: TabIconName): BottomTabNavigation
 
 const styles = StyleSheet.create({
   // The bar has a fixed height, and the label may use its item's padding.
-  label: { marginHorizontal: -5, lineHeight: typography.micro.lineHeight },
+  label: { flexShrink: 0, marginHorizontal: -5, lineHeight: typography.micro.lineHeight },
   badge: {
     backgroundColor: colors.accent,
     color: colors.onAccent,
