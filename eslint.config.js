@@ -6,6 +6,27 @@ const developmentCode = {
   message: 'Release code must not import development code. Pass it in through AppServices.',
 };
 
+const restrictedComponents = [
+  {
+    name: 'react-native',
+    importNames: ['Modal'],
+    message: 'Use AppModal. iOS cannot present two sibling modals.',
+  },
+  {
+    name: 'react-native-paper',
+    allowImportNames: [
+      'ActivityIndicator',
+      'Divider',
+      'MD3DarkTheme',
+      'MD3Theme',
+      'ProgressBar',
+      'Switch',
+      'ThemeProvider',
+    ],
+    message: 'Check that it does not import the 1.3 MB icon font, then allow it here.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist',
@@ -36,7 +57,12 @@ module.exports = defineConfig([
   {
     files: ['frontend/index.ts', 'frontend/src/**'],
     ignores: ['**/*.test.ts', '**/*.test.tsx'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [developmentCode] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: restrictedComponents, patterns: [developmentCode] },
+      ],
+    },
   },
   {
     files: ['frontend/src/practice/**'],

@@ -1,4 +1,5 @@
 import { createContext, use, useId, useLayoutEffect, useState } from 'react';
+// eslint-disable-next-line no-restricted-imports
 import { Modal, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore, useStore } from 'zustand';
