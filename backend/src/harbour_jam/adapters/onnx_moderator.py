@@ -1,3 +1,4 @@
+import logging
 from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 from pathlib import Path
@@ -18,6 +19,8 @@ NUDITY_MODEL_NAME = "nudity.onnx"
 # because it includes stage costumes and shirtless performers.
 NUDITY_THRESHOLD = 0.5
 TIMEOUT_SEC = 10
+
+logger = logging.getLogger(__name__)
 
 
 class OnnxModerator:
@@ -58,7 +61,8 @@ class OnnxModerator:
         # ONNX Runtime's exception classes have no common base class other than Exception.
         except Exception as error:
             inference.cancel()
-            raise ModeratorUnavailableError(f"model_path={model_path} failed: {error!r}") from error
+            logger.exception("model_name=%s gave no verdict", model_name)
+            raise ModeratorUnavailableError(f"model_path={model_path} failed") from error
 
 
 @cache

@@ -2,6 +2,8 @@ import logging
 
 import structlog
 
+from harbour_jam.entrypoints.exception_logging import describe_exceptions
+
 
 def create_json_formatter() -> logging.Formatter:
     return structlog.stdlib.ProcessorFormatter(
@@ -11,7 +13,7 @@ def create_json_formatter() -> logging.Formatter:
             structlog.stdlib.add_logger_name,
             structlog.stdlib.ExtraAdder(),
             structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
+            structlog.processors.ExceptionRenderer(describe_exceptions),
         ],
         processor=structlog.processors.JSONRenderer(),
     )
@@ -25,3 +27,6 @@ def configure_json_logging() -> None:
     logging.getLogger("uvicorn").handlers = [handler]
     # RequestLoggingMiddleware replaces this log, which would include paths and query strings.
     logging.getLogger("uvicorn.access").disabled = True
+    # Unless its level is set, each of these adds a handler that prints raw tracebacks.
+    for logger_name in ("engineio.server", "socketio.server"):
+        logging.getLogger(logger_name).setLevel(logging.ERROR)

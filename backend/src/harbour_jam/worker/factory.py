@@ -1,3 +1,5 @@
+import logging
+
 from celery import Celery
 
 from harbour_jam.core.database import create_session_factory
@@ -7,6 +9,8 @@ from harbour_jam.gateways.container import Gateways
 from harbour_jam.worker.schedule import JOB_INTERVALS
 
 RUN_JOB_TASK_NAME = "run_job"
+
+logger = logging.getLogger(__name__)
 
 
 def create_worker(settings: Settings, gateways: Gateways) -> Celery:
@@ -24,8 +28,12 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
                 "task": RUN_JOB_TASK_NAME,
                 "args": [job.__name__],
                 "schedule": interval,
-                # The next run does the same work, so runs need not accumulate during an outage.
-                "options": {"expires": interval.total_seconds()},
+                "options": {
+                    # The next run does the same work, so runs need not accumulate in an outage.
+                    "expires": interval.total_seconds(),
+                    # The name in Celery's log records.
+                    "shadow": job.__name__,
+                },
             }
             for job, interval in JOB_INTERVALS.items()
         },
@@ -34,6 +42,11 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     # A shared task would keep the closure of the first worker that the process created.
     @worker.task(name=RUN_JOB_TASK_NAME, shared=False)
     def run_job(job_name: str) -> None:
-        jobs_by_name[job_name](session_factory, gateways, gateways.get_current_time())
+        try:
+            jobs_by_name[job_name](session_factory, gateways, gateways.get_current_time())
+        except Exception:
+            logger.exception("job_name=%s failed", job_name)
+            # Celery would log the error's own message, which can contain users' data.
+            raise RuntimeError(f"job_name={job_name} failed") from None
 
     return worker
