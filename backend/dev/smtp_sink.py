@@ -13,7 +13,9 @@ from dev.settings import DevSettings
 class PrintingHandler:
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        print(f"To {message['To']}: {message['Subject']}\n{message.get_content()}", flush=True)
+        text_part = message.get_body(("plain",))
+        assert text_part is not None
+        print(f"To {message['To']}: {message['Subject']}\n{text_part.get_content()}", flush=True)
         return "250 OK"
 
 

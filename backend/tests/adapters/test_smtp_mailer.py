@@ -1,10 +1,11 @@
 import socket
+from dataclasses import replace
 
 import pytest
 from aiosmtpd.controller import Controller
 
 from dev.smtp_sink import PrintingHandler
-from harbour_jam.adapters.smtp_mailer import SmtpMailer, SmtpSettings
+from harbour_jam.adapters.smtp_mailer import SmtpMailer, SmtpSettings, build_mime_message
 from harbour_jam.gateways.mailer import Email, MailerError
 
 EMAIL = Email(recipient="jason@example.com", subject="驗證碼 123456", body="請輸入 123456")
@@ -35,3 +36,9 @@ def test_chinese_email_reaches_the_development_sink(unused_port, capsys):
 def test_unreachable_server_raises_mailer_error(unused_port):
     with pytest.raises(MailerError):
         create_mailer(unused_port).send_email(EMAIL)
+
+
+def test_markup_in_the_body_stays_text_in_the_html_part():
+    message = build_mime_message(replace(EMAIL, body="<b>Band</b>"), sender="no-reply@example.com")
+
+    assert "&lt;b&gt;Band" in message.get_body(("html",)).get_content()

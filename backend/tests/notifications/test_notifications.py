@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from harbour_jam.core.locale import Locale, LocalizedText
-from harbour_jam.notifications.jobs import MAX_EMAIL_ATTEMPTS
+from harbour_jam.notifications.jobs import MAX_EMAIL_ATTEMPTS, send_notification_emails
 from harbour_jam.notifications.kinds import (
     NotificationCategory,
     NotificationKind,
@@ -11,6 +11,7 @@ from harbour_jam.notifications.kinds import (
     SubjectType,
 )
 from harbour_jam.notifications.service import notify_user
+from tests.fakes.mailer import FakeMailer
 from tests.support.times import parse_time
 
 KIND = NotificationKind(
@@ -168,6 +169,34 @@ def test_muting_stops_the_emails_of_that_category_only(
     run_jobs()
 
     assert len(gateways.mailer.sent_emails) == email_count
+
+
+def test_muting_stops_an_email_that_is_not_sent_yet(
+    client, commit_notification, gateways, run_jobs
+):
+    commit_notification()
+
+    mute_emails(client, "bookings").raise_for_status()
+    run_jobs()
+
+    assert gateways.mailer.sent_emails == []
+
+
+def test_run_with_a_slow_mail_server_ends_after_its_interval(
+    clock, commit_notification, gateways, session_factory
+):
+    class SlowMailer(FakeMailer):
+        def send_email(self, email):
+            clock.advance_time(seconds=10)
+            super().send_email(email)
+
+    mailer = SlowMailer()
+    for _ in range(3):
+        commit_notification()
+
+    send_notification_emails(session_factory, replace(gateways, mailer=mailer), clock.now)
+
+    assert len(mailer.sent_emails) == 2
 
 
 def test_muted_category_still_reaches_the_inbox(client, commit_notification):

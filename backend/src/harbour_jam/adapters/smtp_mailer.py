@@ -1,14 +1,21 @@
 import asyncio
+import logging
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
 import aiosmtplib
+from jinja2 import Environment, PackageLoader
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from harbour_jam.gateways.mailer import Email, MailerError
 
 SMTP_TIMEOUT_SEC = 10
+
+logger = logging.getLogger(__name__)
+_templates = Environment(
+    loader=PackageLoader("harbour_jam.adapters"), autoescape=True, trim_blocks=True
+)
 
 
 class SmtpSettings(BaseSettings):
@@ -28,15 +35,8 @@ class SmtpMailer:
 
     def send_email(self, email: Email) -> None:
         settings = self._settings
-        message = EmailMessage()
-        message["From"] = f"Harbour Jam <{settings.sender}>"
-        message["To"] = email.recipient
-        message["Subject"] = email.subject
-        message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=settings.sender.rpartition("@")[2])
-        message.set_content(email.body)
         delivery = aiosmtplib.send(
-            message,
+            build_mime_message(email, sender=settings.sender),
             hostname=settings.host,
             port=settings.port,
             username=settings.username,
@@ -47,4 +47,19 @@ class SmtpMailer:
         try:
             asyncio.run(delivery)
         except (aiosmtplib.SMTPException, OSError) as error:
+            logger.exception("e-mail was not sent")
             raise MailerError(f"SMTP delivery through host={settings.host} failed") from error
+
+
+def build_mime_message(email: Email, *, sender: str) -> EmailMessage:
+    message = EmailMessage()
+    message["From"] = f"Harbour Jam <{sender}>"
+    message["To"] = email.recipient
+    message["Subject"] = email.subject
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=sender.rpartition("@")[2])
+    message["Auto-Submitted"] = "auto-generated"
+    message.set_content(f"{email.body}\n\n{email.footer}")
+    html = _templates.get_template("email.html").render(email=email)
+    message.add_alternative(html, subtype="html")
+    return message

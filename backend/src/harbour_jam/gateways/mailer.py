@@ -1,12 +1,18 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+from harbour_jam.core.locale import Locale
+
 
 @dataclass(frozen=True, kw_only=True)
 class Email:
+    """Every text is plain text."""
+
     recipient: str
     subject: str
     body: str
+    footer: str = ""
+    locale: Locale = Locale.EN
 
 
 class MailerError(Exception):

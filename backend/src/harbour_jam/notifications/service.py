@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
@@ -10,7 +10,6 @@ from harbour_jam.gateways.commit_events import emit_after_commit
 from harbour_jam.gateways.realtime import ServerEvent
 from harbour_jam.notifications.kinds import NotificationKind
 from harbour_jam.notifications.models import Notification
-from harbour_jam.notifications.preferences import is_email_enabled
 from harbour_jam.notifications.schemas import NotificationResponse
 from harbour_jam.users.models import User, UserStatus
 
@@ -35,17 +34,17 @@ def notify_user(
     int whose name ends in `_hkd` as a price. named_user_id is the other user whose name or words
     values contains, if any.
     """
-    if session.get_one(User, user_id).status is UserStatus.DELETED:
-        return
+    # Nothing here flushes, so the notifications of one transaction become one INSERT.
+    with session.no_autoflush:
+        if session.get_one(User, user_id).status is UserStatus.DELETED:
+            return
     title, body = {}, {}
     for locale in Locale:
         texts = {name: _format_value(name, value, locale) for name, value in (values or {}).items()}
         title[locale.value] = kind.title.format_text(locale, **texts)
         body[locale.value] = kind.body.format_text(locale, **texts)
-    sends_email = kind.sends_email and is_email_enabled(
-        session, user_id=user_id, category=kind.category
-    )
     notification = Notification(
+        id=uuid4(),
         user_id=user_id,
         named_user_id=named_user_id,
         kind=kind.code,
@@ -55,11 +54,11 @@ def notify_user(
         subject_id=subject_id,
         title=title,
         body=body,
+        is_read=False,
         created_at=now,
-        email_due_at=now if sends_email else None,
+        email_due_at=now if kind.sends_email else None,
     )
     session.add(notification)
-    session.flush()
     payload = NotificationResponse.model_validate(notification)
     emit_after_commit(session, NOTIFICATION_EVENT, payload, user_id=user_id)
 
