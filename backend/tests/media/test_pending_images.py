@@ -31,6 +31,22 @@ def test_retry_approves_a_pending_image(client, gateways, clock, run_jobs, pendi
     assert client.get(client.get(pending_upload_url).json()["photo"]["url"]).status_code == 200
 
 
+def test_missing_file_does_not_delay_other_images(
+    client, gateways, clock, run_jobs, pending_upload_url, tmp_path
+):
+    for file_path in tmp_path.rglob("*.jpg"):
+        file_path.unlink()
+    clock.advance_time(seconds=1)
+    later_upload = upload_image(client)
+    gateways.moderator.is_available = True
+    clock.advance_time(seconds=5)
+
+    with pytest.raises(ExceptionGroup):
+        run_jobs()
+
+    assert client.get(f"/media/{later_upload['id']}").json()["photo"] is not None
+
+
 def test_retry_reports_a_refusal(client, gateways, clock, run_jobs, pending_upload_url):
     gateways.moderator.is_available = True
     gateways.moderator.image_reason = BlockReason.NUDITY

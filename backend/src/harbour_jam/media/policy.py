@@ -5,5 +5,5 @@ from harbour_jam.auth.policy import SendLimit
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 4096 * 4096
 UPLOAD_LIMIT = SendLimit(max_count=100, window=timedelta(hours=1))
-# Long enough for an offline phone to send its message, and for an admin to see a flagged image.
+# Long enough for an offline phone to send its message.
 UNATTACHED_IMAGE_LIFETIME = timedelta(days=7)
