@@ -191,3 +191,7 @@ def test_unrelated_numbers_in_consecutive_messages_are_allowed(messages):
 @pytest.mark.parametrize("text", ["想學彈結他搵 6123 4567", "I can play, reach 5123-4567"])
 def test_mention_of_music_does_not_exempt_a_mobile_number(text):
     assert find_pattern_violation(text) is BlockReason.CONTACT_DETAILS
+
+
+def test_meeting_link_whose_id_starts_with_the_country_code_is_allowed():
+    assert find_pattern_violation("https://us02web.zoom.us/j/85291234567?pwd=aB3dE.1") is None

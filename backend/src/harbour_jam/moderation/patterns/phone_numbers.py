@@ -44,7 +44,8 @@ _FILLER = compile_alternatives(
 _DIGIT_SEQUENCE = re.compile(r"\+?\d(?:[\W_]{0,5}\d)*")
 _SEPARATOR = re.compile(r"(?!^\+)\D")
 _MEDIA_URL = compile_alternatives(
-    r"\b(?:youtube|spotify|apple|soundcloud|musescore|ultimate-guitar|vimeo|google|163)\.com/[!-~]*"
+    r"\b(?:youtube|spotify|apple|soundcloud|musescore|ultimate-guitar|vimeo|google|163)\.com/[!-~]*",
+    r"\bzoom\.us/j/\d{9,11}\b[!-~]*",
 )
 
 
