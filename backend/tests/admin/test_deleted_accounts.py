@@ -103,6 +103,15 @@ def test_open_flag_keeps_the_redacted_text(admin_browser, deleted_while_flagged)
     assert "Rude words from ███" in admin_browser.read_page("/flags")
 
 
+def test_profile_report_keeps_the_messages_to_the_reporter(admin_browser, student, teacher):
+    student.send_text(teacher, "Rude words")
+    report_content(teacher, "profile", student.id)
+
+    student.client.delete("/me").raise_for_status()
+
+    assert "Rude words" in admin_browser.read_page("/flags")
+
+
 def test_recipient_no_longer_sees_the_retained_text(deleted_while_flagged, student, teacher):
     assert teacher.list_texts(student) == [None]
 

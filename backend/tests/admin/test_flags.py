@@ -55,6 +55,27 @@ def test_flag_shows_the_nearby_messages(admin_browser, reported_message):
     assert "Earlier message" in admin_browser.read_page("/flags")
 
 
+def test_profile_report_shows_the_conversation_up_to_the_report(
+    admin_browser, clock, student, teacher
+):
+    student.send_text(teacher, "Earlier message")
+    report_content(teacher, "profile", student.id)
+    clock.advance_time(minutes=1)
+    student.send_text(teacher, "Later message")
+
+    html = admin_browser.read_page("/flags")
+
+    assert "Earlier message" in html
+    assert "Later message" not in html
+
+
+def test_flag_for_repeated_blocks_shows_the_blocked_messages(admin_browser, student, teacher):
+    for _ in range(3):
+        student.send_text(teacher, "Mental block")
+
+    assert admin_browser.read_page("/flags").count("Mental block") == 3
+
+
 def test_dismissal_keeps_the_message(decide_first_flag, reported_message, student, teacher):
     assert decide_first_flag("dismiss").status_code == 303
     assert "Rude message" in teacher.list_texts(student)
@@ -108,6 +129,20 @@ def test_release_delivers_a_blocked_message(decide_first_flag, student, teacher)
     assert teacher.list_texts(student) == ["Which block is the studio in?"]
 
 
+@pytest.mark.parametrize(
+    ("decision", "expected_kind"), [("release", "message_released"), ("dismiss", "block_upheld")]
+)
+def test_sender_is_told_the_outcome_of_a_review(
+    decide_first_flag, gateways, student, teacher, decision, expected_kind
+):
+    message = student.send_text(teacher, "Which block is the studio in?")
+    student.client.post(f"/messages/{message['id']}/review-request").raise_for_status()
+
+    decide_first_flag(decision)
+
+    assert list_notification_kinds(gateways, student) == [expected_kind]
+
+
 def test_delivered_message_cannot_be_released(decide_first_flag, reported_message):
     assert decide_first_flag("release").status_code == 422
 
@@ -118,6 +153,21 @@ def test_admin_opens_the_image_of_a_nudity_flag(admin_browser, gateways, student
     [flag_id] = admin_browser.list_queue_ids("/flags")
 
     assert admin_browser.client.get(f"/flags/{flag_id}/images/{image_id}").status_code == 200
+
+
+@pytest.mark.parametrize(("is_decided", "file_count"), [(False, 2), (True, 0)])
+def test_flagged_image_is_kept_until_the_decision(
+    clock, decide_first_flag, gateways, run_jobs, student, tmp_path, is_decided, file_count
+):
+    gateways.moderator.image_reason = BlockReason.NUDITY
+    request_upload(student.client)
+    if is_decided:
+        decide_first_flag("dismiss")
+
+    clock.advance_time(days=7)
+    run_jobs()
+
+    assert len(list(tmp_path.rglob("*.jpg"))) == file_count
 
 
 def test_admin_cannot_open_an_image_outside_the_evidence(admin_browser, reported_message, student):

@@ -54,6 +54,13 @@ def test_chosen_language_applies_to_later_pages(admin_browser):
     assert "没有待处理的标记" in admin_browser.read_page("/flags")
 
 
+def test_error_page_is_in_the_language_of_the_account(admin, admin_browser, factory):
+    factory.update_row(admin, locale=Locale.ZH_HANT)
+    admin_browser.read_page("/flags")
+
+    assert "找不到內容" in admin_browser.client.get("/missing").text
+
+
 def test_second_page_continues_the_first(admin_browser, factory):
     users = [factory.create_user(status=UserStatus.SUSPENDED) for _ in range(21)]
 

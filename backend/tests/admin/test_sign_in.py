@@ -87,12 +87,22 @@ def test_pages_have_a_content_security_policy(browser):
     assert policy.startswith("default-src 'none'")
 
 
-def test_server_command_grants_the_first_admin(settings, session_factory, sign_in, user):
+def run_server_command(settings, *arguments):
     subprocess.run(
-        [Path(sys.executable).with_name("harbour-jam"), "grant-admin", f" {user.email.upper()}"],
+        [Path(sys.executable).with_name("harbour-jam"), *arguments],
         env=os.environ | {"DATABASE_URL": settings.database_url},
         check=True,
     )
 
+
+def test_server_command_grants_the_first_admin(settings, session_factory, sign_in, user):
+    run_server_command(settings, "grant-admin", f" {user.email.upper()}")
+
     assert sign_in(user.email).headers["Location"] == "/admin/verifications"
     assert list_audit_actions(session_factory) == ["admin_granted"]
+
+
+def test_revoking_the_role_ends_an_open_session(admin, admin_browser, settings):
+    run_server_command(settings, "revoke-admin", admin.email)
+
+    assert admin_browser.client.get("/flags").status_code == 403

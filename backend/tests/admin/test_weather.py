@@ -61,3 +61,11 @@ def test_withdrawn_period_cannot_be_corrected(admin_browser):
     admin_browser.submit_form(f"/weather/{period_id}/withdraw")
 
     assert submit_period(admin_browser, "01-08 11:00", period_id=period_id).status_code == 409
+
+
+def test_audit_log_translates_the_warning(admin_browser):
+    save_period(admin_browser, "01-08 10:00")
+
+    assert "八號或以上風球 · 2027-01-08 10:00" in admin_browser.read_page(
+        "/audit", locale="zh-Hant"
+    )

@@ -61,3 +61,14 @@ def test_report_beyond_the_hourly_limit_is_refused(student, teacher, factory):
         send_report(student, "profile", factory.create_user().id).raise_for_status()
 
     assert send_report(student, "profile", teacher.id).status_code == 429
+
+
+def test_review_request_beyond_the_hourly_limit_is_refused(student, teacher):
+    messages = [student.send_text(teacher, "block") for _ in range(REPORT_LIMIT.max_count + 1)]
+
+    status_codes = [
+        student.client.post(f"/messages/{message['id']}/review-request").status_code
+        for message in messages
+    ]
+
+    assert status_codes == [200] * REPORT_LIMIT.max_count + [429]

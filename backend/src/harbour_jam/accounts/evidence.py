@@ -6,6 +6,7 @@ from sqlalchemy import or_, select, update
 from sqlalchemy.orm import Session
 
 from harbour_jam.accounts.policy import EVIDENCE_RETENTION, redact_identifiers
+from harbour_jam.chat.administration import list_profile_flag_messages
 from harbour_jam.chat.models import Message
 from harbour_jam.moderation.models import Flag, FlagReason, FlagState, FlagTarget
 from harbour_jam.providers.models import Provider
@@ -27,7 +28,10 @@ def retain_flag_evidence(session: Session, user: User, *, now: datetime) -> int:
     identifiers = [user.email, user.handle, user.display_name]
     if provider:
         identifiers.append(provider.name)
-    flags = session.scalars(select(Flag).where(is_open)).all()
+    # A failed refund is not the user's conduct.
+    flags = session.scalars(
+        select(Flag).where(is_open, Flag.reason != FlagReason.REFUND_FAILED)
+    ).all()
     for flag in flags:
         flagged_text = _find_flagged_text(session, flag, provider) or ""
         flag.retained_text = redact_identifiers(flagged_text, identifiers=identifiers)
@@ -58,7 +62,12 @@ def _find_flagged_text(session: Session, flag: Flag, provider: Provider | None) 
             return session.get_one(Message, flag.target_id).text
         case FlagTarget.REVIEW if review := session.get(Review, flag.target_id):
             return review.text if review.author_id == flag.subject_user_id else review.reply
-        case FlagTarget.PROFILE if provider:
-            return provider.bio
+        case FlagTarget.PROFILE:
+            texts = [
+                message.text
+                for message in list_profile_flag_messages(session, flag)
+                if message.sender_id == flag.subject_user_id
+            ]
+            return "\n".join(filter(None, [provider.bio if provider else None, *texts]))
         case _:
             return None

@@ -2,15 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from harbour_jam.admin.user_history import UserHistory, load_user_history
 from harbour_jam.bookings.models import Booking
-from harbour_jam.chat.models import Message, ThreadMember
-
-RECENT_MESSAGE_COUNT = 10
+from harbour_jam.chat.administration import list_recent_messages
+from harbour_jam.chat.models import Message
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -21,19 +20,13 @@ class BookingEvidence:
     messages: Sequence[Message]
 
 
-def load_booking_evidence(session: Session, booking: Booking) -> BookingEvidence:
-    messages = session.scalars(
-        select(Message)
-        .join(ThreadMember, ThreadMember.thread_id == Message.thread_id)
-        .where(
-            ThreadMember.user_id == booking.client_id,
-            ThreadMember.peer_id == booking.provider.user_id,
-        )
-        .order_by(Message.sequence.desc())
-        .limit(RECENT_MESSAGE_COUNT)
-    ).all()
+def load_booking_evidence(
+    session: Session, booking: Booking, *, until: datetime
+) -> BookingEvidence:
     return BookingEvidence(
         client_history=load_user_history(session, booking.client),
         provider_history=load_user_history(session, booking.provider.user),
-        messages=messages[::-1],
+        messages=list_recent_messages(
+            session, user_id=booking.client_id, peer_id=booking.provider.user_id, until=until
+        ),
     )

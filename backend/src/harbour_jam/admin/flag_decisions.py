@@ -12,10 +12,11 @@ from harbour_jam.audit.errors import AlreadyResolvedError
 from harbour_jam.audit.models import AuditAction
 from harbour_jam.audit.service import record_action, require_impartial_admin
 from harbour_jam.chat import administration as chat
+from harbour_jam.chat.notifications import BLOCK_UPHELD, notify_member
 from harbour_jam.core.errors import InvalidInputError
 from harbour_jam.gateways.storage import FileStorage
 from harbour_jam.moderation.flags import list_target_flags, lock_target
-from harbour_jam.moderation.models import Flag, FlagState, FlagTarget
+from harbour_jam.moderation.models import Flag, FlagReason, FlagState, FlagTarget
 from harbour_jam.notifications.service import notify_user
 from harbour_jam.providers.search_index import update_search_index
 from harbour_jam.providers.service import find_user_provider
@@ -70,8 +71,8 @@ def decide_flag(
         now=now,
     )
     evidence = load_evidence(session, flag)
+    message = evidence.flagged_message
     if decision is FlagDecision.RELEASE:
-        message = evidence.flagged_message
         if not (message and chat.release_message(session, message_id=message.id, now=now)):
             raise InvalidInputError(field="decision", problem="the target cannot be released")
     elif decision is FlagDecision.REMOVE:
@@ -79,6 +80,10 @@ def decide_flag(
             session, CONTENT_REMOVED, user_id=flag.subject_user_id, named_user_id=None, now=now
         )
         _remove_content(session, storage, flag, evidence, selection)
+    elif message and flag.reason is FlagReason.REVIEW_REQUESTED:
+        notify_member(
+            session, BLOCK_UPHELD, user_id=message.sender_id, peer_id=message.recipient_id, now=now
+        )
 
 
 def _list_decided_flags(session: Session, flag: Flag, decision: FlagDecision) -> Sequence[Flag]:
@@ -94,7 +99,9 @@ def _resolve_flags(session: Session, flags: Sequence[Flag], *, now: datetime) ->
     for flag in flags:
         flag.state = FlagState.RESOLVED
         flag.resolved_at = now
-    for reporter_id in {flag.reporter_id for flag in flags if flag.reporter_id}:
+    # The sender who asked for a review is told its outcome instead.
+    reports = [flag for flag in flags if flag.reason is not FlagReason.REVIEW_REQUESTED]
+    for reporter_id in {flag.reporter_id for flag in reports if flag.reporter_id}:
         notify_user(session, REPORT_REVIEWED, user_id=reporter_id, named_user_id=None, now=now)
 
 

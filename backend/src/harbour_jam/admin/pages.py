@@ -73,7 +73,7 @@ class SectionPage:
                 "page": self.pagination.build_page(rows),
                 **context,
             },
-            default_locale=self.admin.locale,
+            account_locale=self.admin.locale,
         )
 
 

@@ -1,11 +1,11 @@
 import secrets
 from collections.abc import Mapping
-from datetime import datetime
+from datetime import date, datetime
 from functools import partial
 from http import HTTPStatus
 from urllib.parse import urlencode
 
-from babel.dates import format_timedelta
+from babel.dates import format_date, format_timedelta
 from fastapi import Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
@@ -18,6 +18,7 @@ from harbour_jam.core.locale import Locale
 
 LOCALE_COOKIE = "admin_locale"
 LOCALE_NAMES = {Locale.EN: "English", Locale.ZH_HANT: "繁體", Locale.ZH_HANS: "简体"}
+DATE_PATTERNS = {Locale.EN: "d MMM y", Locale.ZH_HANT: "y年M月d日", Locale.ZH_HANS: "y年M月d日"}
 
 
 def format_local_minute(timestamp: datetime) -> str:
@@ -34,7 +35,6 @@ _templates = Environment(
 )
 _templates.filters |= {
     "price": format_price,
-    "local_date": get_local_date,
     "local_minute": format_local_minute,
     "timestamp": lambda value: f"{value.astimezone(HONG_KONG_TIMEZONE):%Y-%m-%d %H:%M:%S}",
 }
@@ -45,12 +45,15 @@ def render_template(
     template_name: str,
     context: Mapping[str, object],
     *,
-    default_locale: Locale = Locale.EN,
+    account_locale: Locale | None = None,
     status_code: int = HTTPStatus.OK,
 ) -> HTMLResponse:
     settings = request.app.state.settings
-    chosen_locale = request.query_params.get("locale") or request.cookies.get(LOCALE_COOKIE)
-    locale = Locale(chosen_locale) if chosen_locale in LOCALE_NAMES else default_locale
+    # The cookie also gives the account's locale to the pages that have no admin, such as errors.
+    chosen_locale = (
+        request.query_params.get("locale") or request.cookies.get(LOCALE_COOKIE) or account_locale
+    )
+    locale = Locale(chosen_locale) if chosen_locale in LOCALE_NAMES else Locale.EN
     csrf_nonce = request.cookies.get(CSRF_COOKIE) or secrets.token_urlsafe()
     notice_key = f"notices.{request.query_params.get('notice')}"
     html = _templates.get_template(template_name).render(
@@ -60,6 +63,7 @@ def render_template(
         notice_key=notice_key if has_text(notice_key) else None,
         csrf_token=build_csrf_token(request, settings, nonce=csrf_nonce),
         build_query=partial(_build_query, request),
+        format_date=partial(_format_date, locale),
         format_time=partial(format_date_time, locale=locale),
         format_age=partial(_format_age, locale, request.app.state.gateways.get_current_time()),
         **context,
@@ -73,13 +77,20 @@ def render_template(
 
 def redirect_to_page(page_name: str, **parameters: object) -> RedirectResponse:
     query = f"?{urlencode(parameters)}" if parameters else ""
-    return RedirectResponse(f"/admin/{page_name}{query}", HTTPStatus.SEE_OTHER)
+    # The fragment moves the keyboard focus, and a narrow window, past the sidebar and the queue.
+    fragment = "#detail" if "notice" in parameters else ""
+    return RedirectResponse(f"/admin/{page_name}{query}{fragment}", HTTPStatus.SEE_OTHER)
 
 
 def _build_query(request: Request, /, **changes: object) -> str:
     """Return the request's query string with changes applied. None removes a parameter."""
     parameters = {**request.query_params, "notice": None, "locale": None, **changes}
     return "?" + urlencode({name: value for name, value in parameters.items() if value is not None})
+
+
+def _format_date(locale: Locale, value: date) -> str:
+    local_date = get_local_date(value) if isinstance(value, datetime) else value
+    return format_date(local_date, DATE_PATTERNS[locale], locale.replace("-", "_"))
 
 
 def _format_age(locale: Locale, now: datetime, timestamp: datetime) -> str:

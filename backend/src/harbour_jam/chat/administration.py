@@ -11,15 +11,18 @@ from harbour_jam.bookings.offers.models import OfferState
 from harbour_jam.bookings.offers.service import close_offer
 from harbour_jam.chat.delivery import deliver_message
 from harbour_jam.chat.events import emit_message
-from harbour_jam.chat.models import Message, MessageKind, MessageState
+from harbour_jam.chat.models import Message, MessageKind, MessageState, ThreadMember
+from harbour_jam.chat.notifications import MESSAGE_RELEASED, notify_member
 from harbour_jam.chat.permissions import can_exchange_messages
 from harbour_jam.chat.threads import hide_undelivered_message, lock_message_thread
 from harbour_jam.gateways.storage import FileStorage
 from harbour_jam.media.deletion import delete_image
 from harbour_jam.media.models import ImageState
+from harbour_jam.moderation.models import Flag
 from harbour_jam.providers.models import Offering, Provider
 
 NEARBY_MESSAGE_COUNT = 5
+RECENT_MESSAGE_COUNT = 10
 
 
 def list_nearby_messages(session: Session, *, message_id: UUID) -> list[Message]:
@@ -35,14 +38,34 @@ def list_nearby_messages(session: Session, *, message_id: UUID) -> list[Message]
     return [*reversed(earlier_messages), message, *later_messages]
 
 
-def list_blocked_messages(session: Session, *, sender_id: UUID, limit: int) -> Sequence[Message]:
-    """Return the newest blocked messages of sender_id, including discarded ones."""
-    return session.scalars(
+def list_recent_messages(
+    session: Session, *, user_id: UUID, peer_id: UUID, until: datetime
+) -> Sequence[Message]:
+    """Return the two users' last messages up to until, oldest first and in every state."""
+    messages = session.scalars(
         select(Message)
-        .filter_by(sender_id=sender_id, state=MessageState.BLOCKED)
-        .order_by(Message.posted_at.desc())
-        .limit(limit)
+        .join(ThreadMember, ThreadMember.thread_id == Message.thread_id)
+        .filter_by(user_id=user_id, peer_id=peer_id)
+        .where(Message.posted_at <= until)
+        .order_by(Message.sequence.desc())
+        .limit(RECENT_MESSAGE_COUNT)
     ).all()
+    return messages[::-1]
+
+
+def list_profile_flag_messages(session: Session, flag: Flag) -> Sequence[Message]:
+    """Return the reporter's thread with the subject, or else the subject's blocked messages."""
+    if flag.reporter_id:
+        return list_recent_messages(
+            session, user_id=flag.reporter_id, peer_id=flag.subject_user_id, until=flag.created_at
+        )
+    messages = session.scalars(
+        select(Message)
+        .filter_by(sender_id=flag.subject_user_id, state=MessageState.BLOCKED)
+        .order_by(Message.posted_at.desc())
+        .limit(RECENT_MESSAGE_COUNT)
+    ).all()
+    return messages[::-1]
 
 
 def find_image_message(session: Session, *, image_id: UUID) -> Message | None:
@@ -68,6 +91,9 @@ def release_message(session: Session, *, message_id: UUID, now: datetime) -> boo
         message.image.reason = None
     message.is_review_requested = False
     deliver_message(session, thread=thread, message=message, now=now)
+    notify_member(
+        session, MESSAGE_RELEASED, user_id=message.sender_id, peer_id=message.recipient_id, now=now
+    )
     return True
 
 

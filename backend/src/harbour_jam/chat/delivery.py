@@ -81,6 +81,8 @@ def deliver_message(session: Session, *, thread: Thread, message: Message, now: 
         message.image.recipient_id = message.recipient_id
     recipient = thread.members[message.recipient_id]
     recipient.last_at = now
+    if recipient.unread_count == 0:
+        recipient.notify_at = now + policy.UNREAD_NOTIFICATION_DELAY
     recipient.unread_count += 1
     session.flush()
     emit_message(session, message)

@@ -13,6 +13,7 @@ from harbour_jam.chat.delivery import list_pending_messages, screen_messages
 from harbour_jam.chat.models import Message, MessageKind, MessageState
 from harbour_jam.chat.permissions import require_send_permission
 from harbour_jam.chat.policy import MESSAGE_LIMIT
+from harbour_jam.chat.reports import enforce_report_limit
 from harbour_jam.chat.schemas import SendMessageRequest, SendOfferRequest
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.gateways.moderator import Moderator
@@ -88,6 +89,7 @@ def request_review(
     """Ask an admin, once, to look at a blocked message."""
     message = _lock_blocked_message(session, message_id=message_id, sender_id=sender_id)
     if not message.is_review_requested:
+        enforce_report_limit(session, reporter_id=sender_id, now=now)
         message.is_review_requested = True
         open_flag(
             session,

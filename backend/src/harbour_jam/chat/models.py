@@ -34,7 +34,10 @@ class ThreadMember(Base):
     """One user's side of a thread. The primary key allows one thread per pair."""
 
     __tablename__ = "thread_members"
-    __table_args__ = (Index(None, "user_id", "last_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "last_at"),
+        Index(None, "notify_at", postgresql_where=column("notify_at").is_not(None)),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     peer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
@@ -43,6 +46,8 @@ class ThreadMember(Base):
     last_at: Mapped[datetime | None]
     read_sequence: Mapped[int] = mapped_column(default=0)
     unread_count: Mapped[int] = mapped_column(default=0)
+    # Set by the first unread message. Reading the thread or sending the notification clears it.
+    notify_at: Mapped[datetime | None]
 
 
 class MessageKind(StrEnum):

@@ -42,13 +42,7 @@ def file_report(
     author_id = _find_author_id(session, reporter_id=reporter_id, report=report)
     if author_id is None or author_id == reporter_id:
         raise NotFoundError(entity_name=report.target_type, entity_id=report.target_id)
-    report_times = session.scalars(
-        select(Flag.created_at)
-        .where(Flag.reporter_id == reporter_id)
-        .order_by(Flag.created_at.desc())
-        .limit(REPORT_LIMIT.max_count)
-    ).all()
-    enforce_send_limit(REPORT_LIMIT, send_times=report_times, now=now)
+    enforce_report_limit(session, reporter_id=reporter_id, now=now)
     open_flag(
         session,
         target_type=report.target_type,
@@ -59,6 +53,16 @@ def file_report(
         note=report.note,
         now=now,
     )
+
+
+def enforce_report_limit(session: Session, *, reporter_id: UUID, now: datetime) -> None:
+    report_times = session.scalars(
+        select(Flag.created_at)
+        .where(Flag.reporter_id == reporter_id)
+        .order_by(Flag.created_at.desc())
+        .limit(REPORT_LIMIT.max_count)
+    ).all()
+    enforce_send_limit(REPORT_LIMIT, send_times=report_times, now=now)
 
 
 def _find_author_id(session: Session, *, reporter_id: UUID, report: ContentReport) -> UUID | None:

@@ -94,6 +94,8 @@ def mark_thread_read(session: Session, *, reader_id: UUID, peer_id: UUID, sequen
             Message.state == MessageState.SENT,
         )
     ).one()
+    if member.unread_count == 0:
+        member.notify_at = None
     receipt = ReadReceipt(reader_id=reader_id, sender_id=peer_id, sequence=member.read_sequence)
     for user_id in (peer_id, reader_id):
         emit_after_commit(session, READ_RECEIPT_EVENT, receipt, user_id=user_id)

@@ -11,6 +11,7 @@ from harbour_jam.moderation.models import Flag, FlagReason, FlagSeverity, FlagSt
 
 SEVERITY_BY_REASON = {
     FlagReason.NUDITY: FlagSeverity.HIGH,
+    FlagReason.REFUND_FAILED: FlagSeverity.HIGH,
     FlagReason.SCAM: FlagSeverity.HIGH,
     FlagReason.THREAT: FlagSeverity.HIGH,
     FlagReason.CAPTURE_FAILED: FlagSeverity.MEDIUM,

@@ -16,6 +16,7 @@ class FlagTarget(StrEnum):
     PROFILE = "profile"
     REVIEW = "review"
     BOOKING = "booking"
+    PAYMENT = "payment"
 
 
 class FlagReason(StrEnum):
@@ -34,6 +35,7 @@ class FlagReason(StrEnum):
     IMPERSONATION = "impersonation"
     OTHER = "other"
     CAPTURE_FAILED = "capture_failed"
+    REFUND_FAILED = "refund_failed"
 
 
 class FlagSeverity(IntEnum):
@@ -66,7 +68,7 @@ class Flag(Entity):
     reason: Mapped[FlagReason]
     # A FlagSeverity, stored as a number so that the queue can be sorted by it.
     severity: Mapped[int]
-    # The user whose content or conduct is in question.
+    # The user whose content, conduct or payment is in question.
     subject_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # None for a flag that the server opened.
     reporter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)

@@ -2,11 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from harbour_jam.core.database import Base, Entity
 from harbour_jam.core.locale import Locale
+
+_SEARCH_COLUMN_NAMES = ("handle", "email", "display_name")
 
 
 class UserRole(StrEnum):
@@ -25,6 +27,14 @@ class UserStatus(StrEnum):
 
 class User(Entity):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            "ix_users_search",
+            *_SEARCH_COLUMN_NAMES,
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(_SEARCH_COLUMN_NAMES, "gin_trgm_ops"),
+        ),
+    )
 
     auth_id: Mapped[UUID] = mapped_column(unique=True, default=uuid4)
     # email and handle are stored in lower case.

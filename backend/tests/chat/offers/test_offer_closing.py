@@ -6,6 +6,7 @@ import pytest
 from harbour_jam.accounts.suspension import suspend_user
 from harbour_jam.chat.administration import remove_message
 from tests.fakes.payment_gateway import FakePaymentGateway
+from tests.support.bookings import list_notification_kinds
 from tests.support.checkout import confirm_hold, create_wallet_method, list_start_times
 from tests.support.offers import (
     answer_offer,
@@ -13,6 +14,7 @@ from tests.support.offers import (
     get_newest_offer,
     hold_offer,
     request_offer,
+    send_offer,
 )
 
 
@@ -40,6 +42,28 @@ def test_repeated_decline_is_emitted_once(student, teacher, offer):
         answer_offer(student, offer, "decline").raise_for_status()
 
     assert list_emitted_states(teacher) == list_emitted_states(student) == ["declined"]
+
+
+def test_repeated_decline_notifies_the_sender_once(gateways, student, teacher, offer):
+    for _ in range(2):
+        answer_offer(student, offer, "decline").raise_for_status()
+
+    assert list_notification_kinds(gateways, teacher) == ["offer_declined"]
+
+
+def test_withdrawal_notification_opens_the_thread(student, teacher, offer):
+    answer_offer(teacher, offer, "withdraw").raise_for_status()
+
+    [notification] = student.list_events("notification:new")
+    assert (notification["subjectType"], notification["subjectId"]) == ("thread", str(teacher.id))
+
+
+def test_withdrawal_of_a_blocked_offer_notifies_nobody(student, teacher, service):
+    offer = send_offer(teacher, student, service, text="block")
+
+    answer_offer(teacher, offer, "withdraw").raise_for_status()
+
+    assert student.list_events("notification:new") == []
 
 
 def test_declined_offer_cannot_be_accepted(student, offer):

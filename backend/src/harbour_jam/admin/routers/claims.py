@@ -21,7 +21,7 @@ router = APIRouter()
 
 
 @router.get("/claims")
-def show_claims(page: CurrentPage, session_factory: SessionFactory) -> Response:
+def show_claims(page: CurrentPage, session_factory: SessionFactory, now: RequestTime) -> Response:
     with session_factory.begin() as session:
         bookings = list_claimed_bookings(session, page=page.pagination)
         booking = page.get_selected_row(session, Booking, bookings)
@@ -35,7 +35,7 @@ def show_claims(page: CurrentPage, session_factory: SessionFactory) -> Response:
             "claims",
             bookings,
             selected=booking,
-            evidence=booking and load_booking_evidence(session, booking),
+            evidence=booking and load_booking_evidence(session, booking, until=now),
         )
 
 

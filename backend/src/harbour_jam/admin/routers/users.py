@@ -1,11 +1,8 @@
-from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
 from pydantic import BeforeValidator
-from sqlalchemy import or_, select
-from sqlalchemy.orm import Session
 
 from harbour_jam.accounts import suspension
 from harbour_jam.accounts.deletion_records import suspend_deleted_user
@@ -13,12 +10,10 @@ from harbour_jam.admin.pages import CurrentPage, get_row
 from harbour_jam.admin.rendering import redirect_to_page
 from harbour_jam.admin.security import AuthenticatedAdmin
 from harbour_jam.admin.user_history import load_user_history
+from harbour_jam.admin.user_search import list_users
 from harbour_jam.core.dependencies import SessionFactory
-from harbour_jam.core.pagination import PageRequest
-from harbour_jam.core.text_folding import fold_text
 from harbour_jam.core.types import ShortText, constrain_text
 from harbour_jam.gateways.dependencies import AppGateways, RequestTime
-from harbour_jam.providers.models import Provider
 from harbour_jam.users.models import User, UserStatus
 from harbour_jam.users.schemas import normalize_handle
 
@@ -33,9 +28,8 @@ def show_users(
     search: Annotated[ShortText, BeforeValidator(normalize_handle)] = "",
     flag_id: UUID | None = None,
 ) -> Response:
-    """List the users that match search, or the suspended users if search is empty."""
     with session_factory.begin() as session:
-        users = _list_users(session, search=search, page=page.pagination)
+        users = list_users(session, search=search, page=page.pagination)
         user = page.get_selected_row(session, User, users)
         return page.render_section(
             session,
@@ -83,20 +77,3 @@ def reinstate_user(
         user = get_row(session, User, user_id)
         suspension.reinstate_user(session, user, admin_id=admin.id, note=note, now=now)
     return redirect_to_page("users", notice="user_reinstated")
-
-
-def _list_users(session: Session, *, search: str, page: PageRequest) -> Sequence[User]:
-    query = select(User).order_by(User.handle != search, User.handle)
-    if search:
-        query = query.outerjoin(Provider).where(
-            User.status != UserStatus.DELETED,
-            or_(
-                User.handle.contains(search, autoescape=True),
-                User.email.startswith(search, autoescape=True),
-                User.display_name.icontains(search, autoescape=True),
-                Provider.search_name.contains(fold_text(search), autoescape=True),
-            ),
-        )
-    else:
-        query = query.where(User.status == UserStatus.SUSPENDED)
-    return session.scalars(query.offset(page.offset).limit(page.fetch_limit)).all()

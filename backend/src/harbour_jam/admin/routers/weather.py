@@ -92,6 +92,7 @@ def _render_periods(
 
 def _get_editable_period(session: Session, period_id: UUID) -> WeatherPeriod:
     period = get_row(session, WeatherPeriod, period_id)
+    session.refresh(period, with_for_update={"key_share": True})
     if period.withdrawn_at:
         raise AlreadyResolvedError(
             entity_name="weather period", entity_id=period_id, state="withdrawn"

@@ -29,6 +29,8 @@ button, summary { border: 0; background: none; font: inherit; cursor: pointer; }
 
 input, select { width: 100%; min-height: 44px; padding: 0 12px; border: 1px solid var(--outline-control); border-radius: 10px; background: var(--background-card); color: var(--content-primary); font: inherit; font-size: 1rem; font-weight: 400; }
 
+select { padding-right: 36px; background: var(--background-card) url('chevron.svg') no-repeat right 10px center; appearance: none; }
+
 input[type='checkbox'] { flex: none; width: 22px; min-height: 22px; accent-color: var(--accent); }
 
 ::placeholder { color: var(--content-tertiary); }
@@ -37,13 +39,15 @@ input[type='checkbox'] { flex: none; width: 22px; min-height: 22px; accent-color
 
 input:focus-visible, select:focus-visible { outline-color: var(--accent); outline-offset: -1px; }
 
-table { width: 100%; min-width: 720px; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 
 th, td { padding: 10px 12px; text-align: start; }
 
 th { color: var(--content-secondary); font-size: 0.8125rem; font-weight: 600; }
 
 td { border-top: 1px solid var(--outline-subtle); }
+
+td:last-child { overflow-wrap: anywhere; }
 
 .secondary, .caption { color: var(--content-secondary); }
 

@@ -14,7 +14,11 @@
 
 .button:active, [aria-busy] { opacity: 0.6; }
 
+.button:disabled { opacity: 0.4; cursor: default; filter: none; }
+
 .link { color: var(--accent); font-size: 0.875rem; font-weight: 600; }
+
+.stack > .link, .row > .link { align-content: center; min-height: 44px; margin-block: -10px; }
 
 .link:hover { text-decoration: underline; }
 
@@ -24,7 +28,7 @@
 
 .languages { display: flex; gap: 4px; }
 
-.languages a { flex: auto; padding: 9px 8px; border-radius: 999px; background: var(--background-card); font-size: 0.8125rem; font-weight: 600; text-align: center; }
+.languages a { flex: auto; align-content: center; min-height: 44px; padding: 0 8px; border-radius: 999px; background: var(--background-card); font-size: 0.8125rem; font-weight: 600; text-align: center; }
 
 .languages a[aria-current], .badge { background: var(--accent); color: var(--on-accent); }
 
@@ -78,9 +82,11 @@ kbd { padding: 1px 6px; border: 1px solid var(--outline-subtle); border-radius: 
 
 .conversation { display: grid; gap: 12px; }
 
-.conversation li { display: grid; justify-items: start; gap: 4px; margin-right: 15%; }
+.conversation li { display: grid; grid-template-columns: minmax(0, 1fr); justify-items: start; gap: 4px; margin-right: 15%; }
 
 .conversation .from-subject { justify-items: end; margin: 0 0 0 15%; }
+
+.from-subject > .caption { text-align: end; }
 
 .bubble { padding: 8px 14px; border: 1.5px solid transparent; border-radius: 18px; background: var(--background-raised); }
 

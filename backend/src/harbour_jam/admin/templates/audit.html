@@ -7,7 +7,7 @@
       <h1>{{ t("audit.title") }}</h1>
       <p class="caption">{{ t("audit.subtitle") }}</p>
     </div>
-    <form class="row" action="/admin/audit">
+    <form class="actions" action="/admin/audit">
       {% if subject_user %}
       <label class="button tonal">
         <input type="checkbox" name="user_id" value="{{ subject_user.id }}" checked>
@@ -26,7 +26,7 @@
     </form>
   </header>
   {% if page.items %}
-  <div class="card table-frame">
+  <div class="card">
     <table>
       <thead>
         <tr>
@@ -43,14 +43,19 @@
           <td><strong>{{ t("audit_actions." ~ entry.action) }}</strong></td>
           <td>
             {% if entry.subject_user %}
-            <a class="link" href="/admin/users?selected={{ entry.subject_user_id }}">
+            <a class="link" href="/admin/users?selected={{ entry.subject_user_id }}#detail">
               {{- entry.subject_user.display_name -}}
             </a>
             {% endif %}
           </td>
           <td class="secondary">
             {% if entry.amount_hkd is not none %}{{ entry.amount_hkd | price }}{% endif %}
-            {{ entry.note }}
+            {% if entry.action.startswith("weather_") %}
+              {% set warning, _, period = entry.note.partition(": ") %}
+              {{ t("weather_warnings." ~ warning) }} · {{ period }}
+            {% else %}
+              {{ entry.note }}
+            {% endif %}
           </td>
         </tr>
         {% endfor %}

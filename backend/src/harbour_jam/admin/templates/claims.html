@@ -18,11 +18,9 @@
   </p>
 </header>
 {% call cards.booking_dispute(selected, evidence) %}
-{{ cards.booking_card(selected) }}
 <form class="card stack" method="post" action="/admin/claims/{{ selected.id }}">
   {{ controls.csrf_field() }}
-  {# A disabled default button stops Enter in the note from deciding the claim. #}
-  <button disabled hidden></button>
+  {{ controls.disabled_default_button() }}
   <input type="hidden" name="starts_at" value="{{ (move or selected).starts_at.isoformat() }}">
   {% if selected.request_expires_at %}
   {{ controls.notice("info", t("claims.awaiting_provider", time=format_time(selected.request_expires_at))) }}

@@ -11,11 +11,11 @@
     {{- t("users.open_successor", handle=record.successor.handle) -}}
   </a>
   {% elif record.is_suspended %}
-  <p class="secondary">{{ t("users.email_suspended", date=record.expires_at | local_date) }}</p>
+  <p class="secondary">{{ t("users.email_suspended", date=format_date(record.expires_at)) }}</p>
   {% else %}
   {{ controls.csrf_field() }}
   {% if flag_id %}<input type="hidden" name="flag_id" value="{{ flag_id }}">{% endif %}
-  <p class="secondary">{{ t("users.suspend_email_message", date=record.expires_at | local_date) }}</p>
+  <p class="secondary">{{ t("users.suspend_email_message", date=format_date(record.expires_at)) }}</p>
   {{ controls.text_field("reason", t("users.audit_reason"), is_required=true) }}
   <button class="button error">{{ t("users.suspend_email") }}</button>
   {% endif %}

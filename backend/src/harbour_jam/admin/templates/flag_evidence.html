@@ -1,6 +1,10 @@
 {% set is_profile = selected.target_type == "profile" %}
 {% set images_url = "/admin/flags/" ~ selected.id ~ "/images/" %}
 
+{% macro payment_notice(payment, failure_key) %}
+{{ controls.notice("warning", t(failure_key)) if payment.shortfall_hkd else controls.notice("success", t("payment.settled")) }}
+{% endmacro %}
+
 {% if subject.status == "deleted" %}
 {{ controls.notice("warning", t("flags.account_deleted")) }}
 {% endif %}
@@ -9,20 +13,23 @@
 <section class="card stack">
   <h3>{{ t("flags.retained_text") }}</h3>
   <p class="bubble flagged user-text">{{ selected.retained_text }}</p>
-  <p class="caption">{{ t("flags.retained_until", date=selected.retained_until | local_date) }}</p>
+  <p class="caption">{{ t("flags.retained_until", date=format_date(selected.retained_until)) }}</p>
 </section>
 {% endif %}
 
 {% if evidence.messages %}
 <section class="card stack">
-  <h3>{{ t("messages.recently_blocked" if is_profile else "messages.conversation") }}</h3>
-  {{ cards.conversation(evidence.messages, subject, evidence.recipient, selected, evidence.flagged_message) }}
+  <h3>{{ t("messages.conversation" if evidence.peer else "messages.recently_blocked") }}</h3>
+  {{ cards.conversation(evidence.messages, subject, evidence.peer, selected, evidence.flagged_message) }}
 </section>
 {% endif %}
 
 {% if is_profile and evidence.can_remove %}
 <section class="card stack">
-  <h3>{{ t("flags.profile_content") }}</h3>
+  <div>
+    <h3>{{ t("flags.profile_content", name=history.provider.name) }}</h3>
+    <p class="caption">{{ t("flags.tick_hint") }}</p>
+  </div>
   {% if evidence.bio %}
   <label class="row">
     <input type="checkbox" name="includes_bio" value="true">
@@ -55,7 +62,11 @@
   {% endif %}
 </section>
 {% elif evidence.booking %}
+{{ payment_notice(evidence.booking.payment, "payment.charge_failing") }}
 {{ cards.booking_card(evidence.booking) }}
+{% elif evidence.payment %}
+{{ payment_notice(evidence.payment, "payment.refund_failing") }}
+{{ cards.refund_card(evidence.payment) }}
 {% elif not evidence.messages and subject.status != "deleted" %}
 <p class="card secondary">{{ t("flags.no_content") }}</p>
 {% endif %}

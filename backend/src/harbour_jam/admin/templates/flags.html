@@ -15,33 +15,40 @@
 {% block detail %}
 {% set subject = selected.subject_user %}
 <header>
-  <div class="row"><h2>{{ t("flag_reasons." ~ selected.reason) }}</h2>{{ severity_tag(selected) }}</div>
+  <div class="row wraps"><h2>{{ t("flag_reasons." ~ selected.reason) }}</h2>{{ severity_tag(selected) }}</div>
   <p class="caption">
-    {{ t("flag_targets." ~ selected.target_type) }} · {{ format_time(selected.created_at) }} ·
-    {{ t("flags.reported_by", name=selected.reporter.display_name) if selected.reporter else t("flags.automatic") }}
+    {{ t("flag_targets." ~ selected.target_type) }} · {{ format_time(selected.created_at) }}
+    {% if not selected.reporter %}
+    · {{ t("flags.automatic") }}
+    {% elif selected.reporter != subject %}
+    · <a class="link" href="/admin/users?selected={{ selected.reporter_id }}#detail">
+      {{- t("flags.reported_by", name=selected.reporter.display_name) -}}
+    </a>
+    {% endif %}
   </p>
 </header>
 <div class="columns">
   <form class="stack" method="post" action="/admin/flags/{{ selected.id }}">
     {{ controls.csrf_field() }}
-    {# Enter submits through a form's first button. A disabled one keeps it from deciding. #}
-    <button disabled hidden></button>
+    {{ controls.disabled_default_button() }}
     {% if selected.note %}<blockquote class="card user-text">{{ selected.note }}</blockquote>{% endif %}
     {% include "flag_evidence.html" %}
     {% if selected.state == "open" %}
     <section class="card stack">
       {{ controls.text_field("note", t("common.audit_note")) }}
       <div class="actions">
-        <button class="button tonal" name="decision" value="dismiss">{{ t("flags.dismiss") }}</button>
+        <button class="button tonal" name="decision" value="dismiss">
+          {{- t("flags.keep_blocked" if evidence.can_release else "flags.dismiss") -}}
+        </button>
         {% if evidence.can_release %}
         <button class="button tonal" name="decision" value="release">{{ t("flags.release") }}</button>
         {% endif %}
         {% if evidence.can_remove %}
-        <button class="button" name="decision" value="remove">
+        <button class="button {{ 'tonal' if evidence.can_release else '' }}" name="decision" value="remove">
           {{- t("flags.remove_selected" if selected.target_type == "profile" else "flags.remove") -}}
         </button>
         {% endif %}
-        {% if history.suspendable_user %}
+        {% if history.suspendable_user and not evidence.payment %}
         {% set query = {"selected": history.suspendable_user.id, "flag_id": selected.id} %}
         <a class="button error" href="/admin/users?{{ query | urlencode }}#detail">{{ t("flags.suspend") }}</a>
         {% endif %}
@@ -51,6 +58,6 @@
     {{ controls.resolved_notice(format_time(selected.resolved_at)) }}
     {% endif %}
   </form>
-  {{ cards.history_card(history, t("history.title")) }}
+  {{ cards.history_card(history, t("payment.payer" if evidence.payment else "history.title")) }}
 </div>
 {% endblock %}

@@ -9,14 +9,14 @@
 
 {% block row %}
 {{ controls.avatar(row.provider.name, row.provider.photo_ids) }}
-{{ controls.two_lines(row.provider.name, t("payouts.frozen") if row.is_frozen else row.payout_date) }}
+{{ controls.two_lines(row.provider.name, t("payouts.frozen") if row.is_frozen else format_date(row.payout_date)) }}
 <span class="price">{{ row.amount_hkd | price }}</span>
 {% endblock %}
 
 {% block detail %}
 <header>
   <h2>{{ selected.provider.name }}</h2>
-  <p class="caption">{{ t("payouts.week", date=selected.payout_date) }}</p>
+  <p class="caption">{{ t("payouts.week", date=format_date(selected.payout_date)) }}</p>
 </header>
 <div class="columns">
   <div class="stack">

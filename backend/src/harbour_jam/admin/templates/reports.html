@@ -15,29 +15,22 @@
     {{ format_time(selected.created_at) }} · {{ t("flags.reported_by", name=booking.client.display_name) }}
   </p>
 </header>
-{% call cards.booking_dispute(booking, evidence) %}
-{% if selected.text %}<blockquote class="card user-text">{{ selected.text }}</blockquote>{% endif %}
-{{ cards.booking_card(booking) }}
+{% call cards.booking_dispute(booking, evidence, selected.text) %}
 {% if selected.state == "open" %}
-<section class="card stack">
-  <form class="stack" method="post" action="/admin/reports/{{ selected.id }}">
-    {{ controls.csrf_field() }}
-    <label class="field">
-      {{ t("reports.amount", amount=booking.price_hkd | price) }}
-      <input type="number" name="refund_hkd" min="1" max="{{ booking.price_hkd }}"
-             value="{{ booking.price_hkd }}" required>
-    </label>
-    <div class="actions">
-      {{ controls.text_field("note", t("common.audit_note")) }}
-      <button class="button">{{ t("reports.refund") }}</button>
-    </div>
-  </form>
-  <hr>
-  <form class="stack" method="post" action="/admin/reports/{{ selected.id }}">
-    {{ controls.csrf_field() }}
-    <button class="button tonal" name="refund_hkd" value="0">{{ t("reports.dismiss") }}</button>
-  </form>
-</section>
+<form class="card stack" method="post" action="/admin/reports/{{ selected.id }}">
+  {{ controls.csrf_field() }}
+  {{ controls.disabled_default_button() }}
+  <label class="field">
+    {{ t("reports.amount", amount=booking.price_hkd | price) }}
+    <input type="number" name="refund_hkd" min="1" max="{{ booking.price_hkd }}"
+           value="{{ booking.price_hkd }}" required>
+  </label>
+  {{ controls.text_field("note", t("common.audit_note")) }}
+  <div class="actions">
+    <button class="button tonal" name="is_upheld" value="false">{{ t("reports.dismiss") }}</button>
+    <button class="button" name="is_upheld" value="true">{{ t("reports.refund") }}</button>
+  </div>
+</form>
 {% else %}
 {{ controls.resolved_notice(t("audit_actions.report_" ~ selected.state)) }}
 {% endif %}

@@ -38,9 +38,13 @@
       {% endif %}
       <li>
         {{ t("users.effect_bookings", count=effects.bookings | length) }}
-        {% for booking in effects.bookings %}
+        {% set listed_count = 6 %}
+        {% for booking in effects.bookings[:listed_count] %}
         <p class="caption">{{ format_time(booking.starts_at) }} · {{ booking.title }} · {{ booking.price_hkd | price }}</p>
         {% endfor %}
+        {% if effects.bookings | length > listed_count %}
+        <p class="caption">{{ t("users.more_bookings", count=effects.bookings | length - listed_count) }}</p>
+        {% endif %}
       </li>
       {% if effects.events %}
       <li>

@@ -15,47 +15,18 @@
   <p class="caption">{{ t("verifications.sent", time=format_time(selected.created_at)) }}</p>
 </header>
 <div class="columns">
-  <div class="stack">
-    <section class="card stack">
-      <h3>{{ t("document_types." ~ selected.document_type) }}</h3>
-      {% if selected.document_key %}
-      <a href="{{ url }}/document" target="_blank">
-        <img class="document" src="{{ url }}/document" alt="{{ t('verifications.open_document') }}">
-      </a>
-      <p class="caption">{{ t("verifications.view_logged") }}</p>
-      {% else %}
-      <p class="secondary">{{ t("verifications.document_deleted") }}</p>
-      {% endif %}
-    </section>
-    {% if selected.state == "pending" %}
-    <section class="card stack">
-      <form class="stack" method="post" action="{{ url }}">
-        {{ controls.csrf_field() }}
-        <button class="button" name="decision" value="approve">{{ t("verifications.approve") }}</button>
-      </form>
-      <hr>
-      <form class="stack" method="post" action="{{ url }}">
-        {{ controls.csrf_field() }}
-        <label class="field">
-          {{ t("verifications.reason") }}
-          <select name="reason" required>
-            <option value="">{{ t("verifications.choose_reason") }}</option>
-            {% for reason in rejection_reasons %}
-            <option value="{{ reason }}">{{ t("rejection_reasons." ~ reason) }}</option>
-            {% endfor %}
-          </select>
-        </label>
-        <div class="actions">
-          {{ controls.text_field("note", t("verifications.note")) }}
-          <button class="button error" name="decision" value="reject">{{ t("verifications.reject") }}</button>
-        </div>
-      </form>
-    </section>
+  <section class="card stack">
+    <h3>{{ t("document_types." ~ selected.document_type) }}</h3>
+    {% if selected.document_key %}
+    <a href="{{ url }}/document" target="_blank">
+      <img class="document" src="{{ url }}/document" alt="{{ t('verifications.open_document') }}">
+    </a>
+    <p class="caption">{{ t("verifications.view_logged") }}</p>
     {% else %}
-    {{ controls.resolved_notice(t("submission_states." ~ selected.state)) }}
+    <p class="secondary">{{ t("verifications.document_deleted") }}</p>
     {% endif %}
-  </div>
-  <div class="stack">
+  </section>
+  <div class="stack spans-rows">
     <section class="card stack">
       <h3>{{ t("flag_targets.profile") }}</h3>
       <dl class="facts">
@@ -71,5 +42,32 @@
     </section>
     {{ cards.history_card(history, t("history.title")) }}
   </div>
+  {% if selected.state == "pending" %}
+  <section class="card stack">
+    <form class="stack" method="post" action="{{ url }}">
+      {{ controls.csrf_field() }}
+      <button class="button" name="decision" value="approve">{{ t("verifications.approve") }}</button>
+    </form>
+    <hr>
+    <form class="stack" method="post" action="{{ url }}">
+      {{ controls.csrf_field() }}
+      <label class="field">
+        {{ t("verifications.reason") }}
+        <select name="reason" required>
+          <option value="">{{ t("verifications.choose_reason") }}</option>
+          {% for reason in rejection_reasons %}
+          <option value="{{ reason }}">{{ t("rejection_reasons." ~ reason) }}</option>
+          {% endfor %}
+        </select>
+      </label>
+      <div class="actions">
+        {{ controls.text_field("note", t("verifications.note")) }}
+        <button class="button error" name="decision" value="reject">{{ t("verifications.reject") }}</button>
+      </div>
+    </form>
+  </section>
+  {% else %}
+  {{ controls.resolved_notice(t("submission_states." ~ selected.state)) }}
+  {% endif %}
 </div>
 {% endblock %}

@@ -9,7 +9,7 @@
 {% endblock %}
 
 {% block row %}
-{{ controls.two_lines(t("weather_warnings." ~ row.warning), row.starts_at | local_minute) }}
+{{ controls.two_lines(t("weather_warnings." ~ row.warning), format_date(row.starts_at)) }}
 {% if row.withdrawn_at %}
 {{ controls.tag("neutral", t("weather.withdrawn")) }}
 {% elif not row.ends_at %}

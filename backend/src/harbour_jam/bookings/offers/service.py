@@ -68,15 +68,16 @@ def mark_offer_accepted(session: Session, offer: Offer, *, booking_id: UUID) -> 
     _set_state(session, offer, OfferState.ACCEPTED)
 
 
-def close_offer(session: Session, offer: Offer, *, state: OfferState) -> None:
-    """Decline or withdraw offer, if it is still open."""
+def close_offer(session: Session, offer: Offer, *, state: OfferState) -> bool:
+    """Decline or withdraw offer if it is still open, and return whether it was."""
     lock_offer(session, offer)
     if offer.state is not OfferState.OPEN:
-        return
+        return False
     # A hold without a reservation cannot be confirmed, even if its payment is in progress.
     reservation_ids = select(Hold.reservation_id).filter_by(offer_id=offer.id)
     session.execute(delete(Reservation).where(Reservation.id.in_(reservation_ids)))
     _set_state(session, offer, state)
+    return True
 
 
 def close_user_offers(session: Session, *, user_id: UUID, now: datetime) -> None:

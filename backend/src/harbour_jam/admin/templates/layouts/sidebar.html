@@ -17,17 +17,17 @@
       </a>
       {% endfor %}
     </nav>
-    <footer class="stack">
-      <p class="shortcuts caption"><kbd>J</kbd> <kbd>K</kbd> {{ t("common.shortcuts") }}</p>
-      {{ controls.language_links() }}
-      <form class="row" method="post" action="/admin/sign-out">
-        {{ controls.csrf_field() }}
-        {{ controls.avatar(admin.display_name) }}
-        <strong class="grows">{{ admin.display_name }}</strong>
-        <button class="link">{{ t("common.sign_out") }}</button>
-      </form>
-    </footer>
   </header>
   {% block main %}{% endblock %}
+  <footer class="account stack">
+    <p class="shortcuts caption"><kbd>J</kbd> <kbd>K</kbd> {{ t("common.shortcuts") }}</p>
+    {{ controls.language_links() }}
+    <form class="row" method="post" action="/admin/sign-out">
+      {{ controls.csrf_field() }}
+      {{ controls.avatar(admin.display_name) }}
+      <strong class="grows">{{ admin.display_name }}</strong>
+      <button class="link">{{ t("common.sign_out") }}</button>
+    </form>
+  </footer>
 </div>
 {% endblock %}

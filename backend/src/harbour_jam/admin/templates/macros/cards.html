@@ -27,16 +27,16 @@
     {% for entry in history.recent_decisions %}
     <li>
       <strong>{{ t("audit_actions." ~ entry.action) }}</strong>
-      <span class="caption">
-        {{- entry.created_at | local_date }} ·
+      <p class="caption">
+        {{- format_date(entry.created_at) }} ·
         {{ entry.admin.display_name if entry.admin else t("audit.server") -}}
-      </span>
+      </p>
       {% if entry.note %}<p class="caption">{{ entry.note }}</p>{% endif %}
     </li>
     {% endfor %}
     <li>
       <strong>{{ t("history.joined") }}</strong>
-      <span class="caption">{{ user.created_at | local_date }}</span>
+      <p class="caption">{{ format_date(user.created_at) }}</p>
     </li>
   </ul>
   <a class="link" href="/admin/audit?user_id={{ user.id }}">{{ t("history.open_audit") }}</a>
@@ -59,17 +59,34 @@
 </section>
 {% endmacro %}
 
-{# The body of the call is the complaint and its decision form. #}
-{% macro booking_dispute(booking, evidence) %}
+{% macro refund_card(payment) %}
+<section class="card stack">
+  <h3>{{ payment.title }}</h3>
+  <dl class="facts">
+    <dt>{{ t("payment.refund_due") }}</dt><dd class="price">{{ [-payment.shortfall_hkd, 0] | max | price }}</dd>
+    <dt>{{ t("booking.charged") }}</dt><dd>{{ payment.retained_hkd | price }}</dd>
+    <dt>{{ t("payment.date") }}</dt><dd>{{ format_date(payment.created_at) }}</dd>
+    <dt>{{ t("payment.attempts") }}</dt><dd>{{ payment.failure_count }}</dd>
+    {% for authorization in payment.authorizations if authorization.captured_hkd %}
+    <dt>{{ t("payment.processor_id") }}</dt><dd class="caption">{{ authorization.processor_id }}</dd>
+    {% endfor %}
+  </dl>
+</section>
+{% endmacro %}
+
+{# The body of the call is the decision form. #}
+{% macro booking_dispute(booking, evidence, complaint="") %}
 <div class="columns">
   <div class="stack">
-    {{ caller() }}
+    {% if complaint %}<blockquote class="card user-text">{{ complaint }}</blockquote>{% endif %}
+    {{ booking_card(booking) }}
     {% if evidence.messages %}
     <section class="card stack">
       <h3>{{ t("messages.conversation") }}</h3>
       {{ conversation(evidence.messages, booking.provider.user, booking.client) }}
     </section>
     {% endif %}
+    {{ caller() }}
   </div>
   <div class="stack">
     {{ history_card(evidence.client_history, t("roles.client")) }}

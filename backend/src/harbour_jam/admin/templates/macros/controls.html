@@ -10,6 +10,11 @@
 <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
 {% endmacro %}
 
+{# Enter in a field submits through the form's first button. A disabled one keeps it from deciding. #}
+{% macro disabled_default_button() %}
+<button disabled hidden></button>
+{% endmacro %}
+
 {% macro avatar(name, photo_ids=()) %}
 {% if photo_ids %}
 <img class="avatar" src="/media/{{ photo_ids[0] }}/thumbnail" alt="">
