@@ -6,9 +6,16 @@ from aiosmtpd.controller import Controller
 
 from dev.smtp_sink import PrintingHandler
 from harbour_jam.adapters.smtp_mailer import SmtpMailer, SmtpSettings, build_mime_message
+from harbour_jam.core.locale import Locale
 from harbour_jam.gateways.mailer import Email, MailerError
 
-EMAIL = Email(recipient="jason@example.com", subject="驗證碼 123456", body="請輸入 123456")
+EMAIL = Email(
+    recipient="jason@example.com",
+    subject="驗證碼 123456",
+    body="請輸入 123456",
+    footer="",
+    locale=Locale.ZH_HANT,
+)
 
 
 @pytest.fixture

@@ -11,8 +11,8 @@ class Email:
     recipient: str
     subject: str
     body: str
-    footer: str = ""
-    locale: Locale = Locale.EN
+    footer: str
+    locale: Locale
 
 
 class MailerError(Exception):
