@@ -6,8 +6,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import packageJson from '../../package.json';
 import { useSessionStore } from '../store/sessionStore';
+import { limitCacheSize } from './cacheLimit';
 
 const MAX_ENTRY_AGE_MS = 60 * millisecondsInDay;
+/** Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes. */
+const MAX_CACHE_LENGTH = 600_000;
 
 /** Spread into the options of a query whose data must be readable offline, after a restart too. */
 export const persistedQueryOptions = { meta: { isPersisted: true }, gcTime: Infinity };
@@ -26,7 +29,10 @@ export function createPersistOptions(
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage }),
+    persister: createAsyncStoragePersister({
+      storage,
+      serialize: (client) => JSON.stringify(limitCacheSize(client, MAX_CACHE_LENGTH)),
+    }),
     // A cache with another buster is deleted: at sign-out, and when response shapes may differ.
     buster: `${packageJson.version}:${accountId}`,
     maxAge: MAX_ENTRY_AGE_MS,
