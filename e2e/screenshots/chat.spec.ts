@@ -38,7 +38,7 @@ test('reporting and blocking', async ({ app }) => {
   await app.pressButton(t('common.close'));
   await blockOtherUser(app);
   await app.captureScreenshot('chat-blocked-user');
-  await app.pressButton(t('common.back'));
+  await app.page.reload();
   await app.openTab('me');
   await app.pressButton(t('safety.blockedUsers'));
   await app.captureScreenshot('blocked-users');
@@ -58,7 +58,7 @@ test('a message that cannot be sent', async ({ app }) => {
   await app.captureScreenshot('chat-send-failed');
 });
 
-test('before the first message', async ({ app }) => {
+test('before the first message', async ({ app, page }) => {
   const { t } = app;
   await app.signInAs('Admin');
   await app.openTab('messages');
@@ -69,4 +69,10 @@ test('before the first message', async ({ app }) => {
   await app.captureScreenshot('chat-profile-entry');
   await app.pressButton(new RegExp(`^${t('chat.message')}$`));
   await app.captureScreenshot('chat-thread-empty');
+  await page.context().setOffline(true);
+  await sendText(app, 'Do you teach beginners?');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('common.back'));
+  await app.openTab('messages');
+  await app.captureScreenshot('chat-threads-offline');
 });

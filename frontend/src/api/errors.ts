@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import type { ErrorResponse } from './generated';
 
-/** The server's codes, plus the failures in which no usable answer arrived. */
+/** The server's codes, plus the failures in which no valid response arrived. */
 export type ErrorCode = ErrorResponse['code'] | 'timeout' | 'offline' | 'unexpected';
 
 export class ApiError extends Error {

@@ -7,7 +7,7 @@ import type { MessageResponse } from './generated';
 import { emitEvent } from './socket';
 
 const RETRY_DELAY_SEC = 2;
-/** A longer wait is reported to the user instead. */
+/** An entry that needs a longer delay fails instead. */
 const MAX_RETRY_DELAY_SEC = 60;
 
 interface OutboxSenderOptions {
@@ -17,6 +17,8 @@ interface OutboxSenderOptions {
   uploadImage: (image: LocalImage) => Promise<string>;
   /** Called with the stored message, just before its entry leaves the store. */
   onAcknowledged: (message: MessageResponse) => void;
+  /** Called when an entry has failed and will not be retried automatically. */
+  onFailed?: (recipientId: string) => void;
 }
 
 /**
@@ -28,6 +30,7 @@ export function startOutboxSender({
   socket,
   uploadImage,
   onAcknowledged,
+  onFailed,
 }: OutboxSenderOptions): () => void {
   const { updateEntry, removeEntry } = store.getState();
   const busyRecipientIds = new Set<string>();
@@ -65,6 +68,7 @@ export function startOutboxSender({
         await new Promise((resolve) => setTimeout(resolve, delaySec * 1000));
       } else {
         updateEntry(clientId, { error: { code: error.code, context: error.context } });
+        onFailed?.(recipientId);
       }
     }
   }

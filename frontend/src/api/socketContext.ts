@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useEffectEvent } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useSyncExternalStore,
+} from 'react';
 import type { Socket } from 'socket.io-client';
 
 import type { ServerEventPayloads } from './generated';
@@ -14,6 +21,19 @@ export function useSocket(): Socket {
     throw new Error('useSocket requires a SocketContext ancestor.');
   }
   return socket;
+}
+
+export function useIsSocketConnected(): boolean {
+  const socket = useSocket();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      socket.on('connect', onChange).on('disconnect', onChange);
+      return () => socket.off('connect', onChange).off('disconnect', onChange);
+    },
+    [socket],
+  );
+
+  return useSyncExternalStore(subscribe, () => socket.connected);
 }
 
 /** Calls the latest listener for each event while the component is mounted. */

@@ -2,9 +2,6 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { MessagePage, MessageResponse } from '../api/generated';
 
-/** The offline cache is one AsyncStorage value, which Android limits to 2 MB. */
-const MAX_CACHED_THREAD_COUNT = 30;
-
 export type MessageHistory = InfiniteData<MessagePage, number | null>;
 
 export const chatKeys = {
@@ -39,21 +36,13 @@ export function removeCachedMessage(queryClient: QueryClient, peerId: string, me
   updateHistory(queryClient, peerId, ({ items }) => items.filter((item) => item.id !== messageId));
 }
 
-/** Keeps one page of the thread with peerId, and only the most recently updated threads. */
-export function trimChatCache(queryClient: QueryClient, peerId: string) {
+/** Keeps only the newest page of the thread with peerId, because a refetch loads every page. */
+export function trimHistory(queryClient: QueryClient, peerId: string) {
   queryClient.setQueryData<MessageHistory>(chatKeys.history(peerId), (data) =>
     data && data.pages.length > 1
       ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
       : undefined,
   );
-  const queryCache = queryClient.getQueryCache();
-  for (const queryKey of [chatKeys.histories, chatKeys.details]) {
-    queryCache
-      .findAll({ queryKey, type: 'inactive' })
-      .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-      .slice(MAX_CACHED_THREAD_COUNT)
-      .forEach((query) => queryCache.remove(query));
-  }
 }
 
 function updateHistory(

@@ -2,12 +2,15 @@ import { createJSONStorage, persist, type StateStorage } from 'zustand/middlewar
 import { createStore } from 'zustand/vanilla';
 
 import type { ApiError } from '../api/errors';
+import type { Peer } from '../api/generated';
 import type { LocalImage } from '../services/images';
 
 /** A message that the server has not acknowledged. It has either text or image. */
 export interface OutboxEntry {
   clientId: string;
   recipientId: string;
+  /** Lets the thread list show a thread that the server does not have yet. */
+  recipient?: Peer;
   createdAtMs: number;
   text?: string;
   image?: LocalImage;
@@ -52,4 +55,8 @@ export function createOutboxStore(accountId: string, storage: StateStorage) {
       { name: `outbox:${accountId}`, storage: createJSONStorage(() => storage) },
     ),
   );
+}
+
+export function hasUnsentContent({ entries, draftsByRecipientId }: OutboxState): boolean {
+  return entries.length > 0 || Object.values(draftsByRecipientId).some((draft) => draft?.trim());
 }

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReviewResponse } from '../../api/generated';
 import { spacing } from '../../constants/theme';
 import { useSessionStore } from '../../store/sessionStore';
-import BottomSheet from '../BottomSheet';
 import IconButton from '../IconButton';
-import ReportForm from './ReportForm';
+import ReportSheet from './ReportSheet';
 
 /** The author of a review can report only the provider's reply to it. */
 export default function ReportReviewButton({ review }: { review: ReviewResponse }) {
@@ -31,9 +30,12 @@ export default function ReportReviewButton({ review }: { review: ReviewResponse 
         />
       </View>
       {isOpen && (
-        <BottomSheet title={title} onClose={() => setIsOpen(false)}>
-          <ReportForm targetType="review" targetId={review.id} onSent={() => setIsOpen(false)} />
-        </BottomSheet>
+        <ReportSheet
+          title={title}
+          targetType="review"
+          targetId={review.id}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

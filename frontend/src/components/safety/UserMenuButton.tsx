@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../constants/theme';
 import { useThreadQuery } from '../../queries/chat';
 import { useSetBlockedMutation } from '../../queries/safety';
-import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
-import ButtonPair from '../ButtonPair';
 import Column from '../Column';
+import ConfirmSheet from '../ConfirmSheet';
 import ErrorNotice from '../ErrorNotice';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import { showToast } from '../ToastHost';
-import ReportForm from './ReportForm';
+import ReportSheet from './ReportSheet';
 
 interface UserMenuProps {
   userId: string;
@@ -40,17 +39,11 @@ export default function UserMenuButton({
   );
 }
 
-/** The steps share one sheet, because iOS cannot present a Modal while another closes. */
 function UserMenuSheet({ userId, name, onClose }: UserMenuProps & { onClose: () => void }) {
   const { t } = useTranslation();
   const isBlocked = useThreadQuery(userId).data?.isPeerBlocked;
   const blockMutation = useSetBlockedMutation(userId);
   const [step, setStep] = useState<'menu' | 'report' | 'block'>('menu');
-  const titles = {
-    menu: name,
-    report: t('safety.reportProfile'),
-    block: t('safety.blockTitle', { name }),
-  };
 
   function setBlocked(shouldBlock: boolean) {
     blockMutation.mutate(shouldBlock, {
@@ -61,36 +54,49 @@ function UserMenuSheet({ userId, name, onClose }: UserMenuProps & { onClose: () 
     });
   }
 
+  if (step === 'report') {
+    return (
+      <ReportSheet
+        title={t('safety.reportProfile')}
+        targetType="profile"
+        targetId={userId}
+        onClose={onClose}
+      />
+    );
+  }
+  if (step === 'block') {
+    return (
+      <ConfirmSheet
+        title={t('safety.blockTitle', { name })}
+        message={t('safety.blockEffects')}
+        error={blockMutation.error}
+        action={{
+          label: t('safety.block'),
+          variant: 'destructive',
+          isLoading: blockMutation.isPending,
+          onPress: () => setBlocked(true),
+        }}
+        onClose={onClose}
+      />
+    );
+  }
   return (
-    <BottomSheet title={titles[step]} onClose={onClose}>
+    <BottomSheet title={name} onClose={onClose}>
       <ErrorNotice error={blockMutation.error} />
-      {step === 'menu' && (
-        <Column>
-          <ListRow icon="flag-outline" title={titles.report} onPress={() => setStep('report')} />
-          <ListRow
-            icon="ban-outline"
-            color={isBlocked ? undefined : 'statusError'}
-            title={t(isBlocked ? 'safety.unblock' : 'safety.block')}
-            disabled={blockMutation.isPending}
-            onPress={() => (isBlocked ? setBlocked(false) : setStep('block'))}
-          />
-        </Column>
-      )}
-      {step === 'report' && <ReportForm targetType="profile" targetId={userId} onSent={onClose} />}
-      {step === 'block' && (
-        <>
-          <AppText color="contentSecondary">{t('safety.blockEffects')}</AppText>
-          <ButtonPair
-            secondary={{ label: t('common.cancel'), onPress: onClose }}
-            primary={{
-              label: t('safety.block'),
-              variant: 'destructive',
-              isLoading: blockMutation.isPending,
-              onPress: () => setBlocked(true),
-            }}
-          />
-        </>
-      )}
+      <Column>
+        <ListRow
+          icon="flag-outline"
+          title={t('safety.reportProfile')}
+          onPress={() => setStep('report')}
+        />
+        <ListRow
+          icon="ban-outline"
+          color={isBlocked ? undefined : 'statusError'}
+          title={t(isBlocked ? 'safety.unblock' : 'safety.block')}
+          disabled={blockMutation.isPending}
+          onPress={() => (isBlocked ? setBlocked(false) : setStep('block'))}
+        />
+      </Column>
     </BottomSheet>
   );
 }

@@ -11,7 +11,6 @@ export default {
   startTitle: 'Say hello',
   startMessage:
     'Ask about songs, levels or gear. Keep payments on Harbour Jam, where your booking is protected.',
-  yesterday: 'Yesterday',
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',
   ownPreview: 'You: {{text}}',
@@ -24,7 +23,7 @@ export default {
   },
   unknownKind: 'Update the app to see this message',
   composerLabel: 'Your message',
-  composerPlaceholder: 'Write a message…',
+  composerPlaceholder: 'Message…',
   screeningNote: 'Messages and photos are checked before delivery',
   tooLong: 'Shorten this to {{maxLength}} characters to send it.',
   send: 'Send',
@@ -32,6 +31,7 @@ export default {
   status: {
     queued: 'Sending…',
     offline: 'Sends when you’re back online',
+    reconnecting: 'Reconnecting…',
     pending: 'Waiting for the safety check',
     sent: 'Sent',
     read: 'Read',

@@ -6,7 +6,6 @@ export default {
   unreadCount_one: '{{count}} unread',
   unreadCount_other: '{{count}} unread',
   markAllRead: 'Mark all as read',
-  yesterday: 'Yesterday',
   emptyTitle: 'Nothing new yet',
   emptyMessage: 'Confirmations, reminders and ticket transfers will appear here.',
   permissionDenied: 'Alerts are turned off for Harbour Jam on this phone.',

@@ -17,7 +17,10 @@ export default {
     musician: 'An offer is for one of your services. Add one or switch one on first.',
     venue: 'An offer is for one of your rooms. Add one or switch one on first.',
   },
-  emptyAction: 'Open dashboard',
+  emptyAction: {
+    musician: 'Open my services',
+    venue: 'Open my rooms',
+  },
   date: 'Date',
   time: 'Time',
   timeHint: '{{duration}}. It can be outside your opening hours.',

@@ -7,7 +7,6 @@ export default {
   unread: '未读',
   unreadCount_other: '{{count}} 条未读',
   markAllRead: '全部标为已读',
-  yesterday: '昨天',
   emptyTitle: '暂无通知',
   emptyMessage: '预约确认、提醒和门票转赠都会显示在这里。',
   permissionDenied: '这台手机已关闭 Harbour Jam 的通知。',

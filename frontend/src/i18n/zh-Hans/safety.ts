@@ -7,7 +7,7 @@ export const safetyErrors = {
 
 export default {
   blockedUsers: '黑名单',
-  noBlockedUsers: '黑名单是空的',
+  noBlockedUsers: '你还没有拉黑任何人',
   noBlockedUsersMessage: '如需拉黑用户，请打开对方主页或聊天中的菜单。',
   reportOrBlock: '举报或拉黑',
   block: '拉黑',

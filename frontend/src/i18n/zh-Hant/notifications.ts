@@ -7,7 +7,6 @@ export default {
   unread: '未讀',
   unreadCount_other: '{{count}} 則未讀',
   markAllRead: '全部標示為已讀',
-  yesterday: '昨天',
   emptyTitle: '暫時沒有通知',
   emptyMessage: '預約確認、提醒及門票轉讓都會在這裏顯示。',
   permissionDenied: '這部手機已關閉 Harbour Jam 的通知。',

@@ -8,7 +8,7 @@ export const safetyErrors = {
 export default {
   blockedUsers: '已封鎖的用戶',
   noBlockedUsers: '你沒有封鎖任何人',
-  noBlockedUsersMessage: '如要封鎖用戶，請開啟對方個人檔案或對話中的選單。',
+  noBlockedUsersMessage: '如要封鎖用戶，請開啟對方專頁或對話中的選單。',
   reportOrBlock: '舉報或封鎖',
   block: '封鎖',
   unblock: '解除封鎖',

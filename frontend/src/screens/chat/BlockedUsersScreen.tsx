@@ -25,7 +25,7 @@ export default function BlockedUsersScreen() {
             <ListRow
               title={peer.name}
               leading={<RingAvatar name={peer.name} photo={peer.provider?.photo} size={40} />}
-              trailing={<UnblockButton key={peer.id} peer={peer} />}
+              accessory={<UnblockButton key={peer.id} peer={peer} />}
             />
           </ListGroup>
         )}

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
+import type { Peer } from '../../api/generated';
 import ActionBar from '../../components/ActionBar';
 import Column from '../../components/Column';
 import FieldError from '../../components/FieldError';
@@ -11,7 +12,9 @@ import IconButton from '../../components/IconButton';
 import IconText from '../../components/IconText';
 import ImageSourceSheet from '../../components/ImageSourceSheet';
 import Row from '../../components/Row';
-import { colors, MIN_TOUCH_SIZE, spacing, typography } from '../../constants/theme';
+import { colors, MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useBusinessQuery } from '../../queries/business';
 import type { OutboxEntry } from '../../store/outboxStore';
 import { useOutbox } from './useOutbox';
@@ -22,14 +25,16 @@ const INPUT_PADDING = (MIN_TOUCH_SIZE - typography.button.lineHeight) / 2;
 
 interface ComposerProps {
   recipientId: string;
+  recipient: Peer | undefined;
   inputRef: Ref<TextInput>;
 }
 
-export default function Composer({ recipientId, inputRef }: ComposerProps) {
+export default function Composer({ recipientId, recipient, inputRef }: ComposerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isProvider = Boolean(useBusinessQuery().data);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isLargeText = useIsLargeText();
   const draft = useOutbox((outbox) => outbox.draftsByRecipientId[recipientId] ?? '');
   const setDraft = useOutbox((outbox) => outbox.setDraft);
   const addEntry = useOutbox((outbox) => outbox.addEntry);
@@ -40,7 +45,13 @@ export default function Composer({ recipientId, inputRef }: ComposerProps) {
   const singleLineHeight = typography.button.lineHeight * fontScale + 2 * INPUT_PADDING;
 
   function queueMessage(content: Pick<OutboxEntry, 'text' | 'image'>) {
-    addEntry({ clientId: randomUUID(), recipientId, createdAtMs: Date.now(), ...content });
+    addEntry({
+      clientId: randomUUID(),
+      recipientId,
+      recipient,
+      createdAtMs: Date.now(),
+      ...content,
+    });
   }
 
   function sendDraft() {
@@ -51,10 +62,9 @@ export default function Composer({ recipientId, inputRef }: ComposerProps) {
   return (
     <ActionBar>
       <Column gap={spacing.small} style={styles.content}>
-        <Row justify="center">
-          {isTooLong ? (
-            <FieldError message={t('chat.tooLong', { maxLength: MAX_TEXT_LENGTH })} />
-          ) : (
+        {isTooLong && <FieldError message={t('chat.tooLong', { maxLength: MAX_TEXT_LENGTH })} />}
+        {!isTooLong && !isLargeText && (
+          <Row justify="center">
             <IconText
               icon="shield-checkmark-outline"
               iconColor="contentTertiary"
@@ -63,9 +73,9 @@ export default function Composer({ recipientId, inputRef }: ComposerProps) {
             >
               {t('chat.screeningNote')}
             </IconText>
-          )}
-        </Row>
-        <Row gap={6} align="flex-end">
+          </Row>
+        )}
+        <Row gap={6} align="flex-end" style={styles.controls}>
           <Row gap={0}>
             <IconButton
               icon="image-outline"
@@ -83,6 +93,7 @@ export default function Composer({ recipientId, inputRef }: ComposerProps) {
           <TextInput
             ref={inputRef}
             multiline
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             aria-label={t('chat.composerLabel')}
             placeholder={t('chat.composerPlaceholder')}
             placeholderTextColor={colors.contentTertiary}
@@ -115,9 +126,11 @@ export default function Composer({ recipientId, inputRef }: ComposerProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { marginTop: -spacing.tiny, marginLeft: -10, marginRight: -6 },
+  content: { marginTop: -spacing.tiny },
+  controls: { marginLeft: -10, marginRight: -6 },
   input: {
     flex: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 132,
     paddingHorizontal: spacing.medium,

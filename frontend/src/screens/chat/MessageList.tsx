@@ -88,6 +88,7 @@ export default function MessageList({ peerId, peerReadSequence, onEdit }: Messag
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -5,10 +5,11 @@ import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import Column from '../../components/Column';
 import ListRow from '../../components/ListRow';
-import ReportForm from '../../components/safety/ReportForm';
+import ReportSheet from '../../components/safety/ReportSheet';
 import { showToast } from '../../components/ToastHost';
 import { useServices } from '../../services/context';
-import { describeContent, type ThreadItem } from './threadItems';
+import { formatMessagePreview } from './messagePreview';
+import type { ThreadItem } from './threadItems';
 import { useOutbox } from './useOutbox';
 
 interface MessageMenuSheetProps {
@@ -25,15 +26,18 @@ export default function MessageMenuSheet({ item, onClose }: MessageMenuSheetProp
 
   if (isReporting && message) {
     return (
-      <BottomSheet title={t('safety.reportMessage')} onClose={onClose}>
-        <ReportForm targetType="message" targetId={message.id} onSent={onClose} />
-      </BottomSheet>
+      <ReportSheet
+        title={t('safety.reportMessage')}
+        targetType="message"
+        targetId={message.id}
+        onClose={onClose}
+      />
     );
   }
   return (
     <BottomSheet title={t('chat.messageOptions')} onClose={onClose}>
       <AppText color="contentSecondary" numberOfLines={3}>
-        {describeContent(t, item)}
+        {formatMessagePreview(t, item)}
       </AppText>
       <Column>
         {text ? (

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MessageKind } from '../../api/generated';
+import { useIsSocketConnected } from '../../api/socketContext';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import IconText from '../../components/IconText';
 import Row from '../../components/Row';
 import { spacing } from '../../constants/theme';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
-import { countLocalDays } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import OfferBubble from '../offers/OfferBubble';
 import type { BubbleProps } from './bubbles/BubbleFrame';
@@ -70,10 +69,7 @@ export default function MessageRow({
 }
 
 function DayLabel({ timeMs }: { timeMs: number }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const recentDayLabels = [t('common.today'), t('chat.yesterday')];
-  const dayCount = countLocalDays(timeMs, useCurrentTime());
+  const { formatPastDay } = useFormatters();
 
   return (
     <AppText
@@ -83,14 +79,15 @@ function DayLabel({ timeMs }: { timeMs: number }) {
       align="center"
       style={styles.day}
     >
-      {recentDayLabels[dayCount] ?? formatDate(timeMs)}
+      {formatPastDay(timeMs)}
     </AppText>
   );
 }
 
 function StatusLabel({ item: { status, isOwn, timeMs } }: { item: ThreadItem }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isConnected = useIsSocketConnected();
+  const disconnectedStatus = useIsOnline() ? 'reconnecting' : 'offline';
 
   switch (status) {
     case 'blocked':
@@ -100,7 +97,7 @@ function StatusLabel({ item: { status, isOwn, timeMs } }: { item: ThreadItem }) 
     case 'pending':
       return (
         <IconText icon="time-outline" iconColor="statusWarning" variant="label">
-          {t(`chat.status.${status === 'queued' && !isOnline ? 'offline' : status}`)}
+          {t(`chat.status.${status === 'queued' && !isConnected ? disconnectedStatus : status}`)}
         </IconText>
       );
     case 'sent':

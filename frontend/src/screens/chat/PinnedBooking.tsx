@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { BookingSummary } from '../../api/generated';
 import AppText from '../../components/AppText';
@@ -9,32 +9,45 @@ import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatters } from '../../i18n/useFormatters';
+
+/** In a narrower window, the icons would push the status onto a line of its own. */
+const MIN_WIDTH_WITH_ICONS = 375;
 
 export default function PinnedBooking({ booking }: { booking: BookingSummary }) {
   const navigation = useNavigation();
-  const { formatPeriod } = useFormatters();
+  const { formatDateTime, formatPeriod } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS || isLargeText;
 
   return (
     <Card
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
       style={styles.card}
     >
-      <Icon name="calendar" size={22} color="accent" />
-      <Row wraps gap={spacing.tiny} justify="space-between" style={styles.details}>
-        <Column style={styles.text}>
-          <AppText variant="captionStrong" numberOfLines={1}>
-            {booking.title}
-          </AppText>
-          <AppText variant="label" color="contentSecondary">
-            {formatPeriod(booking)}
-          </AppText>
-        </Column>
-        <Column>
-          <BookingStatusTag status={booking.status} />
-        </Column>
-      </Row>
-      <Icon name="chevron-forward" color="contentTertiary" />
+      {showsIcons && <Icon name="calendar" size={22} color="accent" />}
+      {isLargeText ? (
+        // One line, which leaves space for the messages.
+        <AppText variant="captionStrong" grows>
+          {formatDateTime(booking.start)}
+        </AppText>
+      ) : (
+        <Row wraps gap={spacing.tiny} justify="space-between" style={styles.details}>
+          <Column style={styles.text}>
+            <AppText variant="captionStrong" numberOfLines={1}>
+              {booking.title}
+            </AppText>
+            <AppText variant="label" color="contentSecondary">
+              {formatPeriod(booking)}
+            </AppText>
+          </Column>
+          <Column>
+            <BookingStatusTag status={booking.status} />
+          </Column>
+        </Row>
+      )}
+      {showsIcons && <Icon name="chevron-forward" color="contentTertiary" />}
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import UserMenuButton from '../../components/safety/UserMenuButton';
 import Touchable from '../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 
@@ -44,6 +45,7 @@ function ProviderLink({ provider }: { provider: ProviderSummary }) {
   const { t } = useTranslation();
   const { formatCategories } = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const mainCategory = formatCategories({
     ...provider,
     categories: provider.categories.slice(0, 1),
@@ -59,9 +61,11 @@ function ProviderLink({ provider }: { provider: ProviderSummary }) {
         <RingAvatar name={provider.name} photo={provider.photo} size={40} ringColor="accent" />
         <Column grows>
           <ProviderName provider={provider} />
-          <AppText variant="label" color="contentSecondary" numberOfLines={1}>
-            {joinDetails(mainCategory, t(`codes.district.${provider.district}`))}
-          </AppText>
+          {!isLargeText && (
+            <AppText variant="label" color="contentSecondary" numberOfLines={1}>
+              {joinDetails(mainCategory, t(`codes.district.${provider.district}`))}
+            </AppText>
+          )}
         </Column>
       </Row>
     </Touchable>

@@ -1,62 +1,73 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from 'react-native-paper';
 
-import type { ThreadSummary } from '../../api/generated';
+import type { MessageResponse, Peer } from '../../api/generated';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
+import CountBadge from '../../components/CountBadge';
 import IconText from '../../components/IconText';
 import ProviderName from '../../components/ProviderName';
 import RingAvatar from '../../components/RingAvatar';
 import Row from '../../components/Row';
-import { colors, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { countLocalDays } from '../../utils/dates';
-import { buildThreadItems, describeContent, isUnsent, isWaiting } from './threadItems';
+import { formatMessagePreview } from './messagePreview';
+import { buildThreadItems, isUnsent, isWaiting, type ThreadItem } from './threadItems';
 import { useOutbox } from './useOutbox';
 
-export default function ThreadRow({ thread }: { thread: ThreadSummary }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const navigation = useNavigation();
-  const { peer, lastMessage, unreadCount } = thread;
-  const dayCount = countLocalDays(lastMessage.at, useCurrentTime());
-  const dayLabel = dayCount === 1 ? t('chat.yesterday') : formatDate(lastMessage.at, 'monthDay');
+interface ThreadRowProps {
+  peer: Peer;
+  /** Absent while the thread exists only in the outbox. */
+  lastMessage?: MessageResponse;
+  unreadCount?: number;
+}
 
+export default function ThreadRow({ peer, lastMessage, unreadCount = 0 }: ThreadRowProps) {
+  const { t } = useTranslation();
+  const { formatPastDay } = useFormatters();
+  const navigation = useNavigation();
+  const nowMs = useCurrentTime();
+  const entries = useOutbox((outbox) => outbox.entries);
+  const messages = lastMessage ? [lastMessage] : [];
+  const [item] = buildThreadItems({ peerId: peer.id, peerReadSequence: 0, messages, entries });
+  const isUnread = unreadCount > 0;
+
+  if (!item) {
+    return null;
+  }
   return (
     <Card
       padding={spacing.compact}
-      onPress={() => navigation.navigate('Thread', { userId: peer.id })}
+      onPress={() => navigation.navigate('Thread', { userId: peer.id, peer })}
     >
       <Row gap={spacing.compact}>
         <RingAvatar
           name={peer.name}
           photo={peer.provider?.photo}
-          size={52}
-          ringColor={unreadCount > 0 ? 'accent' : undefined}
+          ringColor={isUnread ? 'accent' : undefined}
         />
         <Column grows gap={2}>
           <Row justify="space-between">
             <ProviderName provider={peer.provider ?? { name: peer.name, verified: false }} />
+            <CountBadge aria-label={t('chat.unread', { count: unreadCount })} count={unreadCount} />
+          </Row>
+          <Row gap={spacing.tiny} justify="space-between" stacksOnLargeText>
+            <ThreadPreview peerId={peer.id} item={item} isUnread={isUnread} />
             <AppText
               variant="label"
-              color={unreadCount > 0 ? 'accent' : 'contentTertiary'}
+              color={isUnread ? 'accent' : 'contentTertiary'}
               isTabular
+              style={styles.time}
             >
-              {dayCount > 0 ? dayLabel : formatTime(lastMessage.at)}
+              {countLocalDays(item.timeMs, nowMs) > 0
+                ? formatPastDay(item.timeMs, 'monthDay')
+                : formatTime(item.timeMs)}
             </AppText>
-          </Row>
-          <Row justify="space-between">
-            <ThreadPreview thread={thread} />
-            {unreadCount > 0 && (
-              <Badge aria-label={t('chat.unread', { count: unreadCount })} style={styles.badge}>
-                {unreadCount}
-              </Badge>
-            )}
           </Row>
         </Column>
       </Row>
@@ -64,19 +75,18 @@ export default function ThreadRow({ thread }: { thread: ThreadSummary }) {
   );
 }
 
-function ThreadPreview({ thread: { peer, lastMessage, unreadCount } }: { thread: ThreadSummary }) {
-  const { t } = useTranslation();
-  const entries = useOutbox((outbox) => outbox.entries);
-  const draft = useOutbox((outbox) => outbox.draftsByRecipientId[peer.id]?.trim());
-  const item = buildThreadItems({
-    peerId: peer.id,
-    peerReadSequence: 0,
-    messages: [lastMessage],
-    entries,
-  })[0]!;
-  const text = describeContent(t, item);
+interface ThreadPreviewProps {
+  peerId: string;
+  item: ThreadItem;
+  isUnread: boolean;
+}
 
-  if (draft && unreadCount === 0) {
+function ThreadPreview({ peerId, item, isUnread }: ThreadPreviewProps) {
+  const { t } = useTranslation();
+  const draft = useOutbox((outbox) => outbox.draftsByRecipientId[peerId]?.trim());
+  const text = formatMessagePreview(t, item);
+
+  if (draft && !isUnread) {
     return (
       <IconText icon="create-outline" numberOfLines={1}>
         {t('chat.draftPreview', { text: draft })}
@@ -99,9 +109,9 @@ function ThreadPreview({ thread: { peer, lastMessage, unreadCount } }: { thread:
   }
   return (
     <AppText
-      grows
-      variant={unreadCount > 0 ? 'captionStrong' : 'caption'}
-      color={unreadCount > 0 ? 'contentPrimary' : 'contentSecondary'}
+      style={styles.preview}
+      variant={isUnread ? 'captionStrong' : 'caption'}
+      color={isUnread ? 'contentPrimary' : 'contentSecondary'}
       numberOfLines={1}
     >
       {item.isOwn ? t('chat.ownPreview', { text }) : text}
@@ -110,10 +120,6 @@ function ThreadPreview({ thread: { peer, lastMessage, unreadCount } }: { thread:
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    backgroundColor: colors.accent,
-    color: colors.onAccent,
-    fontSize: 12,
-    fontWeight: '700',
-  },
+  preview: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

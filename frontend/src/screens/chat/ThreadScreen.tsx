@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { KeyboardAvoidingView, StyleSheet, type TextInput } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TextInput } from 'react-native';
 
 import { hasErrorCode } from '../../api/errors';
 import { QueryPlaceholder } from '../../components/QueryView';
-import { colors } from '../../constants/theme';
+import Screen from '../../components/Screen';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import type { RootScreenProps } from '../../navigation/types';
-import { useListedPeer, useThreadQuery } from '../../queries/chat';
+import { useThreadQuery } from '../../queries/chat';
 import ClosedThreadBar from './ClosedThreadBar';
 import Composer from './Composer';
 import MessageList from './MessageList';
@@ -17,12 +17,12 @@ import { useOutboxStore } from './useOutbox';
 
 export default function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
   const peerId = route.params.userId;
-  const insets = useSafeAreaInsets();
   const outboxStore = useOutboxStore();
   const inputRef = useRef<TextInput>(null);
-  const listedPeer = useListedPeer(peerId);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const threadQuery = useThreadQuery(peerId);
   const { data: thread, refetch } = threadQuery;
+  const peer = thread?.peer ?? route.params.peer;
 
   // The pinned booking can be made, moved or cancelled on a screen above this one.
   useFocusEffect(
@@ -38,18 +38,13 @@ export default function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the composer's bottom inset, so that no gap is left between them.
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
-      <ThreadHeader peer={thread?.peer ?? listedPeer} />
+    <Screen>
+      <ThreadHeader peer={peer} />
       {hasErrorCode(threadQuery.error, 'not_found') ? (
         <QueryPlaceholder query={threadQuery} skeleton={null} />
       ) : (
         <>
-          {thread?.booking && <PinnedBooking booking={thread.booking} />}
+          {thread?.booking && !isKeyboardVisible && <PinnedBooking booking={thread.booking} />}
           <MessageList
             key={peerId}
             peerId={peerId}
@@ -59,14 +54,10 @@ export default function ThreadScreen({ route }: RootScreenProps<'Thread'>) {
           {thread && !thread.canSend ? (
             <ClosedThreadBar thread={thread} />
           ) : (
-            <Composer recipientId={peerId} inputRef={inputRef} />
+            <Composer recipientId={peerId} recipient={peer} inputRef={inputRef} />
           )}
         </>
       )}
-    </KeyboardAvoidingView>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.backgroundBase },
-});

@@ -11,10 +11,13 @@ import LinkButton from '../../components/LinkButton';
 import Row from '../../components/Row';
 import { showToast } from '../../components/ToastHost';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useDiscardMessageMutation, useRequestReviewMutation } from '../../queries/chat';
 import type { OutboxEntry } from '../../store/outboxStore';
 import { useOutbox } from './useOutbox';
+
+const CARD_WIDTH = 318;
 
 interface BlockedNoticeProps {
   message: MessageResponse;
@@ -99,9 +102,10 @@ export function FailedNotice({
 
 function NoticeCard({ reason, children }: { reason: string; children: ReactNode }) {
   const { t } = useTranslation();
+  const fontScale = useFontScale();
 
   return (
-    <Column gap={2} style={styles.card}>
+    <Column gap={2} style={[styles.card, { width: CARD_WIDTH * fontScale }]}>
       <AppText role="alert" variant="captionStrong" color="statusError">
         {reason}
       </AppText>
@@ -118,7 +122,6 @@ function NoticeCard({ reason, children }: { reason: string; children: ReactNode 
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'flex-end',
-    width: 318,
     maxWidth: '100%',
     paddingHorizontal: 14,
     paddingTop: 10,

@@ -1,18 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { TFunction } from 'i18next';
 
-import type { MessageKind, MessageResponse, MessageState } from '../../api/generated';
+import type { MessageResponse, MessageState } from '../../api/generated';
 import type { OutboxEntry } from '../../store/outboxStore';
 import { countLocalDays } from '../../utils/dates';
+import type { MessageContent } from './messagePreview';
 
 const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute;
 
 /** One bubble: a message that the server has stored, or an entry that is still in the outbox. */
-export interface ThreadItem {
+export interface ThreadItem extends MessageContent {
   /** Stays the same when an entry becomes a message. */
   key: string;
-  kind: MessageKind;
-  text: string | null;
   isOwn: boolean;
   timeMs: number;
   status: MessageState | 'read' | 'queued' | 'failed';
@@ -43,6 +41,7 @@ export function buildThreadItems({
       key: isOwn ? message.clientId : message.id,
       kind: message.kind,
       text: message.text,
+      offer: message.offer,
       isOwn,
       timeMs: Date.parse(message.at),
       status: isRead ? 'read' : message.state,
@@ -56,6 +55,7 @@ export function buildThreadItems({
       key: entry.clientId,
       kind: entry.image ? 'image' : 'text',
       text: entry.text ?? null,
+      offer: null,
       isOwn: true,
       timeMs: entry.createdAtMs,
       status: entry.error ? 'failed' : 'queued',
@@ -83,12 +83,4 @@ export function isLastOfGroup(item: ThreadItem, newerItem: ThreadItem | undefine
     newerItem.status !== item.status ||
     newerItem.timeMs - item.timeMs > MAX_GROUP_GAP_MS
   );
-}
-
-/** Returns the text that stands for a message in the thread list and in a notification. */
-export function describeContent(
-  t: TFunction,
-  { kind, text }: Pick<ThreadItem, 'kind' | 'text'>,
-): string {
-  return kind === 'text' ? (text ?? '') : t(`chat.kind.${kind}`, t('chat.unknownKind'));
 }

@@ -3,26 +3,19 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { emitEvent } from '../../api/socket';
-import { useSocket } from '../../api/socketContext';
+import { useIsSocketConnected, useSocket } from '../../api/socketContext';
 
 /** Marks the messages of peerId up to sequence as read, while the user can see the screen. */
 export function useReadReceipt(peerId: string, sequence: number | undefined): void {
   const socket = useSocket();
+  const isConnected = useIsSocketConnected();
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
   useEffect(() => {
-    if (sequence === undefined || !isScreenFocused || !isAppActive) {
-      return;
-    }
-    const sendReceipt = () => {
+    if (sequence !== undefined && isConnected && isScreenFocused && isAppActive) {
       // A receipt that fails is sent again on the next connection.
       emitEvent(socket, 'thread:read', { peerId, sequence }).catch(() => {});
-    };
-    sendReceipt();
-    socket.on('connect', sendReceipt);
-    return () => {
-      socket.off('connect', sendReceipt);
-    };
-  }, [isAppActive, isScreenFocused, peerId, sequence, socket]);
+    }
+  }, [isAppActive, isConnected, isScreenFocused, peerId, sequence, socket]);
 }

@@ -15,7 +15,6 @@ import Screen from '../../components/Screen';
 import { CardListSkeleton } from '../../components/Skeleton';
 import StateView from '../../components/StateView';
 import { MIN_TOUCH_SIZE, spacing } from '../../constants/theme';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
@@ -25,23 +24,16 @@ import {
   useNotificationsQuery,
   useUnreadNotificationCount,
 } from '../../queries/notifications';
-import { countLocalDays } from '../../utils/dates';
 import NotificationRow from './NotificationRow';
 import PushDeniedNotice from './PushDeniedNotice';
 import { useOpenSubject } from './subjects';
 
 export default function NotificationsScreen({ navigation }: RootScreenProps<'Notifications'>) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const now = useCurrentTime();
+  const { formatPastDay } = useFormatters();
   const notificationsQuery = useNotificationsQuery();
   const markReadMutation = useMarkNotificationReadMutation();
   const openSubject = useOpenSubject();
-
-  function formatDay({ createdAt }: NotificationResponse): string {
-    const recentDayNames = [t('common.today'), t('notifications.yesterday')];
-    return recentDayNames[countLocalDays(createdAt, now)] ?? formatDate(createdAt);
-  }
 
   function openNotification(notification: NotificationResponse) {
     if (!notification.isRead) {
@@ -68,8 +60,8 @@ export default function NotificationsScreen({ navigation }: RootScreenProps<'Not
         renderItem={(notification, previous) => (
           <>
             <ListSectionTitle
-              title={formatDay(notification)}
-              previousTitle={previous && formatDay(previous)}
+              title={formatPastDay(notification.createdAt)}
+              previousTitle={previous && formatPastDay(previous.createdAt)}
             />
             <NotificationRow
               notification={notification}

@@ -44,7 +44,8 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
     } else if (subjectType === 'verification') {
       navigation.navigate('Verification');
     } else {
-      navigation.navigate('Home', { screen: 'Me' }, { pop: true });
+      // The subject has no screen, so the inbox shows the notification's full text.
+      navigation.navigate('Notifications');
     }
   };
 }

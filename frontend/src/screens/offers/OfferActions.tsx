@@ -65,7 +65,10 @@ function OpenOfferActions({ offer, peerId, isOwn }: OfferActionsProps) {
   const closeButtonProps = {
     ...buttonProps,
     label: t(`offers.${closeAction}`),
-    onPress: () => setIsConfirming(true),
+    onPress() {
+      closeMutation.reset();
+      setIsConfirming(true);
+    },
   };
 
   return (

@@ -10,6 +10,7 @@ import Row from '../../components/Row';
 import StatusTag from '../../components/StatusTag';
 import { colors, radii, spacing, type Tone } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFontScale } from '../../hooks/useFontScale';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useThreadQuery } from '../../queries/chat';
@@ -18,6 +19,7 @@ import { isUnsent } from '../chat/threadItems';
 import OfferActions from './OfferActions';
 import { getOfferStatus, type OfferStatus } from './offerStatus';
 
+const CARD_WIDTH = 300;
 const EXPIRY_CHECK_INTERVAL_MS = 10_000;
 const STATUS_TAGS: Record<OfferStatus, { tone: Tone; icon: IconName }> = {
   open: { tone: 'warning', icon: 'time' },
@@ -43,6 +45,7 @@ interface OfferCardProps extends BubbleProps {
 function OfferCard({ item, onOpenMenu, message, offer }: OfferCardProps) {
   const { t } = useTranslation();
   const { formatDateTime, formatPeriod, formatPeriodDuration } = useFormatters();
+  const width = CARD_WIDTH * useFontScale();
   const peerId = item.isOwn ? message.recipientId : message.senderId;
   const isThreadOpen = useThreadQuery(peerId).data?.canSend ?? true;
   const nowMs = useCurrentTime(EXPIRY_CHECK_INTERVAL_MS);
@@ -53,7 +56,7 @@ function OfferCard({ item, onOpenMenu, message, offer }: OfferCardProps) {
   return (
     <Column
       gap={spacing.compact}
-      style={[styles.card, isOpen && styles.open, isUnsent(item) && styles.unsent]}
+      style={[styles.card, { width }, isOpen && styles.open, isUnsent(item) && styles.unsent]}
     >
       {/* The actions are outside the frame, because screen readers skip nested buttons. */}
       <BubbleFrame item={item} onOpenMenu={onOpenMenu} style={styles.terms}>
@@ -98,7 +101,6 @@ function OfferCard({ item, onOpenMenu, message, offer }: OfferCardProps) {
 
 const styles = StyleSheet.create({
   card: {
-    width: 300,
     flexShrink: 1,
     padding: 14,
     borderRadius: radii.bubble,

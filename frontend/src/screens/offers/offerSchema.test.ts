@@ -28,3 +28,18 @@ test('a start earlier today is refused', () => {
 test('blank text is sent as null', () => {
   expect(parseForm({ text: ' \n' }).data?.text).toBeNull();
 });
+
+test.each([
+  ['2027-01-12', '2027-01-12'],
+  ['2027-01-05', '2027-01-09'],
+])('a new offer after one for %s starts with the date %s', (previousDate, expectedDate) => {
+  const previousOffer = {
+    offering: { id: 'room' },
+    start: `${previousDate}T19:00:00+08:00`,
+    end: `${previousDate}T21:00:00+08:00`,
+    priceHKD: 480,
+    text: null,
+  };
+
+  expect(getOfferDefaults([{ id: 'room' }], previousOffer).date).toBe(expectedDate);
+});

@@ -13,15 +13,19 @@ import { PRICE_RANGE_HKD } from '../provider/offerings/offeringSchema';
 const MAX_LEAD_DAYS = 540;
 
 /** An earlier offer, whose terms and text fill the form. */
-export type PreviousOffer = OfferResponse & { text: string | null };
+export interface PreviousOffer extends Pick<OfferResponse, 'start' | 'end' | 'priceHKD'> {
+  offering: { id: string };
+  text: string | null;
+}
 
 export function getOfferDefaults(offerings: { id: string }[], previousOffer?: PreviousOffer) {
   const offering = offerings.find(({ id }) => id === previousOffer?.offering.id) ?? offerings[0];
   const tomorrow = addLocalDays(getLocalDate(Date.now()), 1);
+  const hasFutureStart = previousOffer && Date.parse(previousOffer.start) > Date.now();
 
   return {
     offeringId: offering?.id ?? '',
-    date: previousOffer ? getLocalDate(previousOffer.start) : tomorrow,
+    date: hasFutureStart ? getLocalDate(previousOffer.start) : tomorrow,
     timeRange: previousOffer
       ? { startTime: formatTime(previousOffer.start), endTime: formatTime(previousOffer.end) }
       : { startTime: '19:00', endTime: '21:00' },

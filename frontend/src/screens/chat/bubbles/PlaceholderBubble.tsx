@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import IconText from '../../../components/IconText';
 import { colors, radii } from '../../../constants/theme';
-import { describeContent } from '../threadItems';
+import { formatMessagePreview } from '../messagePreview';
 import type { BubbleProps } from './BubbleFrame';
 
-/** Stands for a message whose content cannot be shown. */
+/** Replaces a message whose content cannot be shown. */
 export default function PlaceholderBubble({ item }: BubbleProps) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.bubble}>
       <IconText icon="ban-outline" iconColor="contentTertiary" color="contentTertiary">
-        {describeContent(t, item)}
+        {formatMessagePreview(t, item)}
       </IconText>
     </View>
   );
