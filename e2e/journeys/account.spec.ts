@@ -1,6 +1,6 @@
 import { cancelBooking, listBookings } from '../../frontend/src/api/generated';
 import { expect, test } from '../support/fixtures';
-import { addCard, registerAccount } from '../support/steps';
+import { addCard, registerAccount, signInWithCode } from '../support/steps';
 
 test('a cancellation arrives in the open inbox and opens its booking', async ({ app }) => {
   await app.signInAs('Client');
@@ -72,4 +72,16 @@ test('deleting the account returns to Welcome', async ({ app }) => {
 
   await expect(app.findText('Your account was deleted')).toBeVisible();
   await expect(app.findText('Continue as guest')).toBeVisible();
+});
+
+test('a suspended user can delete the account', async ({ app }) => {
+  await signInWithCode(app, 'promo_hk@example.com');
+  await expect(app.findText('Your account is suspended')).toBeVisible();
+  await app.openTab('me');
+  await app.pressButton('Delete account');
+
+  await app.fillField('Type promo_hk to confirm', 'promo_hk');
+  await app.pressButton('Delete my account');
+
+  await expect(app.findText('Your account was deleted')).toBeVisible();
 });

@@ -5,7 +5,7 @@ const BLOCK_NOTICE = "Not sent: contact details or off-platform payment aren't a
 
 test.beforeEach(({ app }) => app.signInAs('Client'));
 
-test('a message and its read receipt travel between two phones', async ({ app, venueApp }) => {
+test('a message and its read receipt reach the other phone', async ({ app, venueApp }) => {
   await openThread(app, 'Block 9');
 
   await sendText(app, 'Is there a keyboard stand?');
@@ -56,6 +56,21 @@ test('a message written offline is sent after a restart', async ({ app, page, ve
   await page.goto('/');
 
   await expect(venueApp.page.getByRole('button', { name: 'Written in the tunnel' })).toHaveCount(1);
+});
+
+test('a first message written offline appears in the thread list', async ({ app, page }) => {
+  await app.fillField('Search', 'Nora');
+  await app.pressButton(/Nora Cheung.*HK\$/);
+  await page.getByRole('button', { name: 'Report or block' }).waitFor();
+  await page.context().setOffline(true);
+  await app.pressButton(/^Message$/);
+
+  await sendText(app, 'Do you teach beginners?');
+
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.openTab('messages');
+  await expect(page.getByRole('button', { name: /Nora Cheung.*beginners/ })).toBeVisible();
 });
 
 test('scrolling up loads older messages', async ({ app, page }) => {
@@ -111,6 +126,7 @@ test('signing out removes drafts from the phone', async ({ app, page }) => {
 
   await app.openTab('me');
   await app.pressButton('Sign out');
+  await app.pressButton('Sign out anyway');
 
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

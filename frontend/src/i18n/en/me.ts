@@ -15,6 +15,9 @@ export default {
     'Tell us what happened, and include your handle or booking reference. We’ll never ask for your sign-in code or card number.',
   writeEmail: 'Write an email',
   noMailApp: 'No mail app opened. Press and hold the address to copy it.',
+  signOutTitle: 'You have unsent messages',
+  signOutMessage: 'Signing out deletes your drafts and any messages that are waiting to be sent.',
+  signOutAction: 'Sign out anyway',
   version: 'Harbour Jam {{version}}',
   suspended: {
     title: 'Your account is suspended',
@@ -60,9 +63,14 @@ export default {
       'Your name, email, handle, cards, profile, photos, documents, notes and messages.',
     keptTitle: 'Kept without your name',
     keptDetail: 'The amounts and dates of past payments, and the stars you gave.',
+    safetyTitle: 'Kept for safety',
+    safetyDetail:
+      'If an account is suspended or has an open report, we keep a one-way code of its email for up to 2 years, and any reported text for 30 days.',
     tracksTitle: 'Stays on this phone',
     tracksDetail: 'Your practice tracks. You can keep using them as a guest.',
     blockedTitle: 'Settle these first',
+    suspendedDetail: 'Contact support to settle this.',
+    ticketsLapse: 'Any tickets you still hold are lost, without a refund.',
     blocker: {
       client_bookings: {
         title_one: '{{count}} open booking',
@@ -82,7 +90,7 @@ export default {
       events: {
         title_one: '{{count}} event with tickets sold',
         title_other: '{{count}} events with tickets sold',
-        detail: 'Hold or cancel each event.',
+        detail: 'Cancel each event, or wait until it ends.',
       },
       earnings: {
         title: '{{amount}} in unpaid earnings',

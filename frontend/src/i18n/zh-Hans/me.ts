@@ -18,12 +18,15 @@ export default {
     '请告诉我们遇到了什么问题，并附上你的用户名或预约编号。我们绝不会索要验证码或卡号。',
   writeEmail: '写邮件',
   noMailApp: '无法打开邮件应用，请长按地址复制。',
+  signOutTitle: '你有未发送的消息',
+  signOutMessage: '退出登录会删除草稿和所有待发送的消息。',
+  signOutAction: '仍要退出',
   version: 'Harbour Jam {{version}}',
   suspended: {
     title: '你的账号已被封禁',
     message: '你暂时无法预约、聊天或使用门票。未开始的预约已取消并全额退款。练习功能仍可使用。',
     reason: '原因',
-    checkAgain: '重新检查',
+    checkAgain: '刷新账号状态',
   },
   cards: {
     title: '已保存的银行卡',
@@ -59,16 +62,21 @@ export default {
     erasedDetail: '你的昵称、邮箱、用户名、银行卡、主页、照片、证件、备注和消息。',
     keptTitle: '匿名保留',
     keptDetail: '过往支付的金额和日期，以及你给出的评分。',
+    safetyTitle: '因安全原因保留',
+    safetyDetail:
+      '如账号已被封禁或有未处理的举报，我们会保留邮箱的不可逆编码最多 2 年，被举报的文字保留 30 天。',
     tracksTitle: '保留在这台手机上',
     tracksDetail: '你的练习歌曲，以游客身份仍可使用。',
     blockedTitle: '请先处理以下事项',
+    suspendedDetail: '请联系客服处理。',
+    ticketsLapse: '你仍持有的门票将失效，且不予退款。',
     blocker: {
       client_bookings: {
         title_other: '{{count}} 个未完成的预约',
         detail: '请取消预约，或等待预约完成。',
       },
       provider_bookings: {
-        title_other: '{{count}} 个客户的预约',
+        title_other: '{{count}} 个来自客户的预约',
         detail: '请拒绝、取消或完成每个预约。',
       },
       tickets: {
@@ -77,7 +85,7 @@ export default {
       },
       events: {
         title_other: '{{count}} 场已售票的活动',
-        detail: '请如期举办或取消活动。',
+        detail: '请取消活动，或等待活动结束。',
       },
       earnings: {
         title: '{{amount}} 收入尚未结算',

@@ -18,12 +18,15 @@ export default {
     '請告訴我們發生了甚麼事，並附上你的用戶名稱或預約編號。我們絕不會索取驗證碼或卡號。',
   writeEmail: '撰寫電郵',
   noMailApp: '未能開啟電郵程式，請長按地址複製。',
+  signOutTitle: '你有未傳送的訊息',
+  signOutMessage: '登出會刪除草稿及所有等候傳送的訊息。',
+  signOutAction: '仍要登出',
   version: 'Harbour Jam {{version}}',
   suspended: {
     title: '你的帳戶已停用',
-    message: '你暫時不能預約、傳送訊息或使用門票。未開始的預約已取消並全數退款。練習功能仍可使用。',
+    message: '你暫時不能預約、傳送訊息或使用門票。未開始的預約已取消並全額退款。練習功能仍可使用。',
     reason: '原因',
-    checkAgain: '重新檢查',
+    checkAgain: '更新帳戶狀態',
   },
   cards: {
     title: '已儲存的卡',
@@ -59,16 +62,21 @@ export default {
     erasedDetail: '你的名稱、電郵、用戶名稱、付款卡、簡介、相片、證件、備註及訊息。',
     keptTitle: '以匿名方式保留',
     keptDetail: '過往付款的金額和日期，以及你給予的評分。',
+    safetyTitle: '因安全理由保留',
+    safetyDetail:
+      '如帳戶已停用或有未處理的舉報，我們會保留電郵的不可還原代碼最多 2 年，被舉報的文字則保留 30 日。',
     tracksTitle: '保留在這部手機',
-    tracksDetail: '你的練習歌曲，以訪客身分仍可使用。',
+    tracksDetail: '你的練習歌曲，以訪客身份仍可使用。',
     blockedTitle: '請先處理以下事項',
+    suspendedDetail: '請聯絡客戶支援處理。',
+    ticketsLapse: '你仍持有的門票會失效，不設退款。',
     blocker: {
       client_bookings: {
         title_other: '{{count}} 個未完成的預約',
         detail: '請取消預約，或待預約完成。',
       },
       provider_bookings: {
-        title_other: '{{count}} 個客人的預約',
+        title_other: '{{count}} 個來自客人的預約',
         detail: '請拒絕、取消或完成每個預約。',
       },
       tickets: {
@@ -77,7 +85,7 @@ export default {
       },
       events: {
         title_other: '{{count}} 個已售票的活動',
-        detail: '請如期舉行或取消活動。',
+        detail: '請取消活動，或待活動結束。',
       },
       earnings: {
         title: '{{amount}} 收入尚未發放',

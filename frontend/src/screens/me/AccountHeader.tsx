@@ -4,19 +4,22 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
-import ErrorNotice from '../../components/ErrorNotice';
 import IconButton from '../../components/IconButton';
 import QueryView from '../../components/QueryView';
 import RingAvatar from '../../components/RingAvatar';
 import Row from '../../components/Row';
 import { BlocksSkeleton } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAccountQuery } from '../../queries/account';
+import { useBusinessQuery } from '../../queries/business';
 
 export default function AccountHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const accountQuery = useAccountQuery();
+  const photo = useBusinessQuery().data?.photo;
+  const isLargeText = useIsLargeText();
 
   return (
     <QueryView
@@ -25,30 +28,29 @@ export default function AccountHeader() {
       isCompact
     >
       {(account) => (
-        <>
-          <ErrorNotice error={accountQuery.error} onRetry={accountQuery.refetch} />
-          <Row gap={spacing.medium} style={styles.header}>
-            <RingAvatar name={account.displayName} size={72} ringColor="accent" />
-            <Column grows>
-              <AppText role="heading" variant="title" numberOfLines={2}>
-                {account.displayName}
-              </AppText>
-              <AppText variant="bodyStrong" color="accent">
-                @{account.handle}
-              </AppText>
-              <AppText variant="caption" color="contentSecondary" numberOfLines={1}>
-                {account.email}
-              </AppText>
-            </Column>
-            <IconButton
-              icon="pencil"
-              size={18}
-              backgroundColor="backgroundCard"
-              label={t('me.editProfile')}
-              onPress={() => navigation.navigate('EditAccount')}
-            />
-          </Row>
-        </>
+        <Row gap={spacing.compact} style={styles.header}>
+          {!isLargeText && (
+            <RingAvatar name={account.displayName} photo={photo} size={72} ringColor="accent" />
+          )}
+          <Column grows>
+            <AppText role="heading" variant="title" numberOfLines={2}>
+              {account.displayName}
+            </AppText>
+            <AppText variant="bodyStrong" color="accent">
+              @{account.handle}
+            </AppText>
+            <AppText variant="caption" color="contentSecondary" numberOfLines={1}>
+              {account.email}
+            </AppText>
+          </Column>
+          <IconButton
+            icon="pencil"
+            size={18}
+            backgroundColor="backgroundCard"
+            label={t('me.editProfile')}
+            onPress={() => navigation.navigate('EditAccount')}
+          />
+        </Row>
       )}
     </QueryView>
   );

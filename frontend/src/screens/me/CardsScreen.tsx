@@ -31,11 +31,13 @@ export default function CardsScreen() {
         {(cards) => (
           <>
             {cards.length === 0 ? (
-              <StateView
-                icon="card-outline"
-                title={t('me.cards.emptyTitle')}
-                message={t('me.cards.emptyMessage')}
-              />
+              <ScrollContent>
+                <StateView
+                  icon="card-outline"
+                  title={t('me.cards.emptyTitle')}
+                  message={t('me.cards.emptyMessage')}
+                />
+              </ScrollContent>
             ) : (
               <ScrollContent onRefresh={cardsQuery.refetch}>
                 {cards.map((card) => (

@@ -8,6 +8,7 @@ import AppBar from '../../components/AppBar';
 import ErrorNotice from '../../components/ErrorNotice';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -16,43 +17,36 @@ import { BlocksSkeleton } from '../../components/Skeleton';
 import TextField from '../../components/TextField';
 import TintedIcon from '../../components/TintedIcon';
 import { showToast } from '../../components/ToastHost';
-import {
-  useAccountQuery,
-  useDeleteAccountMutation,
-  useDeletionBlockersQuery,
-} from '../../queries/account';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDeleteAccountMutation, useDeletionPreviewQuery } from '../../queries/account';
+import { useSessionStore } from '../../store/sessionStore';
 import { createHandleSchema } from '../../utils/validation';
-import DeletionBlockerRow from './DeletionBlockerRow';
+import DeletionBlockers from './DeletionBlockers';
 
 const CONSEQUENCES = [
   { name: 'erased', icon: 'trash', tone: 'error' },
   { name: 'kept', icon: 'receipt', tone: 'neutral' },
+  { name: 'safety', icon: 'shield-checkmark', tone: 'neutral' },
   { name: 'tracks', icon: 'musical-notes', tone: 'success' },
 ] as const;
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
-  const blockersQuery = useDeletionBlockersQuery({ enabled: useIsFocused() });
-  const handle = useAccountQuery().data?.handle;
+  const previewQuery = useDeletionPreviewQuery({ enabled: useIsFocused() });
+  const isSuspended = useSessionStore((session) => session.status === 'suspended');
 
   return (
     <Screen>
       <AppBar title={t('me.deletion.title')} />
-      <QueryView query={blockersQuery} skeleton={<BlocksSkeleton heights={[24, 240]} />}>
-        {(blockers) => (
+      <QueryView query={previewQuery} skeleton={<BlocksSkeleton heights={[24, 240]} />}>
+        {({ blockers, handle }) => (
           <>
-            <ScrollContent onRefresh={blockersQuery.refetch}>
-              {blockers.length > 0 && (
-                <>
-                  <SectionHeader title={t('me.deletion.blockedTitle')} />
-                  <ListGroup>
-                    {blockers.map((blocker) => (
-                      <DeletionBlockerRow key={blocker.kind} blocker={blocker} />
-                    ))}
-                  </ListGroup>
-                </>
-              )}
+            <ScrollContent onRefresh={previewQuery.refetch}>
+              {blockers.length > 0 && <DeletionBlockers blockers={blockers} />}
               <SectionHeader title={t('me.deletion.heading')} />
+              {isSuspended && (
+                <Notice tone="warning" icon="ticket" message={t('me.deletion.ticketsLapse')} />
+              )}
               <ListGroup>
                 {CONSEQUENCES.map(({ name, icon, tone }) => (
                   <ListRow
@@ -64,7 +58,7 @@ export default function DeleteAccountScreen() {
                 ))}
               </ListGroup>
             </ScrollContent>
-            {blockers.length === 0 && handle ? <ConfirmationBar handle={handle} /> : null}
+            {blockers.length === 0 && <ConfirmationBar handle={handle} />}
           </>
         )}
       </QueryView>
@@ -74,6 +68,7 @@ export default function DeleteAccountScreen() {
 
 function ConfirmationBar({ handle }: { handle: string }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const deleteMutation = useDeleteAccountMutation(() =>
     showToast('success', t('me.deletion.done')),
   );
@@ -87,13 +82,14 @@ function ConfirmationBar({ handle }: { handle: string }) {
         onChangeText={setTypedHandle}
         autoCapitalize="none"
         autoCorrect={false}
+        keyboardType="ascii-capable"
       />
       <ErrorNotice error={deleteMutation.error} />
       <ActionButton
         variant="destructive"
         icon="trash-outline"
         label={t('me.deletion.submit')}
-        disabled={createHandleSchema(t).safeParse(typedHandle).data !== handle}
+        disabled={!isOnline || createHandleSchema(t).safeParse(typedHandle).data !== handle}
         isLoading={deleteMutation.isPending}
         onPress={deleteMutation.mutate}
       />

@@ -11,17 +11,20 @@ import HomeAppBar from '../../components/HomeAppBar';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import OptionSheet from '../../components/OptionSheet';
+import { StaleDataBanner } from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import SupportSheet from '../../components/SupportSheet';
 import { spacing } from '../../constants/theme';
 import { LOCALE_NAMES } from '../../i18n/locales';
-import { useSignOutMutation } from '../../queries/auth';
+import { useAccountQuery } from '../../queries/account';
+import { useRefreshBusiness } from '../../queries/business';
 import { selectLocale, useLocale } from '../../store/localeStore';
 import { useIsSignedIn, useSessionStore } from '../../store/sessionStore';
 import ProviderEntryCard from '../provider/ProviderEntryCard';
 import VerificationRow from '../verification/VerificationRow';
 import AccountHeader from './AccountHeader';
+import SignOutRow from './SignOutRow';
 
 export default function MeScreen() {
   const { t } = useTranslation();
@@ -29,13 +32,16 @@ export default function MeScreen() {
   const locale = useLocale();
   const isSignedIn = useIsSignedIn();
   const hasAccount = useSessionStore((session) => session.accountId !== null);
-  const signOutMutation = useSignOutMutation();
+  const accountQuery = useAccountQuery();
+  const refreshBusiness = useRefreshBusiness();
   const [openSheet, setOpenSheet] = useState<'language' | 'support' | null>(null);
+  const refreshAccount = () => Promise.all([accountQuery.refetch(), refreshBusiness()]);
 
   return (
     <Screen>
       <HomeAppBar />
-      <ScrollContent>
+      {isSignedIn && accountQuery.data && <StaleDataBanner query={accountQuery} />}
+      <ScrollContent onRefresh={isSignedIn ? refreshAccount : undefined}>
         {isSignedIn ? <AccountHeader /> : <AccountRequiredView isCompact />}
         {isSignedIn && <ProviderEntryCard />}
         {isSignedIn && <VerificationRow />}
@@ -96,21 +102,13 @@ export default function MeScreen() {
         </MenuSection>
         {hasAccount && (
           <ListGroup>
+            <SignOutRow />
             <ListRow
-              icon="log-out-outline"
-              title={t('auth.signOut')}
-              trailing={null}
-              disabled={signOutMutation.isPending}
-              onPress={signOutMutation.mutate}
+              icon="trash-outline"
+              color="statusError"
+              title={t('me.deletion.title')}
+              onPress={() => navigation.navigate('DeleteAccount')}
             />
-            {isSignedIn && (
-              <ListRow
-                icon="trash-outline"
-                color="statusError"
-                title={t('me.deletion.title')}
-                onPress={() => navigation.navigate('DeleteAccount')}
-              />
-            )}
           </ListGroup>
         )}
         <AppText variant="label" color="contentTertiary" align="center">

@@ -30,7 +30,11 @@ export default function PaymentRow({ payment }: { payment: PaymentHistoryItem })
   return (
     <Card
       padding={spacing.compact}
-      onPress={bookingId ? () => navigation.navigate('BookingDetail', { bookingId }) : undefined}
+      onPress={() =>
+        bookingId
+          ? navigation.navigate('BookingDetail', { bookingId })
+          : navigation.navigate('Tickets')
+      }
     >
       <Row gap={spacing.compact}>
         <TintedIcon icon={bookingId ? 'calendar' : 'ticket'} tone="neutral" />
