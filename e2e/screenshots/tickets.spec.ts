@@ -36,6 +36,21 @@ test('events and ticket checkout', async ({ app }) => {
   await app.captureScreenshot('tickets-group');
 });
 
+test('a sold-out event, and a ticket offline after transfers close', async ({ app, page }) => {
+  const { t } = app;
+  await app.setTime('2027-01-23T19:30:00+08:00');
+  await app.signInAs('Client');
+  await openWhatsOn(app);
+  await app.pressButton('Late Jazz');
+  await app.captureScreenshot('events-sold-out');
+  await app.pressButton(t('common.back'));
+  await page.context().setOffline(true);
+  await app.pressButton(INDIE_NIGHT);
+  await app.captureScreenshot('events-offline');
+  await app.pressButton(t('events.ownTickets', { count: 1 }));
+  await app.captureScreenshot('tickets-offline');
+});
+
 test('ticket and transfer', async ({ app }) => {
   const { t } = app;
   await app.signInAs('Client');
@@ -63,6 +78,9 @@ test('venue events', async ({ app }) => {
   await app.captureScreenshot('host-events');
   await app.pressButton('Spring Band Showcase');
   await app.captureScreenshot('host-draft');
+  await app.pressButton(t('venueEvents.form.save.published'));
+  await app.captureScreenshot('host-publish');
+  await app.pressButton(t('common.close'));
   await app.pressButton(t('common.back'));
   await app.pressButton(LOFT_SESSIONS);
   await app.captureScreenshot('host-sales');
@@ -83,10 +101,24 @@ test('venue events', async ({ app }) => {
   await app.captureScreenshot('host-editor-entry-types');
 });
 
-test('door', async ({ app }) => {
+test('a new event', async ({ app }) => {
+  const { t } = app;
+  await openVenueShortcut(app, t('events.title'));
+  await app.pressButton(t('venueEvents.create'));
+  await app.captureScreenshot('host-editor-new');
+  await app.pressButton(t('venueEvents.form.save.draft'));
+  await app.findText(t('venueEvents.form.statusHint.draft')).scrollIntoViewIfNeeded();
+  await app.captureScreenshot('host-editor-errors');
+});
+
+test('door', async ({ app, page }) => {
   const { t } = app;
   const { code } = await fetchTicket(app, 'tiffanychan', LOFT_SESSIONS);
   await openVenueShortcut(app, t('door.title'));
+  await app.captureScreenshot('door-early');
+  await app.pressButton(t('common.back'));
+  await app.setTime('2027-01-15T19:30:00+08:00');
+  await app.pressButton(t('door.title'));
   await app.captureScreenshot('door-scanner');
   await scanCode(app, code);
   await expect(app.findText(t('door.outcome.admitted'))).toBeVisible();
@@ -95,6 +127,12 @@ test('door', async ({ app }) => {
   await scanCode(app, (await fetchTicket(app, 'jasonwong', INDIE_NIGHT)).code);
   await app.captureScreenshot('door-wrong-event');
   await app.pressButton(t('door.next'));
+  await page.context().setOffline(true);
+  await app.captureScreenshot('door-offline');
+  await scanCode(app, code);
+  await app.captureScreenshot('door-not-checked');
+  await app.pressButton(t('door.next'));
+  await page.context().setOffline(false);
   await app.findText(t('door.mode.code')).click();
   await app.fillField(t('door.code'), code);
   await app.captureScreenshot('door-code');
@@ -107,6 +145,4 @@ test('door', async ({ app }) => {
   await denyCameraPermission(app);
   await app.findText(t('door.mode.camera')).click();
   await app.captureScreenshot('door-camera-denied');
-  await app.pressButton(t('common.back'));
-  await app.captureScreenshot('door-shortcut');
 });

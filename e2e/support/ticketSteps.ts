@@ -1,9 +1,15 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { listTickets, type TicketResponse } from '../../frontend/src/api/generated';
+import {
+  type CheckInOutcome,
+  checkInTicket,
+  listTickets,
+  type TicketResponse,
+} from '../../frontend/src/api/generated';
 import type { AppDriver } from './AppDriver';
 
 /** Demo events. The client holds one ticket for the first and two for the second. */
@@ -31,6 +37,19 @@ export async function fetchTicket(
 ): Promise<TicketResponse> {
   const response = await listTickets({ client: await app.createClientFor(handle) });
   return response.data.items.find(({ event }) => event.title === eventTitle)!;
+}
+
+/** Checks a ticket in through the API, as Block 9 Studios. */
+export async function checkInAsVenue(
+  app: AppDriver,
+  { event, code }: Pick<TicketResponse, 'event' | 'code'>,
+): Promise<CheckInOutcome> {
+  const response = await checkInTicket({
+    client: await app.createClientFor('block9'),
+    path: { event_id: event.id },
+    body: { code, scanId: randomUUID() },
+  });
+  return response.data.outcome;
 }
 
 export async function openTicket(app: AppDriver, eventTitle: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** Spread into a useInfiniteQuery whose pageParam is the server's offset. */
 export const offsetPagination = {
@@ -12,4 +12,17 @@ export function listPageItems<Item extends { id: string }>(
 ): Item[] {
   const items = data?.pages.flatMap((page) => page.items) ?? [];
   return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+/** Returns the options that start a detail query from the item in the cached list with listKey. */
+export function getInitialDataFromList<Item extends { id: string }>(
+  queryClient: QueryClient,
+  listKey: QueryKey,
+  itemId: string,
+) {
+  const listState = queryClient.getQueryState<InfiniteData<{ items: Item[] }>>(listKey);
+  return {
+    initialData: () => listPageItems(listState?.data).find(({ id }) => id === itemId),
+    initialDataUpdatedAt: listState?.dataUpdatedAt,
+  };
 }

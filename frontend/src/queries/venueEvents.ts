@@ -25,7 +25,7 @@ import { businessKeys } from './business';
 import { eventKeys } from './events';
 import { offsetPagination } from './pagination';
 
-/** Other scanners and new sales change the counts. */
+/** Other scanners and new sales change the counts and the attendees. */
 const SALES_POLL_INTERVAL_MS = 15_000;
 
 const venueEventKeys = {
@@ -40,6 +40,7 @@ export function useVenueEventsQuery() {
   return useInfiniteQuery({
     ...offsetPagination,
     queryKey: venueEventKeys.list,
+    refetchInterval: SALES_POLL_INTERVAL_MS,
     queryFn: async ({ pageParam: offset, signal }) => {
       const response = await listVenueEvents({ client, query: { offset }, signal });
       return response.data;
@@ -66,6 +67,7 @@ export function useAttendeesQuery(eventId: string, search: string) {
   return useInfiniteQuery({
     ...offsetPagination,
     queryKey: [...venueEventKeys.attendees(eventId), search],
+    refetchInterval: SALES_POLL_INTERVAL_MS,
     placeholderData: keepPreviousData,
     queryFn: async ({ pageParam: offset, signal }) => {
       const path = { event_id: eventId };

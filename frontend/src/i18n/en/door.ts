@@ -6,6 +6,7 @@ export default {
   emptyTitle: 'No tickets to check',
   emptyMessage: 'Publish an event, then scan its tickets here.',
   offline: 'You’re offline. Reconnect to check tickets.',
+  earlyWarning: 'Starts in {{duration}}. A check-in can’t be undone.',
   mode: {
     camera: 'Scan',
     code: 'Code',

@@ -4,6 +4,8 @@ export default {
   manage: 'Manage event',
   about: 'About',
   viewImage: 'View the event image',
+  ownTickets_one: 'You have a ticket',
+  ownTickets_other: 'You have {{count}} tickets',
   emptyTitle: 'No upcoming events',
   emptyMessage: 'Shows appear here as soon as venues put them on sale.',
   free: 'Free',

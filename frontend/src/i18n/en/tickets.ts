@@ -13,6 +13,8 @@ export const ticketsErrors = {
   not_enough_tickets: 'There aren’t that many tickets left. You haven’t been charged.',
   order_expired:
     'We’re no longer holding these tickets. Anything you paid for them will be returned.',
+  refund_exceeds_earnings:
+    'This order has already been paid out to you. You can refund it once your newer earnings cover it.',
   ticket_not_valid: 'This ticket has already been used, transferred or refunded.',
   transfer_closed: 'Transfers close 1 hour before the event starts.',
   recipient_not_found: 'We can’t find anyone with that handle. Check it with your friend.',
@@ -34,7 +36,6 @@ export default {
   emptyTitle: 'No tickets yet',
   emptyMessage: 'Tickets you buy or receive are kept here, and open offline too.',
   emptyAction: 'See what’s on',
-  date: 'Date',
   starts: 'Starts',
   entry: 'Entry',
   holder: 'Holder',

@@ -9,6 +9,7 @@ export default {
   emptyTitle: '暂无需要检票的活动',
   emptyMessage: '发布活动后，即可在这里扫码检票。',
   offline: '当前离线，联网后才能检票。',
+  earlyWarning: '活动 {{duration}}后才开始，检票后无法撤销。',
   mode: {
     camera: '扫码',
     code: '输入票码',

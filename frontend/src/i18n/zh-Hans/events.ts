@@ -7,6 +7,7 @@ export default {
   manage: '管理活动',
   about: '活动介绍',
   viewImage: '查看活动图片',
+  ownTickets_other: '你已有 {{count}} 张门票',
   emptyTitle: '近期暂无活动',
   emptyMessage: '场地方开票后，演出就会显示在这里。',
   free: '免费',

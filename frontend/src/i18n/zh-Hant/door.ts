@@ -8,7 +8,8 @@ export default {
   chooseEvent: '選擇活動',
   emptyTitle: '暫時毋須驗票',
   emptyMessage: '發佈活動後，便可在這裏掃描門票。',
-  offline: '你已離線，連線後方可驗票。',
+  offline: '目前沒有網絡，連線後方可驗票。',
+  earlyWarning: '活動在 {{duration}}後才開始，驗票後不能撤回。',
   mode: {
     camera: '掃描',
     code: '輸入編號',

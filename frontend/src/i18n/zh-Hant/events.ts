@@ -7,6 +7,7 @@ export default {
   manage: '管理活動',
   about: '活動簡介',
   viewImage: '查看活動圖片',
+  ownTickets_other: '你持有 {{count}} 張門票',
   emptyTitle: '暫時未有活動',
   emptyMessage: '場地開售後，活動便會在這裏顯示。',
   free: '免費',

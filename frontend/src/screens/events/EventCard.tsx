@@ -9,24 +9,29 @@ import DateBlock from '../../components/DateBlock';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTime } from '../../i18n/formatters';
+import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import SaleStateTag from './SaleStateTag';
 import { useEventFormatters } from './useEventFormatters';
 
 export default function EventCard({ event }: { event: EventResponse }) {
   const { formatLowestPrice, formatVenue } = useEventFormatters();
+  const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
+  const hasDateBlock = !useIsLargeText();
+  const startLabel = hasDateBlock ? formatTime(event.start) : formatDateTime(event.start);
 
   return (
     <Card padding={0} gap={0} onPress={() => navigation.navigate('Event', { eventId: event.id })}>
       <RemotePhoto photo={event.photo} isLarge style={styles.photo} />
-      <Row gap={spacing.compact} stacksOnLargeText style={styles.details}>
-        <DateBlock date={event.start} />
+      <Row gap={spacing.compact} style={styles.details}>
+        {hasDateBlock && <DateBlock date={event.start} />}
         <Column grows gap={2}>
           <AppText variant="heading">{event.title}</AppText>
           <AppText variant="caption" color="contentSecondary">
-            {joinDetails(formatTime(event.start), formatVenue(event))}
+            {joinDetails(startLabel, formatVenue(event))}
           </AppText>
           <Row justify="space-between" wraps>
             <AppText variant="price" color="accent">

@@ -7,15 +7,17 @@ import IconText from '../../components/IconText';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import { radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 
 export default function EventHeading({ event }: { event: EventSummary }) {
   const { formatPeriod } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   return (
-    <Row gap={spacing.compact} stacksOnLargeText>
-      <RemotePhoto photo={event.photo} style={styles.photo} />
+    <Row gap={spacing.compact}>
+      {!isLargeText && <RemotePhoto photo={event.photo} style={styles.photo} />}
       <Column grows gap={2}>
         <AppText variant="heading">{event.title}</AppText>
         <IconText icon="calendar-outline">{formatPeriod(event)}</IconText>

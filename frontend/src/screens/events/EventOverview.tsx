@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { EventResponse } from '../../api/generated';
+import type { EventSummary } from '../../api/generated';
 import AppText from '../../components/AppText';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -16,7 +16,7 @@ import { radii } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 
-export default function EventOverview({ event }: { event: EventResponse }) {
+export default function EventOverview({ event }: { event: EventSummary }) {
   const { t } = useTranslation();
   const { formatDate, formatTimeRange } = useFormatters();
   const navigation = useNavigation();

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { EventResponse } from '../../api/generated';
 import AppBar from '../../components/AppBar';
-import AppText from '../../components/AppText';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -13,7 +12,9 @@ import { BlocksSkeleton } from '../../components/Skeleton';
 import type { RootScreenProps } from '../../navigation/types';
 import { type TicketQuantities, useEventQuery } from '../../queries/events';
 import EntryTypePicker from './EntryTypePicker';
+import EventDescription from './EventDescription';
 import EventOverview from './EventOverview';
+import OwnTicketsRow from './OwnTicketsRow';
 import PurchaseBar from './PurchaseBar';
 import SaleStateTag from './SaleStateTag';
 import { buildSelection } from './selection';
@@ -49,18 +50,12 @@ function EventContent({ event, onRefresh }: EventContentProps) {
     <>
       <ScrollContent onRefresh={onRefresh}>
         <EventOverview event={event} />
+        <OwnTicketsRow eventId={event.id} />
         <SectionHeader title={t('tickets.title')}>
           <SaleStateTag event={event} />
         </SectionHeader>
         <EntryTypePicker event={event} selection={selection} onChange={setQuantities} />
-        {event.description !== '' && (
-          <>
-            <SectionHeader title={t('events.about')} />
-            <AppText selectable color="contentSecondary">
-              {event.description}
-            </AppText>
-          </>
-        )}
+        <EventDescription description={event.description} />
       </ScrollContent>
       <PurchaseBar event={event} selection={selection} />
     </>

@@ -42,7 +42,7 @@ export default function PurchaseBar({
       <ActionBar>
         <ActionButton
           label={t('events.manage')}
-          onPress={() => navigation.navigate('VenueEvent', { eventId: event.id })}
+          onPress={() => navigation.navigate('VenueEvent', { eventId: event.id }, { pop: true })}
         />
       </ActionBar>
     );

@@ -13,52 +13,73 @@ import Row from '../../components/Row';
 import type { TicketState } from '../../components/TicketStatusTag';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import TicketCode from './TicketCode';
 
 const NOTCH_SIZE = 24;
-/** In a shorter window the photo shrinks, so that the QR code shows without scrolling. */
-const TALL_WINDOW_HEIGHT = 780;
+/** In a smaller window the QR code comes before the details, so that it shows without scrolling. */
+const MIN_DETAILS_FIRST_SIZE = { width: 360, height: 780 };
 
-export default function TicketCard({
-  ticket,
-  state,
-}: {
+interface TicketCardProps {
   ticket: TicketResponse;
   state: TicketState;
-}) {
+}
+
+export default function TicketCard({ ticket, state }: TicketCardProps) {
+  const { width, height } = useWindowDimensions();
+  const isCodeFirst =
+    useIsLargeText() ||
+    width < MIN_DETAILS_FIRST_SIZE.width ||
+    height < MIN_DETAILS_FIRST_SIZE.height;
+  const code = (
+    <View style={styles.code}>
+      <TicketCode ticket={ticket} state={state} />
+    </View>
+  );
+
+  return isCodeFirst ? (
+    <Card padding={0} gap={spacing.tiny} style={[styles.card, styles.codeFirst]}>
+      {code}
+      <Perforation />
+      <TicketDetails ticket={ticket} />
+    </Card>
+  ) : (
+    <Card padding={0} gap={spacing.tiny} style={styles.card}>
+      <View>
+        <RemotePhoto photo={ticket.event.photo} isLarge style={styles.photo} />
+        <LinearGradient colors={[colors.transparent, colors.backgroundCard]} style={styles.fade} />
+      </View>
+      <TicketDetails ticket={ticket} />
+      <Perforation />
+      {code}
+    </Card>
+  );
+}
+
+function TicketDetails({ ticket }: { ticket: TicketResponse }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const photoHeight = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 64 : 156;
   const { event } = ticket;
   const fields = [
-    { label: t('tickets.date'), value: formatDate(event.start) },
+    { label: formatDate(event.start, 'fullWeekday'), value: formatDate(event.start, 'monthDay') },
     { label: t('tickets.starts'), value: formatTime(event.start) },
     { label: t('tickets.entry'), value: ticket.entryTypeName },
     { label: t('tickets.holder'), value: `@${ticket.holder.handle}` },
   ];
 
   return (
-    <Card padding={0} gap={0} style={styles.card}>
-      <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id })}>
-        <View>
-          <RemotePhoto photo={event.photo} isLarge style={{ height: photoHeight }} />
-          <LinearGradient
-            colors={[colors.transparent, colors.backgroundCard]}
-            style={styles.fade}
-          />
-        </View>
-        <Column style={styles.heading}>
-          <AppText variant="headline">{event.title}</AppText>
-          <AppText variant="caption" color="contentSecondary">
-            {joinDetails(event.venue.name, event.address)}
-          </AppText>
-        </Column>
+    <Column gap={spacing.compact} style={styles.details}>
+      <Touchable onPress={() => navigation.navigate('Event', { eventId: event.id }, { pop: true })}>
+        <AppText variant="headline">{event.title}</AppText>
+        <AppText variant="caption" color="contentSecondary">
+          {joinDetails(event.venue.name, event.address)}
+        </AppText>
       </Touchable>
-      <Row align="flex-start" justify="space-between" wraps style={styles.fields}>
+      <Row align="flex-start" justify="space-between" wraps>
         {fields.map(({ label, value }) => (
           <View key={label} accessible style={styles.field}>
             <AppText variant="label" color="contentSecondary">
@@ -68,38 +89,37 @@ export default function TicketCard({
           </View>
         ))}
       </Row>
-      <Row aria-hidden style={styles.perforation}>
-        <View style={styles.notch} />
-        <Column grows>
-          <Svg width="100%" height={2}>
-            <Line
-              x2="100%"
-              y1={1}
-              y2={1}
-              stroke={colors.outlineSubtle}
-              strokeWidth={2}
-              strokeDasharray="6 5"
-            />
-          </Svg>
-        </Column>
-        <View style={styles.notch} />
-      </Row>
-      <View style={styles.code}>
-        <TicketCode ticket={ticket} state={state} />
-      </View>
-    </Card>
+    </Column>
+  );
+}
+
+function Perforation() {
+  return (
+    <Row aria-hidden style={styles.perforation}>
+      <View style={styles.notch} />
+      <Column grows>
+        <Svg width="100%" height={2}>
+          <Line
+            x2="100%"
+            y1={1}
+            y2={1}
+            stroke={colors.outlineSubtle}
+            strokeWidth={2}
+            strokeDasharray="6 5"
+          />
+        </Svg>
+      </Column>
+      <View style={styles.notch} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.sheet },
+  card: { paddingBottom: spacing.medium, borderRadius: radii.sheet },
+  codeFirst: { paddingTop: spacing.medium },
+  photo: { height: 156 },
   fade: { position: 'absolute', right: 0, bottom: 0, left: 0, height: 32 },
-  heading: { paddingHorizontal: spacing.large, paddingTop: spacing.small },
-  fields: {
-    paddingHorizontal: spacing.large,
-    paddingTop: spacing.compact,
-    paddingBottom: spacing.tiny,
-  },
+  details: { paddingHorizontal: spacing.large },
   field: { flexShrink: 1 },
   perforation: { marginHorizontal: -NOTCH_SIZE / 2 },
   notch: {
@@ -108,5 +128,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.backgroundBase,
   },
-  code: { padding: spacing.medium, paddingTop: spacing.tiny },
+  code: { paddingHorizontal: spacing.medium },
 });

@@ -16,6 +16,7 @@ import StateView from '../../components/StateView';
 import TicketStatusTag from '../../components/TicketStatusTag';
 import { radii, spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useTicketsQuery } from '../../queries/tickets';
 import { joinDetails } from '../../utils/text';
@@ -28,6 +29,7 @@ export default function TicketList() {
   const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
   const ticketsQuery = useTicketsQuery();
+  const isLargeText = useIsLargeText();
   const now = useCurrentTime();
 
   function getSectionTitle(ticket: TicketResponse): string {
@@ -45,8 +47,8 @@ export default function TicketList() {
           padding={spacing.compact}
           onPress={() => navigation.navigate('Ticket', { ticketId: ticket.id })}
         >
-          <Row gap={spacing.compact} stacksOnLargeText>
-            <RemotePhoto photo={ticket.event.photo} style={styles.photo} />
+          <Row gap={spacing.compact}>
+            {!isLargeText && <RemotePhoto photo={ticket.event.photo} style={styles.photo} />}
             <Column grows gap={2}>
               <AppText variant="bodyStrong">{ticket.event.title}</AppText>
               <AppText variant="caption" color="contentSecondary">

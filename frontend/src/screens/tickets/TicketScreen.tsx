@@ -6,8 +6,6 @@ import ActionBar from '../../components/ActionBar';
 import ActionButton from '../../components/ActionButton';
 import AppBar from '../../components/AppBar';
 import AppText from '../../components/AppText';
-import Chip from '../../components/Chip';
-import HorizontalList from '../../components/HorizontalList';
 import Icon from '../../components/Icon';
 import QueryView from '../../components/QueryView';
 import Row from '../../components/Row';
@@ -20,10 +18,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
-import { listPageItems } from '../../queries/pagination';
-import { useTicketQuery, useTicketsQuery } from '../../queries/tickets';
+import { useTicketQuery } from '../../queries/tickets';
 import TicketCard from './TicketCard';
 import { getTicketState } from './ticketState';
+import TicketSwitcher from './TicketSwitcher';
 import TransferSheet from './TransferSheet';
 
 export default function TicketScreen({ navigation, route }: RootScreenProps<'Ticket'>) {
@@ -72,38 +70,6 @@ export default function TicketScreen({ navigation, route }: RootScreenProps<'Tic
         <TransferSheet ticketId={ticketId} onClose={() => setIsTransferOpen(false)} />
       )}
     </Screen>
-  );
-}
-
-interface TicketSwitcherProps {
-  ticket: TicketResponse;
-  onSelect: (ticketId: string) => void;
-}
-
-/** Lets a group show all of its tickets at the door without returning to the list. */
-function TicketSwitcher({ ticket, onSelect }: TicketSwitcherProps) {
-  const { t } = useTranslation();
-  // Sorted by id, so that a ticket keeps its number when a scan moves it down the list.
-  const ticketIds = listPageItems(useTicketsQuery().data)
-    .filter(({ event }) => event.id === ticket.event.id)
-    .filter(({ id, status }) => id === ticket.id || status === 'valid' || status === 'used')
-    .map(({ id }) => id)
-    .sort();
-
-  return (
-    ticketIds.length > 1 && (
-      <HorizontalList>
-        {ticketIds.map((ticketId, index) => (
-          <Chip
-            key={ticketId}
-            role="radio"
-            label={t('tickets.ticketNumber', { number: index + 1 })}
-            isSelected={ticketId === ticket.id}
-            onPress={() => onSelect(ticketId)}
-          />
-        ))}
-      </HorizontalList>
-    )
   );
 }
 

@@ -32,11 +32,18 @@ export default function TransferSheet({
   const recipientMutation = useRecipientMutation(ticketId);
   const transferMutation = useTransferMutation(ticketId);
   const recipient = recipientMutation.data;
+  const hasHandle = handle.trim() !== '';
 
   function changeHandle(text: string) {
     setHandle(text);
     recipientMutation.reset();
     transferMutation.reset();
+  }
+
+  function findRecipient() {
+    if (hasHandle) {
+      recipientMutation.mutate(handle);
+    }
   }
 
   function confirmTransfer({ handle, displayName }: UserSummary) {
@@ -67,8 +74,8 @@ export default function TransferSheet({
     <ActionButton
       label={t('tickets.transfer.continue')}
       isLoading={recipientMutation.isPending}
-      disabled={!handle.trim()}
-      onPress={() => recipientMutation.mutate(handle)}
+      disabled={!hasHandle}
+      onPress={findRecipient}
     />
   );
 
@@ -98,11 +105,12 @@ export default function TransferSheet({
           placeholder="@"
           value={handle}
           onChangeText={changeHandle}
-          onSubmitEditing={() => recipientMutation.mutate(handle)}
+          onSubmitEditing={findRecipient}
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus
           enterKeyHint="next"
+          keyboardType="ascii-capable"
           maxLength={MAX_NAME_LENGTH}
         />
       )}

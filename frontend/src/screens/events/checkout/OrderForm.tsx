@@ -68,13 +68,15 @@ export default function OrderForm({ order, expiresAtMs, onHoldAgain }: OrderForm
   const isRefusedAsExpired = hasErrorCode(error, 'order_expired');
   if (isRefusedAsExpired || (remainingSec === 0 && !mayBeConfirmed)) {
     return (
-      <StateView
-        icon="timer-outline"
-        tone="warning"
-        title={t('events.checkout.expired')}
-        message={t(isRefusedAsExpired ? 'errors.order_expired' : 'checkout.notCharged')}
-        action={{ label: t('events.checkout.holdAgain'), onPress: onHoldAgain }}
-      />
+      <ScrollContent>
+        <StateView
+          icon="timer-outline"
+          tone="warning"
+          title={t('events.checkout.expired')}
+          message={t(isRefusedAsExpired ? 'errors.order_expired' : 'checkout.notCharged')}
+          action={{ label: t('events.checkout.holdAgain'), onPress: onHoldAgain }}
+        />
+      </ScrollContent>
     );
   }
   return (

@@ -4,6 +4,7 @@ import { isOutcomeUnknown } from '../../../api/errors';
 import AppBar from '../../../components/AppBar';
 import { QueryPlaceholder } from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
 import { BlocksSkeleton } from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -23,13 +24,15 @@ export default function TicketCheckoutScreen({
   function renderContent() {
     if (error && !isOutcomeUnknown(error)) {
       return (
-        <StateView
-          icon="ticket-outline"
-          tone="warning"
-          title={t('events.checkout.refused')}
-          message={formatError(error)}
-          action={{ label: t('events.checkout.backToEvent'), onPress: navigation.goBack }}
-        />
+        <ScrollContent>
+          <StateView
+            icon="ticket-outline"
+            tone="warning"
+            title={t('events.checkout.refused')}
+            message={formatError(error)}
+            action={{ label: t('events.checkout.backToEvent'), onPress: navigation.goBack }}
+          />
+        </ScrollContent>
       );
     }
     if (!order || error || orderQuery.fetchStatus !== 'idle') {

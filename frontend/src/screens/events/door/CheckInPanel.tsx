@@ -1,29 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Attendee } from '../../../api/generated';
 import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Column from '../../../components/Column';
-import Icon from '../../../components/Icon';
 import Notice from '../../../components/Notice';
 import { QueryPlaceholder } from '../../../components/QueryView';
-import Row from '../../../components/Row';
 import ScrollContent from '../../../components/ScrollContent';
 import SegmentedControl from '../../../components/SegmentedControl';
 import { BlocksSkeleton } from '../../../components/Skeleton';
-import TextField from '../../../components/TextField';
-import { spacing, typography } from '../../../constants/theme';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { useVenueEventQuery } from '../../../queries/venueEvents';
-import { MAX_NAME_LENGTH } from '../../../utils/validation';
 import AttendeeList from '../venue/AttendeeList';
 import AttendeeRow from '../venue/AttendeeRow';
-import CountBar from '../venue/CountBar';
 import CameraScanner from './CameraScanner';
+import CodeEntry from './CodeEntry';
+import DoorSummary from './DoorSummary';
 import ScanResult from './ScanResult';
 import { useCheckIn } from './useCheckIn';
 
@@ -36,22 +27,12 @@ interface CheckInPanelProps {
 
 export default function CheckInPanel({ eventId, onChangeEvent }: CheckInPanelProps) {
   const { t } = useTranslation();
-  const { formatPeriod } = useFormatters();
   const isOnline = useIsOnline();
   const eventQuery = useVenueEventQuery(eventId);
   const checkIn = useCheckIn(eventId);
   const [mode, setMode] = useState<(typeof MODES)[number]>('camera');
-  const [typedCode, setTypedCode] = useState('');
   const event = eventQuery.data;
   const isChecking = checkIn.pendingCode !== undefined;
-
-  function dismissResult() {
-    // An unknown code is probably mistyped, so it stays for correction.
-    if (checkIn.result && checkIn.result.outcome !== 'unknown') {
-      setTypedCode('');
-    }
-    checkIn.dismissResult();
-  }
 
   function renderAttendee(attendee: Attendee) {
     const admitButton = (
@@ -72,23 +53,7 @@ export default function CheckInPanel({ eventId, onChangeEvent }: CheckInPanelPro
   }
   const header = (
     <>
-      <Card padding={spacing.compact} gap={spacing.small} onPress={onChangeEvent}>
-        <Row>
-          <Column grows>
-            <AppText variant="bodyStrong">{event.title}</AppText>
-            <AppText variant="caption" color="contentSecondary">
-              {formatPeriod(event)}
-            </AppText>
-          </Column>
-          {onChangeEvent && <Icon name="chevron-down" size={18} color="contentSecondary" />}
-        </Row>
-        <CountBar
-          label={t('door.admitted')}
-          count={event.admittedCount}
-          maxCount={event.soldCount}
-          color="statusSuccess"
-        />
-      </Card>
+      <DoorSummary event={event} onChangeEvent={onChangeEvent} />
       <SegmentedControl
         options={MODES.map((value) => ({ value, label: t(`door.mode.${value}`) }))}
         value={mode}
@@ -112,34 +77,11 @@ export default function CheckInPanel({ eventId, onChangeEvent }: CheckInPanelPro
           {mode === 'camera' ? (
             <CameraScanner isChecking={isChecking} onScan={checkIn.checkCameraCode} />
           ) : (
-            <>
-              <TextField
-                label={t('door.code')}
-                hint={t('door.codeHint')}
-                placeholder="XXXX-XXXX-XXXX"
-                value={typedCode}
-                onChangeText={setTypedCode}
-                onSubmitEditing={() => checkIn.checkCode(typedCode)}
-                autoCapitalize="characters"
-                autoCorrect={false}
-                autoFocus
-                enterKeyHint="go"
-                maxLength={MAX_NAME_LENGTH}
-                style={styles.codeInput}
-              />
-              <ActionButton
-                label={t('door.checkCode')}
-                isLoading={isChecking}
-                disabled={!isOnline || !typedCode.trim()}
-                onPress={() => checkIn.checkCode(typedCode)}
-              />
-            </>
+            <CodeEntry checkIn={checkIn} />
           )}
         </ScrollContent>
       )}
-      {(checkIn.result || checkIn.error) && (
-        <ScanResult checkIn={checkIn} onDismiss={dismissResult} />
-      )}
+      {(checkIn.result || checkIn.error) && <ScanResult checkIn={checkIn} />}
     </>
   );
 }
@@ -147,7 +89,3 @@ export default function CheckInPanel({ eventId, onChangeEvent }: CheckInPanelPro
 export function CheckInSkeleton() {
   return <BlocksSkeleton heights={[100, 40, 420]} />;
 }
-
-const styles = StyleSheet.create({
-  codeInput: { fontSize: typography.title.fontSize, letterSpacing: 2 },
-});

@@ -5,6 +5,7 @@ import AppBar from '../../../components/AppBar';
 import OptionSheet from '../../../components/OptionSheet';
 import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
 import StateView from '../../../components/StateView';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -44,15 +45,17 @@ export default function CheckInScreen({ navigation, route }: RootScreenProps<'Ch
         <QueryView query={eventsQuery} skeleton={<CheckInSkeleton />}>
           {() =>
             !nextEventId && (
-              <StateView
-                icon="scan-outline"
-                title={t('door.emptyTitle')}
-                message={t('door.emptyMessage')}
-                action={{
-                  label: t('events.title'),
-                  onPress: () => navigation.replace('VenueEvents'),
-                }}
-              />
+              <ScrollContent>
+                <StateView
+                  icon="scan-outline"
+                  title={t('door.emptyTitle')}
+                  message={t('door.emptyMessage')}
+                  action={{
+                    label: t('events.title'),
+                    onPress: () => navigation.replace('VenueEvents'),
+                  }}
+                />
+              </ScrollContent>
             )
           }
         </QueryView>

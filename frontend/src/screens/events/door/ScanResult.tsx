@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { CheckInOutcome } from '../../../api/generated';
 import ActionButton from '../../../components/ActionButton';
+import AppModal from '../../../components/AppModal';
 import AppText from '../../../components/AppText';
 import Icon, { type IconName } from '../../../components/Icon';
 import { type ColorName, colors, spacing } from '../../../constants/theme';
@@ -24,17 +25,11 @@ const APPEARANCES: Record<CheckInOutcome | 'failed', { color: ColorName; icon: I
   failed: { color: 'contentSecondary', icon: 'cloud-offline' },
 };
 
-export default function ScanResult({
-  checkIn,
-  onDismiss,
-}: {
-  checkIn: CheckIn;
-  onDismiss: () => void;
-}) {
+export default function ScanResult({ checkIn }: { checkIn: CheckIn }) {
   const { t } = useTranslation();
   const { formatDateTime, formatError } = useFormatters();
   const insets = useSafeAreaInsets();
-  const { result } = checkIn;
+  const { result, dismissResult } = checkIn;
   const attendee = result?.attendee;
   const outcome = result?.outcome ?? 'failed';
   const { color, icon } = APPEARANCES[outcome];
@@ -48,7 +43,7 @@ export default function ScanResult({
     : formatError(checkIn.error);
   const textProps = { color: 'onAccent', align: 'center' } as const;
 
-  const dismissAdmission = useEffectEvent(onDismiss);
+  const dismissAdmission = useEffectEvent(dismissResult);
   useEffect(() => {
     if (outcome !== 'admitted') {
       return;
@@ -59,9 +54,10 @@ export default function ScanResult({
 
   return (
     // An opaque Modal would detach the camera view on iOS, and restart it after every scan.
-    <Modal
+    <AppModal
+      animationType="none"
       transparent
-      onRequestClose={onDismiss}
+      onRequestClose={dismissResult}
       onShow={() => AccessibilityInfo.announceForAccessibility(title)}
     >
       <View
@@ -96,9 +92,9 @@ export default function ScanResult({
         {!result && (
           <ActionButton variant="tonal" label={t('common.retry')} onPress={checkIn.retryScan} />
         )}
-        <ActionButton variant="tonal" label={t('door.next')} onPress={onDismiss} />
+        <ActionButton variant="tonal" label={t('door.next')} onPress={dismissResult} />
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

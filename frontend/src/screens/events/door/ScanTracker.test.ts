@@ -32,15 +32,15 @@ test('a code that returns after 2 seconds is checked again', () => {
   expect(tracker.startCameraScan('CODE', 2000)).toMatchObject({ code: 'CODE' });
 });
 
-test('a code whose request got no answer keeps its scan id', () => {
+test('a code whose request got no response keeps its scan id', () => {
   const { tracker, scanId } = createTrackerAfterScan('CODE');
 
   expect(tracker.startScan('CODE')).toEqual({ code: 'CODE', scanId });
 });
 
-test('a code whose request was answered gets a new scan id', () => {
+test('a code whose request got a response gets a new scan id', () => {
   const { tracker, scanId } = createTrackerAfterScan('CODE');
-  tracker.recordAnswer('CODE');
+  tracker.recordResponse('CODE');
 
   expect(tracker.startScan('CODE')?.scanId).not.toBe(scanId);
 });

@@ -7,8 +7,8 @@ const RESCAN_DELAY_MS = 2000;
 export class ScanTracker {
   private isBusy = false;
   private lastCameraScan = { code: '', seenAtMs: 0 };
-  /** Requests without an answer. Repeating the id gives "admitted" and not "already used". */
-  private readonly unansweredScanIds = new Map<string, string>();
+  /** Requests without a response. Repeating the id gives "admitted" and not "already used". */
+  private readonly pendingScanIdsByCode = new Map<string, string>();
 
   constructor(private readonly generateId: () => string) {}
 
@@ -18,8 +18,8 @@ export class ScanTracker {
       return null;
     }
     this.isBusy = true;
-    const scanId = this.unansweredScanIds.get(code) ?? this.generateId();
-    this.unansweredScanIds.set(code, scanId);
+    const scanId = this.pendingScanIdsByCode.get(code) ?? this.generateId();
+    this.pendingScanIdsByCode.set(code, scanId);
     return { code, scanId };
   }
 
@@ -34,8 +34,8 @@ export class ScanTracker {
     return request;
   }
 
-  recordAnswer(code: string): void {
-    this.unansweredScanIds.delete(code);
+  recordResponse(code: string): void {
+    this.pendingScanIdsByCode.delete(code);
   }
 
   finishScan(nowMs: number): void {

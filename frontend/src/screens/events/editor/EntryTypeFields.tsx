@@ -53,6 +53,7 @@ export default function EntryTypeFields({ savedEntryTypes, feePercent }: EntryTy
                 control={control}
                 name={`entryTypes.${index}.quota`}
                 label={t('venueEvents.form.quota')}
+                placeholder={t('venueEvents.form.quotaPlaceholder')}
                 inputMode="numeric"
               />
             </FieldRow>

@@ -13,15 +13,9 @@ import { usePhotoField } from '../../../components/form/usePhotoField';
 import FormField from '../../../components/FormField';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useSaveEventMutation } from '../../../queries/venueEvents';
-import { buildPeriod } from '../../../utils/clockTimes';
 import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from '../../../utils/validation';
 import EntryTypeFields from './EntryTypeFields';
-import {
-  createEventSchema,
-  getEventDefaults,
-  NO_ROOM_ID,
-  type ParsedEventValues,
-} from './eventSchema';
+import { createEventSchema, getEventDefaults } from './eventSchema';
 import ScheduleFields from './ScheduleFields';
 
 interface EventFormProps {
@@ -36,7 +30,7 @@ export default function EventForm({ business, event }: EventFormProps) {
   const saveMutation = useSaveEventMutation(eventId);
   const photoField = usePhotoField(event?.imageId && event.photo ? [event.photo] : []);
   const form = useForm({
-    defaultValues: getEventDefaults(event),
+    defaultValues: getEventDefaults(t, event),
     resolver: zodResolver(createEventSchema(t)),
   });
   const status = useController({ control: form.control, name: 'status' }).field;
@@ -49,24 +43,6 @@ export default function EventForm({ business, event }: EventFormProps) {
     entryTypes: t('venueEvents.form.entryTypes'),
   };
 
-  function saveEvent({
-    date,
-    timeRange,
-    roomId,
-    entryTypes,
-    status,
-    ...values
-  }: ParsedEventValues) {
-    saveMutation.mutate({
-      ...values,
-      ...buildPeriod(date, timeRange),
-      imageId: photoField.photoIds[0],
-      roomId: roomId === NO_ROOM_ID ? null : roomId,
-      entryTypes: entryTypes.map(({ savedId, ...entryType }) => ({ ...entryType, id: savedId })),
-      isPublished: status === 'published',
-    });
-  }
-
   return (
     <EditorForm
       form={form}
@@ -74,7 +50,7 @@ export default function EventForm({ business, event }: EventFormProps) {
       mutation={saveMutation}
       fieldLabels={labels}
       saveLabel={isPublished ? undefined : t(`venueEvents.form.save.${status.value}`)}
-      onSubmit={saveEvent}
+      onSubmit={(request) => saveMutation.mutate({ ...request, imageId: photoField.photoIds[0] })}
       onSaved={() => navigation.popTo('VenueEvent', { eventId })}
     >
       <FormField {...fieldProps} name="title" label={labels.title} maxLength={MAX_NAME_LENGTH} />

@@ -40,7 +40,7 @@ export default function ScheduleFields({ rooms, hasHolders, requestError }: Sche
   return (
     <>
       <PickerField
-        label={t('tickets.date')}
+        label={t('venueEvents.form.date')}
         placeholder={t('common.chooseDate')}
         valueLabel={date.field.value ? formatDate(date.field.value) : undefined}
         error={date.fieldState.error?.message ?? getRequestMessage('start')}

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { VenueEventResponse } from '../../../api/generated';
 import { createIntegerSchema } from '../../../components/form/integerSchema';
 import { formatTime } from '../../../i18n/formatters';
+import { buildPeriod } from '../../../utils/clockTimes';
 import { getLocalDate } from '../../../utils/dates';
 import { createRequiredTextSchema } from '../../../utils/validation';
 
@@ -15,31 +16,49 @@ const PRICE_RANGE_HKD = { min: 0, max: 1_000_000 };
 export const NO_ROOM_ID = '';
 export const EMPTY_ENTRY_TYPE = { savedId: null, name: '', priceHKD: '', quota: '' };
 
+/** Converts the form's values to an EventRequest without its image. */
 export function createEventSchema(t: TFunction) {
-  return z.object({
-    title: createRequiredTextSchema(t),
-    description: z.string(),
-    date: createRequiredTextSchema(t),
-    timeRange: z.object({ startTime: z.string(), endTime: z.string() }),
-    roomId: z.string(),
-    capacity: createIntegerSchema(t, TICKET_COUNT_RANGE),
-    entryTypes: z.array(
-      z.object({
-        // useFieldArray reserves the name `id`.
-        savedId: z.string().nullable(),
-        name: createRequiredTextSchema(t),
-        priceHKD: createIntegerSchema(t, PRICE_RANGE_HKD),
-        quota: createIntegerSchema(t, TICKET_COUNT_RANGE),
-      }),
-    ),
-    status: z.enum(['draft', 'published']),
-  });
+  const ticketCountSchema = createIntegerSchema(t, TICKET_COUNT_RANGE);
+
+  return z
+    .object({
+      title: createRequiredTextSchema(t),
+      description: z.string(),
+      date: createRequiredTextSchema(t),
+      timeRange: z.object({ startTime: z.string(), endTime: z.string() }),
+      roomId: z.string(),
+      capacity: ticketCountSchema,
+      entryTypes: z.array(
+        z.object({
+          // useFieldArray reserves the name `id`.
+          savedId: z.string().nullable(),
+          name: createRequiredTextSchema(t),
+          priceHKD: createIntegerSchema(t, PRICE_RANGE_HKD),
+          // A blank quota leaves the capacity as the only limit.
+          quota: z
+            .string()
+            .transform((text) => text.trim() || null)
+            .pipe(ticketCountSchema.nullable()),
+        }),
+      ),
+      status: z.enum(['draft', 'published']),
+    })
+    .transform(({ date, timeRange, roomId, entryTypes, status, ...values }) => ({
+      ...values,
+      ...buildPeriod(date, timeRange),
+      roomId: roomId === NO_ROOM_ID ? null : roomId,
+      entryTypes: entryTypes.map(({ savedId, quota, ...entryType }) => ({
+        ...entryType,
+        id: savedId,
+        quota: quota ?? values.capacity,
+      })),
+      isPublished: status === 'published',
+    }));
 }
 
 export type EventValues = z.input<ReturnType<typeof createEventSchema>>;
-export type ParsedEventValues = z.output<ReturnType<typeof createEventSchema>>;
 
-export function getEventDefaults(event: VenueEventResponse | undefined): EventValues {
+export function getEventDefaults(t: TFunction, event?: VenueEventResponse): EventValues {
   return {
     title: event?.title ?? '',
     description: event?.description ?? '',
@@ -53,8 +72,8 @@ export function getEventDefaults(event: VenueEventResponse | undefined): EventVa
       savedId: id,
       name,
       priceHKD: String(priceHKD),
-      quota: String(quota),
-    })) ?? [EMPTY_ENTRY_TYPE],
+      quota: quota < event.capacity ? String(quota) : '',
+    })) ?? [{ ...EMPTY_ENTRY_TYPE, name: t('venueEvents.form.defaultEntryName') }],
     status: event?.status === 'published' ? 'published' : 'draft',
   };
 }

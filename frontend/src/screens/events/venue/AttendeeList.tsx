@@ -10,6 +10,7 @@ import { CardListSkeleton } from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import { spacing } from '../../../constants/theme';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useRefreshBusiness } from '../../../queries/business';
 import { useAttendeesQuery } from '../../../queries/venueEvents';
 
 interface AttendeeListProps {
@@ -24,11 +25,13 @@ export default function AttendeeList({ eventId, renderAttendee, children }: Atte
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const attendeesQuery = useAttendeesQuery(eventId, search);
+  const refreshBusiness = useRefreshBusiness();
 
   return (
     <PagedList
       query={attendeesQuery}
       renderItem={renderAttendee}
+      onRefresh={refreshBusiness}
       header={
         <Column gap={spacing.compact} style={styles.header}>
           {searchText === '' && children}

@@ -23,7 +23,8 @@ export default function AttendeeRow({ attendee, action, onPress }: AttendeeRowPr
         leading={<RingAvatar name={displayName} size={40} />}
         title={displayName}
         subtitle={joinDetails(`@${handle}`, attendee.entryTypeName)}
-        trailing={action || <TicketStatusTag state={attendee.status} />}
+        trailing={null}
+        accessory={action || <TicketStatusTag state={attendee.status} />}
         onPress={onPress}
       />
     </ListGroup>

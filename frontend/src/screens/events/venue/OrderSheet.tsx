@@ -78,7 +78,7 @@ export default function OrderSheet({ eventId, attendee, onClose }: OrderSheetPro
               ? t('tickets.stateMessage.used', { time: formatDateTime(usedAt) })
               : `@${attendee.holder.handle}`
           }
-          trailing={<TicketStatusTag state={attendee.status} />}
+          accessory={<TicketStatusTag state={attendee.status} />}
         />
         <ListRow
           icon="receipt-outline"

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
@@ -13,14 +12,14 @@ import EventHeading from '../EventHeading';
 import SaleStateTag from '../SaleStateTag';
 import { useEventFormatters } from '../useEventFormatters';
 import CountBar from './CountBar';
+import EventRemovalButton from './EventRemovalButton';
 
 interface SalesSummaryProps {
   event: VenueEventResponse;
-  /** Shown beside the event's status. */
-  action: ReactNode;
+  canCancel: boolean;
 }
 
-export default function SalesSummary({ event, action }: SalesSummaryProps) {
+export default function SalesSummary({ event, canCancel }: SalesSummaryProps) {
   const { t } = useTranslation();
   const { formatTicketPrice } = useEventFormatters();
   const statistics = [
@@ -34,7 +33,7 @@ export default function SalesSummary({ event, action }: SalesSummaryProps) {
       <EventHeading event={event} />
       <Row justify="space-between" wraps>
         <SaleStateTag event={event} />
-        {action}
+        {canCancel && <EventRemovalButton event={event} />}
       </Row>
       <Divider />
       <Row justify="space-between" wraps>
