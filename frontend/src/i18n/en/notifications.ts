@@ -11,6 +11,7 @@ export default {
   permissionDenied: 'Alerts are turned off for Harbour Jam on this phone.',
   settingsTitle: 'Notification settings',
   pushTitle: 'Alerts on your phone',
+  emailTitle: 'Email',
   settingsNote:
     'Alerts appear while Harbour Jam is running, so keep email on for anything you can’t miss. Account and safety notices are always sent.',
   category: {
@@ -24,7 +25,7 @@ export default {
     },
     messages: {
       title: 'Messages',
-      detail: 'New chat messages',
+      detail: 'Unread messages and answers to offers',
     },
     tickets: {
       title: 'Tickets',

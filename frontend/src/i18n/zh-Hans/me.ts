@@ -49,7 +49,7 @@ export default {
     emptyMessage: '每笔预授权、扣款和退款都会列在这里。',
     partialRefund: '已退款 {{amount}}',
     status: {
-      authorized: '已预授权',
+      authorized: '预授权',
       paid: '已支付',
       refunded: '已退款',
       released: '未扣款',

@@ -12,6 +12,7 @@ export default {
   permissionDenied: '这台手机已关闭 Harbour Jam 的通知。',
   settingsTitle: '通知设置',
   pushTitle: '手机提醒',
+  emailTitle: '邮件通知',
   settingsNote:
     '手机提醒仅在 Harbour Jam 运行时显示，重要事项请保持邮件开启。账号与安全通知始终会发送。',
   category: {
@@ -25,7 +26,7 @@ export default {
     },
     messages: {
       title: '消息',
-      detail: '新的聊天消息',
+      detail: '未读消息和报价回复',
     },
     tickets: {
       title: '门票',

@@ -12,6 +12,7 @@ export default {
   permissionDenied: '這部手機已關閉 Harbour Jam 的通知。',
   settingsTitle: '通知設定',
   pushTitle: '手機提示',
+  emailTitle: '電郵通知',
   settingsNote:
     '手機提示只會在 Harbour Jam 運行時顯示，重要事項請保持開啟電郵。帳戶及安全通知一律會發出。',
   category: {
@@ -25,7 +26,7 @@ export default {
     },
     messages: {
       title: '訊息',
-      detail: '新的對話訊息',
+      detail: '未讀訊息及報價回覆',
     },
     tickets: {
       title: '門票',

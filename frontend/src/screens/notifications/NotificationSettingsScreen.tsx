@@ -29,12 +29,8 @@ export default function NotificationSettingsScreen() {
             <SectionHeader title={t('notifications.pushTitle')} />
             <PushDeniedNotice />
             <ChannelSwitches channel="isPushEnabled" preferences={preferences} />
-            <SectionHeader title={t('auth.email')} />
-            <ChannelSwitches
-              channel="isEmailEnabled"
-              // The server sends no e-mail about chat messages.
-              preferences={preferences.filter(({ category }) => category !== 'messages')}
-            />
+            <SectionHeader title={t('notifications.emailTitle')} />
+            <ChannelSwitches channel="isEmailEnabled" preferences={preferences} />
             <AppText variant="caption" color="contentTertiary">
               {t('notifications.settingsNote')}
             </AppText>
