@@ -1,3 +1,5 @@
+from pathlib import Path
+
 import pytest
 import torch
 
@@ -5,3 +7,8 @@ import torch
 @pytest.fixture(autouse=True)
 def seed_torch():
     torch.manual_seed(0)
+
+
+@pytest.fixture
+def app_model_directory():
+    return Path(__file__).parents[3] / "frontend" / "assets" / "models"

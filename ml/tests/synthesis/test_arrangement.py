@@ -1,10 +1,12 @@
 from random import Random
+from typing import get_args
 
+import mido
 import pytest
 
-from harbour_jam_ml.synthesis.arrangement import generate_arrangement
+from harbour_jam_ml.synthesis.arrangement import Role, generate_arrangement
 from harbour_jam_ml.synthesis.demo_song import CHORDS
-from harbour_jam_ml.synthesis.drums import KICK, Groove, excerpt_groove
+from harbour_jam_ml.synthesis.drums import CLOSED_HAT, KICK, Groove, excerpt_groove, load_groove
 from harbour_jam_ml.synthesis.harmony import QUALITY_INTERVALS, Chord
 from harbour_jam_ml.synthesis.score import Note
 from harbour_jam_ml.synthesis.voicing import (
@@ -14,20 +16,32 @@ from harbour_jam_ml.synthesis.voicing import (
 )
 
 
-def test_the_same_seed_gives_the_same_arrangement():
-    first, second = (generate_arrangement(Random(7), duration_sec=10, grooves=[]) for _ in range(2))
+ROLES = get_args(Role)
 
-    assert first == second
+
+def create_arrangement(seed, roles=ROLES):
+    return generate_arrangement(Random(seed), roles=roles, duration_sec=8, grooves=[])
+
+
+def test_the_same_seed_gives_the_same_arrangement():
+    assert create_arrangement(seed=7) == create_arrangement(seed=7)
 
 
 def test_every_note_has_a_midi_pitch_and_starts_within_the_arrangement():
     for seed in range(100):
-        arrangement = generate_arrangement(Random(seed), duration_sec=8, grooves=[])
+        arrangement = create_arrangement(seed)
         notes = [note for part in arrangement.parts for note in part.notes]
 
         assert notes
         assert all(0 <= note.pitch < 128 for note in notes)
         assert all(0 <= note.start_beat < arrangement.sheet.beat_count for note in notes)
+
+
+def test_a_doubling_part_plays_each_bass_note_an_octave_higher():
+    bass, doubling = create_arrangement(seed=0, roles=["bass", "bass_doubling"]).parts
+
+    expected = {(note.start_beat, note.pitch + 12) for note in bass.notes}
+    assert expected <= {(note.start_beat, note.pitch) for note in doubling.notes}
 
 
 @pytest.mark.parametrize(
@@ -41,6 +55,15 @@ def test_voicings_have_only_chord_tones_above_the_bass_note(voice_chord):
 
         assert min(pitches) % 12 == chord.bass
         assert {pitch % 12 for pitch in pitches} <= set(chord.pitch_classes)
+
+
+def test_a_groove_hi_hat_maps_to_general_midi(tmp_path):
+    track = mido.MidiTrack([mido.Message("note_on", channel=9, note=22)])
+    mido.MidiFile(tracks=[track]).save(tmp_path / "groove.mid")
+
+    [note] = load_groove(tmp_path / "groove.mid").notes
+
+    assert note.pitch == CLOSED_HAT
 
 
 def test_a_looped_groove_stays_aligned_with_the_bars():

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import mido
 import numpy as np
 import pytest
@@ -37,6 +39,16 @@ def test_a_midi_note_ends_before_the_next_note_of_its_pitch_starts(tmp_path):
         (0, 80),
         (0.5, 0),
     ]
+
+
+def test_a_bend_starts_a_whole_tone_low_and_is_reset_after_the_note(tmp_path):
+    part = Part(program=0, notes=[Note(0, 1, 57, 90, is_bent=True)])
+
+    write_midi(replace(ARRANGEMENT, parts=[part]), tmp_path / "song.mid")
+
+    messages = mido.MidiFile(tmp_path / "song.mid")
+    _, first, *_, last = (message.pitch for message in messages if message.type == "pitchwheel")
+    assert (first, last) == (mido.MIN_PITCHWHEEL, 0)
 
 
 def test_a_plucked_note_starts_at_its_beat_time(plucked_samples):

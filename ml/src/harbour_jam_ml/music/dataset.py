@@ -20,8 +20,8 @@ from harbour_jam_ml.music.features import (
     normalize_level,
 )
 from harbour_jam_ml.music.vocabulary import NO_BASS_CLASS, NO_CHORD_CLASS, get_chord_class
-from harbour_jam_ml.synthesis.arrangement import GUITAR_PROGRAMS, generate_arrangement
-from harbour_jam_ml.synthesis.drums import load_groove
+from harbour_jam_ml.synthesis.arrangement import GUITAR_PROGRAMS, Role, generate_arrangement
+from harbour_jam_ml.synthesis.drums import load_grooves
 from harbour_jam_ml.synthesis.plucked_strings import Samples, render_plucked_part
 from harbour_jam_ml.synthesis.rendering import render_arrangement
 from harbour_jam_ml.synthesis.score import Arrangement
@@ -29,6 +29,19 @@ from harbour_jam_ml.synthesis.score import Arrangement
 EXAMPLE_DURATION_SEC = 20
 SAMPLE_COUNT = EXAMPLE_DURATION_SEC * SAMPLE_RATE
 Example = dict[str, Tensor]
+
+# The roles of each ensemble, and its weight.
+ENSEMBLES: dict[tuple[Role, ...], int] = {
+    ("chords",): 45,
+    ("chords", "melody"): 10,
+    ("chords", "bass", "pad", "melody"): 5,
+    ("chords", "bass", "drums"): 13,
+    ("chords", "bass", "drums", "melody"): 17,
+    ("chords", "chords", "bass", "drums", "melody"): 10,
+    ("chords", "chords", "pad", "bass", "drums", "melody"): 12,
+    ("chords", "drums"): 2,
+    ("drums",): 3,
+}
 
 
 def load_mono(path: Path) -> Samples:
@@ -109,7 +122,7 @@ def generate_examples(
     *, corpus_directory: Path, output_directory: Path, soundfonts: list[Path], seeds: range
 ) -> None:
     """Write one example per seed. An example depends only on its seed and the input files."""
-    grooves = [load_groove(path) for path in sorted(corpus_directory.glob("midi/drums/*.mid"))]
+    grooves = load_grooves(corpus_directory)
     vocal_paths = sorted(corpus_directory.glob("isolated/vocals/*.opus"))
     vocal_paths += sorted(corpus_directory.glob("estimated/*/vocals.opus"))
     vocals = np.concatenate([scale_to_unit_rms(load_mono(path)) for path in vocal_paths])
@@ -119,7 +132,10 @@ def generate_examples(
         random = Random(seed)
         # Some arrangements end early, so that the networks also learn endings.
         duration_sec = EXAMPLE_DURATION_SEC - random.choice([0, 0, 0, 5])
-        arrangement = generate_arrangement(random, duration_sec=duration_sec, grooves=grooves)
+        [roles] = random.choices(list(ENSEMBLES), list(ENSEMBLES.values()))
+        arrangement = generate_arrangement(
+            random, roles=roles, duration_sec=duration_sec, grooves=grooves
+        )
         mono = render_mixture(random, arrangement, random.choice(soundfonts))
         samples = normalize_level(torch.tensor(simulate_recording(random, mono, vocals)).float())
         example = {

@@ -24,11 +24,19 @@ app = typer.Typer(add_completion=False, no_args_is_help=True)
 def run_training(
     corpus_directory: ExistingDirectory,
     run_directory: Path,
-    soundfont: Annotated[Path, typer.Option(exists=True, help="A General MIDI soundfont.")],
-    drum_kit: Annotated[
-        list[Path] | None, typer.Option(exists=True, help="A single-kit soundfont. Repeatable.")
+    soundfonts: Annotated[
+        list[Path],
+        typer.Option("--soundfont", exists=True, help="A General MIDI soundfont. Repeatable."),
+    ],
+    drum_kits: Annotated[
+        list[Path] | None,
+        typer.Option("--drum-kit", exists=True, help="A single-kit soundfont. Repeatable."),
     ] = None,
-    minutes: Annotated[float, typer.Option(min=0, help="Total duration, across resumes.")] = 100,
+    initial_model: Annotated[
+        Path | None,
+        typer.Option(exists=True, dir_okay=False, help="A separation.onnx to start from."),
+    ] = None,
+    step_count: Annotated[int, typer.Option(min=1, help="The total, across resumes.")] = 5000,
     worker_count: Annotated[int, typer.Option(min=1)] = 2,
 ) -> None:
     """Train the network, resuming from the checkpoint in RUN_DIRECTORY if there is one."""
@@ -37,15 +45,16 @@ def run_training(
     if not checkpoint_path.exists():
         build_cache(
             corpus_directory=corpus_directory,
-            soundfont=soundfont,
-            drum_kits=drum_kit or [],
+            soundfonts=soundfonts,
+            drum_kits=drum_kits or [],
             cache_directory=cache_directory,
             worker_count=worker_count,
         )
     train_network(
         cache_directory=cache_directory,
         checkpoint_path=checkpoint_path,
-        duration_sec=minutes * 60,
+        initial_model_path=initial_model,
+        step_count=step_count,
         worker_count=worker_count,
     )
 

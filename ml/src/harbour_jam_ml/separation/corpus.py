@@ -9,20 +9,14 @@ from collections.abc import Callable, Sequence
 from concurrent.futures import ProcessPoolExecutor
 from functools import partial
 from pathlib import Path
-from random import Random
 
 import numpy as np
 import soundfile
 import soxr
 import torch
 
-from harbour_jam_ml.separation.arrangements import (
-    Part,
-    compose_arrangement,
-    read_groove,
-    render_parts,
-)
 from harbour_jam_ml.separation.effects import Audio, apply_random_effects, normalize_level
+from harbour_jam_ml.separation.rendered_bands import render_band, render_drum_kit
 from harbour_jam_ml.separation.spectrum import (
     FFT_SIZE,
     HOP_SIZE,
@@ -31,6 +25,7 @@ from harbour_jam_ml.separation.spectrum import (
     Spectrum,
     compute_spectrum,
 )
+from harbour_jam_ml.synthesis.drums import load_grooves
 
 CLIP_FRAME_COUNT = 288
 CLIP_SAMPLE_COUNT = (CLIP_FRAME_COUNT - 1) * HOP_SIZE + FFT_SIZE
@@ -43,9 +38,17 @@ HELD_OUT_PATTERN = "guitarset_*_comp.opus"
 RECORDED_CLIPS_PER_SEC = {"vocals": 0.4, "drums": 0.7, "bass": 1.2, "other": 0.6}
 SONG_CLIPS_PER_SEC = 0.25
 CLIPS_PER_SAMPLED_BAND = 2
-RENDER_BATCH_COUNT = 16
-RENDER_BATCH_SIZE = 24
-DRUM_KIT_CLIP_COUNT = 100
+CLIPS_PER_SOUNDFONT = 200
+CLIPS_PER_DRUM_KIT = 100
+
+CacheJob = Callable[[Path, int], None]
+"""Takes the cache directory and a seed, which also makes the names of its clips unique."""
+
+
+def _resample_clip(audio: Audio, source_rate: float) -> Audio:
+    """Return CLIP_SAMPLE_COUNT stereo samples. Audio that is too short is looped."""
+    resampled = soxr.resample(audio.T, source_rate, SAMPLE_RATE, quality="MQ").T
+    return np.stack([np.resize(resampled[channel], CLIP_SAMPLE_COUNT) for channel in (0, -1)])
 
 
 def _cut_clips(paths: Sequence[Path], rng: np.random.Generator, semitones: float) -> list[Audio]:
@@ -57,81 +60,55 @@ def _cut_clips(paths: Sequence[Path], rng: np.random.Generator, semitones: float
     clips = []
     for path in paths:
         audio, _ = soundfile.read(path, source_count, start, dtype="float32", always_2d=True)
-        resampled = soxr.resample(audio, source_rate, SAMPLE_RATE, quality="MQ").T
-        # np.resize loops a recording that is shorter than a clip.
-        clips.append(np.stack([np.resize(resampled[side], CLIP_SAMPLE_COUNT) for side in (0, -1)]))
+        clips.append(_resample_clip(audio.T, source_rate))
     return clips
 
 
 def save_clip(sources: Sequence[Audio], path: Path) -> None:
-    spectra = [
-        compute_spectrum(torch.from_numpy(normalize_level(source[:, :CLIP_SAMPLE_COUNT])))
-        for source in sources
-    ]
+    spectra = [compute_spectrum(torch.from_numpy(normalize_level(source))) for source in sources]
     low_bins = torch.stack([spectrum.low_bins for spectrum in spectra]).half()
     high_covariance = torch.stack([spectrum.high_covariance for spectrum in spectra])
     torch.save((low_bins, high_covariance), path)
 
 
-def _cache_recording(path: Path, stem_name: str, rate: float, cache: Path, seed: int) -> None:
+def _cache_recording(
+    path: Path, stem_name: str, clips_per_sec: float, cache_directory: Path, seed: int
+) -> None:
     rng = np.random.default_rng(seed)
-    for index in range(round(soundfile.info(path).duration * rate)):
+    for index in range(round(soundfile.info(path).duration * clips_per_sec)):
         [clip] = _cut_clips([path], rng, semitones=rng.uniform(-4, 4))
         source = apply_random_effects(clip, stem_name, rng)
-        save_clip([source], cache / stem_name / f"{seed}_{index}.pt")
+        save_clip([source], cache_directory / stem_name / f"{seed}_{index}.pt")
 
 
-def _cache_song(song_directory: Path, cache: Path, seed: int) -> None:
+def _cache_song(song_directory: Path, cache_directory: Path, seed: int) -> None:
     rng = np.random.default_rng(seed)
     paths = [song_directory / "vocals.opus", song_directory / "accompaniment.opus"]
     for index in range(round(soundfile.info(paths[0]).duration * SONG_CLIPS_PER_SEC)):
         clips = _cut_clips(paths, rng, semitones=rng.uniform(-3, 3))
-        save_clip(clips, cache / "song" / f"{seed}_{index}.pt")
+        save_clip(clips, cache_directory / "song" / f"{seed}_{index}.pt")
 
 
-def _cache_sampled_band(paths: list[Path], cache: Path, seed: int) -> None:
+def _cache_sampled_band(paths: list[Path], cache_directory: Path, seed: int) -> None:
     rng = np.random.default_rng(seed)
     for index in range(CLIPS_PER_SAMPLED_BAND):
         clips = _cut_clips(paths, rng, semitones=rng.uniform(-2.5, 3))
         sources = list(map(partial(apply_random_effects, rng=rng), clips, BAND_STEM_NAMES))
-        save_clip(sources, cache / "band" / f"{seed}_{index}.pt")
+        save_clip(sources, cache_directory / "band" / f"{seed}_{index}.pt")
 
 
-def _augment_render(
-    render: Audio, stem_name: str, rng: np.random.Generator, semitones: float
-) -> Audio:
-    source_rate = SAMPLE_RATE * 2 ** (semitones / 12)
-    shifted = soxr.resample(render.T, source_rate, SAMPLE_RATE, quality="MQ").T
-    return apply_random_effects(shifted, stem_name, rng)
-
-
-def _cache_rendered_bands(grooves: list[Path], soundfont: Path, cache: Path, seed: int) -> None:
-    rng, composer = np.random.default_rng(seed), Random(seed)
-    arrangements = [
-        compose_arrangement(composer.choice(grooves), composer) for _ in range(RENDER_BATCH_SIZE)
-    ]
-    renders = iter(render_parts([part for parts in arrangements for part in parts], soundfont))
-    for index in range(RENDER_BATCH_SIZE):
-        semitones = rng.uniform(-2.5, 2.5)
-        drums, bass, rhythm, second = (
-            _augment_render(next(renders), stem_name, rng, semitones)
-            for stem_name in (*BAND_STEM_NAMES, "other")
-        )
-        pan = composer.choice([0, composer.uniform(-0.9, 0.9)])
-        gains = np.array([[1 + pan], [1 - pan]], dtype=np.float32)
-        second_gains = gains[::-1] * composer.choice([0, 0.5, 0.8, 1.3])
-        other = normalize_level(rhythm) * gains + normalize_level(second) * second_gains
-        save_clip([drums, bass, other], cache / "band" / f"{seed}_{index}.pt")
-
-
-def _cache_rendered_drums(grooves: list[Path], drum_kit: Path, cache: Path, seed: int) -> None:
-    rng, composer = np.random.default_rng(seed), Random(seed)
-    grooves = composer.choices(grooves, k=DRUM_KIT_CLIP_COUNT)
-    # A single-kit soundfont has one melodic preset and no percussion bank.
-    parts = [Part(program=0, notes=read_groove(path, composer)[0].notes) for path in grooves]
-    for index, render in enumerate(render_parts(parts, drum_kit)):
-        drums = _augment_render(render, "drums", rng, semitones=rng.uniform(-3, 2.5))
-        save_clip([drums], cache / "drums" / f"{seed}_{index}.pt")
+def _cache_renders(
+    render_sources: Callable[[np.random.Generator], list[Audio]],
+    kind: str,
+    clip_count: int,
+    cache_directory: Path,
+    seed: int,
+) -> None:
+    rng = np.random.default_rng(seed)
+    for index in range(clip_count):
+        source_rate = SAMPLE_RATE * 2 ** (rng.uniform(-2.5, 2.5) / 12)
+        sources = [_resample_clip(source, source_rate) for source in render_sources(rng)]
+        save_clip(sources, cache_directory / kind / f"{seed}_{index}.pt")
 
 
 def list_recordings(stem_directory: Path) -> list[Path]:
@@ -143,40 +120,43 @@ def list_recordings(stem_directory: Path) -> list[Path]:
 
 
 def _list_jobs(
-    corpus: Path, soundfont: Path, drum_kits: list[Path]
-) -> list[Callable[[Path, int], None]]:
-    isolated = corpus / "isolated"
-    grooves = sorted((corpus / "midi" / "drums").glob("*_4_4.mid"))
-    jobs: list[Callable[[Path, int], None]] = [
-        partial(_cache_rendered_bands, grooves, soundfont) for _ in range(RENDER_BATCH_COUNT)
-    ]
-    for song_directory in sorted((corpus / "estimated").iterdir()):
+    corpus_directory: Path, soundfonts: list[Path], drum_kits: list[Path]
+) -> list[CacheJob]:
+    isolated_directory = corpus_directory / "isolated"
+    grooves = load_grooves(corpus_directory)
+    jobs: list[CacheJob] = []
+    for soundfont in soundfonts:
+        render_sources = partial(render_band, grooves=grooves, soundfont=soundfont)
+        jobs.append(partial(_cache_renders, render_sources, "band", CLIPS_PER_SOUNDFONT))
+    for drum_kit in drum_kits:
+        render_sources = partial(render_drum_kit, grooves=grooves, drum_kit=drum_kit)
+        jobs.append(partial(_cache_renders, render_sources, "drums", CLIPS_PER_DRUM_KIT))
+    for song_directory in sorted((corpus_directory / "estimated").iterdir()):
         vocals_path = song_directory / "vocals.opus"
         jobs.append(partial(_cache_song, song_directory))
         jobs.append(partial(_cache_recording, vocals_path, "vocals", SONG_CLIPS_PER_SEC))
-    for path in sorted((isolated / "drums").glob("sampled_*.opus")):
-        paths = [isolated / stem_name / path.name for stem_name in BAND_STEM_NAMES]
+    for path in sorted((isolated_directory / "drums").glob("sampled_*.opus")):
+        paths = [isolated_directory / stem_name / path.name for stem_name in BAND_STEM_NAMES]
         jobs.append(partial(_cache_sampled_band, paths))
-    for stem_name, rate in RECORDED_CLIPS_PER_SEC.items():
+    for stem_name, clips_per_sec in RECORDED_CLIPS_PER_SEC.items():
         jobs.extend(
-            partial(_cache_recording, path, stem_name, rate)
-            for path in list_recordings(isolated / stem_name)
+            partial(_cache_recording, path, stem_name, clips_per_sec)
+            for path in list_recordings(isolated_directory / stem_name)
         )
-    jobs.extend(partial(_cache_rendered_drums, grooves, drum_kit) for drum_kit in drum_kits)
     return jobs
 
 
 def build_cache(
     *,
     corpus_directory: Path,
-    soundfont: Path,
+    soundfonts: list[Path],
     drum_kits: list[Path],
     cache_directory: Path,
     worker_count: int,
 ) -> None:
     for kind in CLIP_KINDS:
         (cache_directory / kind).mkdir(parents=True, exist_ok=True)
-    jobs = _list_jobs(corpus_directory, soundfont, drum_kits)
+    jobs = _list_jobs(corpus_directory, soundfonts, drum_kits)
     torch.set_num_threads(1)
     with ProcessPoolExecutor(worker_count) as executor:
         futures = [executor.submit(job, cache_directory, seed) for seed, job in enumerate(jobs)]

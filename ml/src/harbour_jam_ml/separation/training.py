@@ -1,7 +1,6 @@
-"""Trains for a fixed wall-clock duration, resuming from the checkpoint if there is one."""
+"""Trains for a fixed number of steps, resuming from the checkpoint if there is one."""
 
 import logging
-import time
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from pathlib import Path
@@ -13,6 +12,7 @@ from torch import Tensor, nn
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
 from harbour_jam_ml.separation.corpus import load_cache
+from harbour_jam_ml.separation.exported_weights import load_exported_network
 from harbour_jam_ml.separation.loss import compute_loss
 from harbour_jam_ml.separation.mixtures import draw_batch
 from harbour_jam_ml.separation.network import CHUNK_FRAME_COUNT, SeparationNetwork, extract_features
@@ -23,16 +23,26 @@ logger = logging.getLogger(__name__)
 
 MUON_LEARNING_RATE = 0.01
 ADAMW_LEARNING_RATE = 0.002
+# The peak learning rates when training starts from an exported model, relative to those above.
+CONTINUATION_FACTOR = 0.5
 WARMUP_STEP_COUNT = 40
 DECAY_FRACTION = 0.75
-CHECKPOINT_INTERVAL_SEC = 60
+CHECKPOINT_INTERVAL_STEPS = 50
 
-WORKER_BATCH_SIZE = 4
+# Threads that each compute a whole micro-batch scale better than threads within an operator.
+MICRO_BATCH_COUNT = 2
+MICRO_BATCH_SIZE = 4
+
+
+def compute_schedule_factor(step_index: int, step_count: int) -> float:
+    """Return the fraction of the peak learning rate: a warm-up, a plateau and a linear decay."""
+    warmup_factor = (step_index + 1) / WARMUP_STEP_COUNT
+    return min(1, warmup_factor, (1 - step_index / step_count) / DECAY_FRACTION)
 
 
 class Trainer:
-    def __init__(self) -> None:
-        self.network = SeparationNetwork()
+    def __init__(self, network: SeparationNetwork) -> None:
+        self.network = network
         update_average = get_ema_multi_avg_fn(0.995)  # type: ignore[no-untyped-call]
         self.average = AveragedModel(self.network, multi_avg_fn=update_average)
         self.parameters = list(self.network.parameters())
@@ -46,28 +56,28 @@ class Trainer:
             torch.optim.AdamW(others, lr=ADAMW_LEARNING_RATE, betas=(0.9, 0.98), fused=True),
         )
         self.step_count = 0
-        self.elapsed_sec = 0.0
 
     def compute_gradients(
         self, cache: dict[str, list[Spectrum]], rng: Random
     ) -> tuple[float, tuple[Tensor, ...]]:
         torch.set_flush_denormal(True)
         batch = draw_batch(
-            cache, batch_size=WORKER_BATCH_SIZE, frame_count=CHUNK_FRAME_COUNT, rng=rng
+            cache, batch_size=MICRO_BATCH_SIZE, frame_count=CHUNK_FRAME_COUNT, rng=rng
         )
         filters = self.network(extract_features(Spectrum(batch.low_bins, batch.high_covariance)))
         loss = compute_loss(filters, batch)
         return loss.item(), torch.autograd.grad(loss, self.parameters)
 
-    def apply_gradients(self, worker_gradients: list[tuple[Tensor, ...]], progress: float) -> None:
+    def apply_gradients(
+        self, batch_gradients: list[tuple[Tensor, ...]], learning_rate_factor: float
+    ) -> None:
         for index, parameter in enumerate(self.parameters):
-            stacked = torch.stack([gradients[index] for gradients in worker_gradients])
+            stacked = torch.stack([gradients[index] for gradients in batch_gradients])
             parameter.grad = stacked.mean(0).contiguous()
         nn.utils.clip_grad_norm_(self.parameters, max_norm=5, error_if_nonfinite=True)
         self.step_count += 1
-        scale = min(1, self.step_count / WARMUP_STEP_COUNT, (1 - progress) / DECAY_FRACTION)
         for optimizer in self.optimizers:
-            optimizer.param_groups[0]["lr"] = optimizer.defaults["lr"] * scale
+            optimizer.param_groups[0]["lr"] = optimizer.defaults["lr"] * learning_rate_factor
             optimizer.step()
         self.average.update_parameters(self.network)
 
@@ -77,7 +87,6 @@ class Trainer:
             "average": self.average.state_dict(),
             "optimizers": [optimizer.state_dict() for optimizer in self.optimizers],
             "step_count": self.step_count,
-            "elapsed_sec": self.elapsed_sec,
         }
         temporary_path = path.with_suffix(".tmp")
         torch.save(checkpoint, temporary_path)
@@ -90,39 +99,49 @@ class Trainer:
         for optimizer, state in zip(self.optimizers, checkpoint["optimizers"], strict=True):
             optimizer.load_state_dict(state)
         self.step_count = checkpoint["step_count"]
-        self.elapsed_sec = checkpoint["elapsed_sec"]
 
 
 def load_network(checkpoint_path: Path) -> nn.Module:
     """Return the network with the checkpoint's averaged weights."""
-    trainer = Trainer()
+    trainer = Trainer(SeparationNetwork())
     trainer.load_checkpoint(checkpoint_path)
     return trainer.average.module.eval()
 
 
 def train_network(
-    *, cache_directory: Path, checkpoint_path: Path, duration_sec: float, worker_count: int
+    *,
+    cache_directory: Path,
+    checkpoint_path: Path,
+    initial_model_path: Path | None,
+    step_count: int,
+    worker_count: int,
 ) -> None:
-    # Threads that each compute a whole small batch scale better than threads within an operator.
+    """The batches depend only on the step, not on worker_count or on interruptions."""
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     torch.manual_seed(0)
     cache = load_cache(cache_directory)
-    trainer = Trainer()
+    if initial_model_path:
+        trainer = Trainer(load_exported_network(initial_model_path))
+        peak_factor = CONTINUATION_FACTOR
+    else:
+        trainer = Trainer(SeparationNetwork())
+        peak_factor = 1
     if checkpoint_path.exists():
         trainer.load_checkpoint(checkpoint_path)
-    rngs = [Random(f"{trainer.step_count}/{index}") for index in range(worker_count)]
-    started_at = time.monotonic() - trainer.elapsed_sec
 
+    losses: list[float] = []
     with ThreadPoolExecutor(worker_count) as executor:
-        while trainer.elapsed_sec < duration_sec:
-            checkpoint_sec = min(trainer.elapsed_sec + CHECKPOINT_INTERVAL_SEC, duration_sec)
-            losses: list[float] = []
-            while trainer.elapsed_sec < checkpoint_sec:
-                progress = trainer.elapsed_sec / duration_sec
-                results = list(executor.map(partial(trainer.compute_gradients, cache), rngs))
-                trainer.apply_gradients([gradients for _, gradients in results], progress)
-                losses.extend(loss for loss, _ in results)
-                trainer.elapsed_sec = time.monotonic() - started_at
-            trainer.save_checkpoint(checkpoint_path)
-            logger.info("step_count=%d loss=%.3f", trainer.step_count, fmean(losses))
+        for step_index in range(trainer.step_count, step_count):
+            rngs = [Random(f"{step_index}/{index}") for index in range(MICRO_BATCH_COUNT)]
+            results = list(executor.map(partial(trainer.compute_gradients, cache), rngs))
+            trainer.apply_gradients(
+                [gradients for _, gradients in results],
+                learning_rate_factor=peak_factor * compute_schedule_factor(step_index, step_count),
+            )
+            losses.extend(loss for loss, _ in results)
+            if trainer.step_count % CHECKPOINT_INTERVAL_STEPS == 0:
+                trainer.save_checkpoint(checkpoint_path)
+                logger.info("step_count=%d loss=%.3f", trainer.step_count, fmean(losses))
+                losses.clear()
+    trainer.save_checkpoint(checkpoint_path)

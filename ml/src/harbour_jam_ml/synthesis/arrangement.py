@@ -2,14 +2,26 @@
 
 import math
 import re
+from collections.abc import Sequence
 from dataclasses import replace
 from random import Random
+from typing import Literal
 
 from harbour_jam_ml.synthesis.accompaniment import TEXTURES
-from harbour_jam_ml.synthesis.drums import Groove, excerpt_groove, generate_drum_pattern
+from harbour_jam_ml.synthesis.drums import (
+    Groove,
+    accent_kick_and_snare,
+    excerpt_groove,
+    generate_drum_pattern,
+)
 from harbour_jam_ml.synthesis.harmony import generate_progression
-from harbour_jam_ml.synthesis.lines import generate_bass_line, generate_melody
-from harbour_jam_ml.synthesis.score import Arrangement, LeadSheet, Part
+from harbour_jam_ml.synthesis.lines import (
+    bend_long_notes,
+    double_bass_line,
+    generate_bass_line,
+    generate_melody,
+)
+from harbour_jam_ml.synthesis.score import Arrangement, LeadSheet, Note, Part
 from harbour_jam_ml.synthesis.styles import STYLES
 from harbour_jam_ml.synthesis.voicing import (
     voice_guitar_chord,
@@ -22,23 +34,15 @@ from harbour_jam_ml.synthesis.voicing import (
 GUITAR_PROGRAMS = (24, 24, 25, 25, 25, 26, 27, 27)
 ROCK_GUITAR_PROGRAMS = (25, 27, 28, 29, 29, 30, 30)
 KEYBOARD_PROGRAMS = (0, 0, 0, 0, 1, 2, 4, 4, 5, 7, 11, 16, 17, 18, 21, 46, 61, 81, 90)
-PAD_PROGRAMS = (16, 18, 19, 48, 48, 49, 50, 52, 88, 89, 91)
+PAD_PROGRAMS = (16, 18, 19, 48, 48, 49, 50, 62, 88, 89)
 BASS_PROGRAMS = (32, 32, 33, 33, 34, 35, 36, 38, 39)
 MELODY_PROGRAMS = (0, 11, 22, 26, 29, 30, 40, 52, 53, 53, 54, 56, 59, 65, 66, 71, 73, 80, 85)
-DRUM_KITS = (0, 0, 8, 16, 24, 25, 32, 32, 40)
+# A lead is a melody on an instrument: unlike MELODY_PROGRAMS, these include no voice.
+LEAD_GUITAR_PROGRAMS = (24, 25, 26, 27, 27, 29, 29, 30, 30)
+LEAD_PROGRAMS = (*LEAD_GUITAR_PROGRAMS, 0, 11, 22, 40, 56, 57, 59, 65, 66, 71, 73, 80, 105, 107)
+DRUM_KITS = (0, 0, 1, 3, 5, 8, 8, 10, 12, 16, 16, 17, 18, 24, 25, 32, 32, 33, 35, 40)
 
-# Comma-separated roles, and the weight of each ensemble.
-ENSEMBLES = {
-    "chords": 45,
-    "chords,melody": 10,
-    "chords,bass,pad,melody": 5,
-    "chords,bass,drums": 13,
-    "chords,bass,drums,melody": 17,
-    "chords,chords,bass,drums,melody": 10,
-    "chords,chords,pad,bass,drums,melody": 12,
-    "chords,drums": 2,
-    "drums": 3,
-}
+Role = Literal["drums", "bass", "bass_doubling", "chords", "pad", "melody", "lead"]
 
 
 def generate_beat_times(random: Random, bpm: float, beat_count: int) -> list[float]:
@@ -79,25 +83,39 @@ def generate_chord_part(random: Random, sheet: LeadSheet, texture: str) -> Part:
 
 def generate_drum_part(random: Random, sheet: LeadSheet, grooves: list[Groove]) -> Part:
     if grooves and random.random() < 0.6:
-        notes = excerpt_groove(random, random.choice(grooves), sheet.beat_count)
+        excerpt = excerpt_groove(random, random.choice(grooves), sheet.beat_count)
+        notes = accent_kick_and_snare(excerpt, added_velocity=random.uniform(0, 40))
     else:
         notes = generate_drum_pattern(random, sheet)
     return Part(random.choice(DRUM_KITS), notes, volume=127, is_drums=True)
 
 
-def generate_part(random: Random, sheet: LeadSheet, role: str, grooves: list[Groove]) -> Part:
+def generate_lead_part(random: Random, sheet: LeadSheet) -> Part:
+    program, notes = random.choice(LEAD_PROGRAMS), generate_melody(random, sheet)
+    if program in LEAD_GUITAR_PROGRAMS:
+        notes = bend_long_notes(random, notes)
+    return Part(program, notes, volume=95)
+
+
+def generate_part(
+    random: Random, sheet: LeadSheet, role: Role, bass_line: list[Note], grooves: list[Groove]
+) -> Part:
     match role:
         case "drums":
             return generate_drum_part(random, sheet, grooves)
         case "bass":
-            notes = generate_bass_line(random, sheet, random.choice(sheet.style.bass_lines))
-            return Part(random.choice(BASS_PROGRAMS), notes, volume=95)
-        case "melody":
-            return Part(random.choice(MELODY_PROGRAMS), generate_melody(random, sheet), volume=95)
+            return Part(random.choice(BASS_PROGRAMS), bass_line, volume=95)
+        case "bass_doubling":
+            notes = double_bass_line(random, bass_line)
+            return Part(random.choice(ROCK_GUITAR_PROGRAMS), notes, volume=85)
+        case "chords":
+            return generate_chord_part(random, sheet, random.choice(sheet.style.textures))
         case "pad":
             return generate_chord_part(random, sheet, "pad")
-        case _:
-            return generate_chord_part(random, sheet, random.choice(sheet.style.textures))
+        case "melody":
+            return Part(random.choice(MELODY_PROGRAMS), generate_melody(random, sheet), volume=95)
+        case "lead":
+            return generate_lead_part(random, sheet)
 
 
 def humanize_part(random: Random, part: Part) -> Part:
@@ -112,9 +130,9 @@ def humanize_part(random: Random, part: Part) -> Part:
 
 
 def generate_arrangement(
-    random: Random, *, duration_sec: float, grooves: list[Groove]
+    random: Random, *, roles: Sequence[Role], duration_sec: float, grooves: list[Groove]
 ) -> Arrangement:
-    """Return whole bars that last at least duration_sec at the nominal tempo."""
+    """Return one part per role, in whole bars that last at least duration_sec at nominal tempo."""
     styles = list(STYLES.values())
     style = random.choices(styles, [style.weight for style in styles])[0]
     bpm = math.exp(random.uniform(*map(math.log, style.bpm_range)))
@@ -135,8 +153,8 @@ def generate_arrangement(
         and re.search(style.groove_pattern, groove.name)
         and 0.78 < groove.bpm / bpm < 1.28
     ]
-    roles = random.choices(list(ENSEMBLES), list(ENSEMBLES.values()))[0].split(",")
-    parts = [generate_part(random, sheet, role, matching_grooves) for role in roles]
+    bass_line = generate_bass_line(random, sheet, random.choice(style.bass_lines))
+    parts = [generate_part(random, sheet, role, bass_line, matching_grooves) for role in roles]
     return Arrangement(
         sheet,
         generate_beat_times(random, bpm, sheet.beat_count),

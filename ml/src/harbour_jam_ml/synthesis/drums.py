@@ -34,6 +34,11 @@ def load_groove(path: Path) -> Groove:
     return Groove(path.stem, bpm, notes)
 
 
+def load_grooves(corpus_directory: Path) -> list[Groove]:
+    """Load the performances in 4/4."""
+    return [load_groove(path) for path in sorted(corpus_directory.glob("midi/drums/*_4_4.mid"))]
+
+
 def excerpt_groove(random: Random, groove: Groove, beat_count: int) -> list[Note]:
     """Return beat_count beats of a 4/4 groove from a random downbeat, looped if it is shorter."""
     bar_count = max(1, int(groove.notes[-1].start_beat / 4))
@@ -45,6 +50,16 @@ def excerpt_groove(random: Random, groove: Groove, beat_count: int) -> list[Note
         # The margin keeps a hit that is played just ahead of a downbeat with that downbeat's bar.
         if note.start_beat + 0.1 < 4 * bar_count
         and 0 <= note.start_beat + offset + 0.1 < beat_count
+    ]
+
+
+def accent_kick_and_snare(notes: list[Note], *, added_velocity: float) -> list[Note]:
+    """Imitate a produced record, which has harder hits than an unprocessed performance."""
+    return [
+        note._replace(velocity=note.velocity + added_velocity)
+        if KICK <= note.pitch <= ELECTRIC_SNARE
+        else note
+        for note in notes
     ]
 
 

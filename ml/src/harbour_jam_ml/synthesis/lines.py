@@ -77,6 +77,20 @@ def generate_bass_line(random: Random, sheet: LeadSheet, line_name: str) -> list
     return notes
 
 
+def double_bass_line(random: Random, bass_line: list[Note]) -> list[Note]:
+    """Return bass_line an octave higher, as single notes or power chords."""
+    intervals = random.choice([(12,), (12, 19), (12, 19, 24), (12, 19, 24)])
+    return [
+        note._replace(pitch=note.pitch + interval) for note in bass_line for interval in intervals
+    ]
+
+
+def bend_long_notes(random: Random, notes: list[Note]) -> list[Note]:
+    return [
+        note._replace(is_bent=note.duration_beats > 0.6 and random.random() < 0.6) for note in notes
+    ]
+
+
 def generate_melody(random: Random, sheet: LeadSheet) -> list[Note]:
     """Return a random walk on the scale that favours chord tones on long notes."""
     centre_pitch = pitch = random.randint(58, 76)

@@ -14,6 +14,8 @@ class Note(NamedTuple):
     velocity: float
     # Offset from start_beat that does not scale with tempo, such as a string's delay in a strum.
     delay_sec: float = 0.0
+    # A bend moves the pitch of the whole part, so it suits only parts with one note at a time.
+    is_bent: bool = False
 
 
 @dataclass(frozen=True)
