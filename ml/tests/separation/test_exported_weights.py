@@ -3,8 +3,8 @@ import onnxruntime
 import pytest
 import torch
 
+from harbour_jam_ml.separation.export import CHUNK_SAMPLE_COUNT, ChunkSeparator
 from harbour_jam_ml.separation.exported_weights import load_exported_network
-from harbour_jam_ml.separation.graphs import CHUNK_SAMPLE_COUNT, ChunkSeparator
 
 
 def test_loaded_network_gives_the_stems_of_the_exported_graph(app_model_directory):

@@ -1,10 +1,9 @@
 import torch
 
-from harbour_jam_ml.separation.spectrum import HOP_SIZE
+from harbour_jam_ml.fourier import HOP_SIZE, TAIL_SIZE
 from harbour_jam_ml.stretch.vocoder import (
     BIN_COUNT,
     SEGMENT_SIZE,
-    TAIL_SIZE,
     WINDOW_COUNT,
     PhaseVocoder,
     find_peak_indices,

@@ -15,7 +15,6 @@ from harbour_jam_ml.synthesis.voicing import (
     voice_shell_chord,
 )
 
-
 ROLES = get_args(Role)
 
 

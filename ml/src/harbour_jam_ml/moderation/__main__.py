@@ -1,4 +1,5 @@
-import logging
+"""The command line: python -m harbour_jam_ml.moderation --help."""
+
 from pathlib import Path
 
 import numpy as np
@@ -14,6 +15,7 @@ from harbour_jam.adapters.onnx_moderator import (
 )
 from PIL import Image
 
+from harbour_jam_ml.cli import ExistingDirectory, ExistingFile, configure_logging
 from harbour_jam_ml.moderation import nsfwjs
 from harbour_jam_ml.moderation.classifier import load_classifier, train_classifier
 from harbour_jam_ml.moderation.evaluation import (
@@ -36,20 +38,19 @@ EXAMPLE_DIRECTORY = Path("data/moderation")
 CHECKPOINT_PATH = Path("runs/moderation.pt")
 MAX_SCORE_DIFFERENCE = 1e-3
 
-cli = typer.Typer(no_args_is_help=True)
+app = typer.Typer(add_completion=False, no_args_is_help=True)
 
 
-@cli.command()
-def train(
-    corpus_directory: Path,
-    english_vectors_path: Path,
-    chinese_vectors_path: Path,
+@app.command("train")
+def run_training(
+    corpus_directory: ExistingDirectory,
+    english_vectors_path: ExistingFile,
+    chinese_vectors_path: ExistingFile,
     example_directory: Path = EXAMPLE_DIRECTORY,
     checkpoint_path: Path = CHECKPOINT_PATH,
     epoch_count: int = 13,
 ) -> None:
     """Train the text classifier."""
-    logging.basicConfig(level=logging.INFO)
     examples = load_examples(corpus_directory, example_directory, Split.TRAINING)
     examples += generate_examples(example_directory / "grammars")
     priors = [
@@ -61,8 +62,8 @@ def train(
     torch.save(train_classifier(examples, priors, epoch_count=epoch_count), checkpoint_path)
 
 
-@cli.command()
-def export(
+@app.command("export")
+def run_export(
     checkpoint_path: Path = CHECKPOINT_PATH, model_directory: Path = MODEL_DIRECTORY
 ) -> None:
     """Write the trained text classifier to the server's model directory."""
@@ -70,10 +71,10 @@ def export(
     onnx.save(model, model_directory / TEXT_MODEL_NAME)
 
 
-@cli.command()
-def evaluate(
-    corpus_directory: Path,
-    image_directory: Path,
+@app.command("evaluate")
+def run_evaluation(
+    corpus_directory: ExistingDirectory,
+    image_directory: ExistingDirectory,
     split: Split = Split.VALIDATION,
     example_directory: Path = EXAMPLE_DIRECTORY,
     model_directory: Path = MODEL_DIRECTORY,
@@ -87,9 +88,11 @@ def evaluate(
         typer.echo(f"{name}: {summarize_screenings(screenings)}")
 
 
-@cli.command()
-def convert_nudity(
-    npm_directory: Path, image_directory: Path, model_directory: Path = MODEL_DIRECTORY
+@app.command("convert-nudity")
+def convert_nudity_model(
+    npm_directory: ExistingDirectory,
+    image_directory: ExistingDirectory,
+    model_directory: Path = MODEL_DIRECTORY,
 ) -> None:
     """Convert the model of nsfwjs, and save it if both give the images the same scores."""
     model = convert_layers_model(*nsfwjs.read_model(npm_directory))
@@ -112,4 +115,5 @@ def _load_images(image_directory: Path) -> list[Image.Image]:
 
 
 if __name__ == "__main__":
-    cli()
+    configure_logging()
+    app()

@@ -14,13 +14,12 @@ from harbour_jam_ml.moderation.graph_builder import ML_DOMAIN, GraphBuilder
 from harbour_jam_ml.moderation.linear_model import LinearModel
 from harbour_jam_ml.moderation.network import HIDDEN_SIZE
 from harbour_jam_ml.moderation.vocabulary import UNKNOWN_INDEX
+from harbour_jam_ml.onnx_export import convert_to_onnx_gate_order
 
 # Chosen on the validation split. A text is blocked if, for either row, the weighted sum of the
 # networks' and the linear model's log-odds reaches that row's threshold.
 DECISION_WEIGHTS = np.array([[1, 0.3], [0.15, 1]], dtype=np.float32)
 DECISION_THRESHOLDS = np.array([1.1, 0.9], dtype=np.float32)
-# PyTorch orders the gates input, forget, cell, output; ONNX uses input, output, forget, cell.
-_GATE_ORDER = [0, 3, 1, 2]
 
 
 def export_classifier(classifier: TextClassifier) -> onnx.ModelProto:
@@ -70,9 +69,8 @@ def _add_embedding(graph: GraphBuilder, indices: str, table: torch.Tensor) -> st
 
 def _add_encoder(graph: GraphBuilder, embeddings: str, state: Mapping[str, torch.Tensor]) -> str:
     def convert_parameter(name: str) -> torch.Tensor:
-        directions = torch.stack([state[f"lstm.{name}_l0"], state[f"lstm.{name}_l0_reverse"]])
-        gates = directions.chunk(len(_GATE_ORDER), dim=1)
-        return torch.cat([gates[index] for index in _GATE_ORDER], dim=1)
+        directions = [state[f"lstm.{name}_l0"], state[f"lstm.{name}_l0_reverse"]]
+        return torch.stack([convert_to_onnx_gate_order(parameter) for parameter in directions])
 
     states = graph.add_node(
         "LSTM",

@@ -32,9 +32,8 @@ def load_lexicon(path: Path) -> dict[str, torch.Tensor]:
     vectors: dict[str, torch.Tensor] = {}
     for class_index, terms in enumerate(word_classes.values()):
         for term in terms.split(","):
-            vectors.setdefault(_get_feature(term), torch.zeros(len(word_classes)))[class_index] = (
-                WORD_CLASS_VALUE
-            )
+            vector = vectors.setdefault(_get_feature(term), torch.zeros(len(word_classes)))
+            vector[class_index] = WORD_CLASS_VALUE
     return vectors
 
 

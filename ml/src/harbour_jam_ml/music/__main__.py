@@ -1,6 +1,6 @@
 """The command line: python -m harbour_jam_ml.music --help."""
 
-import logging
+import random
 from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
@@ -8,6 +8,12 @@ from typing import Annotated
 import torch
 import typer
 
+from harbour_jam_ml.cli import (
+    ExistingDirectory,
+    ExistingFileOption,
+    SoundfontsOption,
+    configure_logging,
+)
 from harbour_jam_ml.music.beatnet import load_beatnets
 from harbour_jam_ml.music.crema import load_crema
 from harbour_jam_ml.music.dataset import generate_examples
@@ -16,10 +22,7 @@ from harbour_jam_ml.music.export import MusicModel, export_model
 from harbour_jam_ml.music.networks import BeatNetwork, ChordNetwork
 from harbour_jam_ml.music.training import compute_beat_loss, compute_chord_loss, train_network
 
-InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
-InputFileOption = Annotated[Path, typer.Option(exists=True, dir_okay=False)]
-
-app = typer.Typer(no_args_is_help=True)
+app = typer.Typer(add_completion=False, no_args_is_help=True)
 
 
 class NetworkName(StrEnum):
@@ -29,9 +32,9 @@ class NetworkName(StrEnum):
 
 @app.command("generate")
 def run_generation(
-    corpus_directory: InputDirectory,
+    corpus_directory: ExistingDirectory,
     output_directory: Path,
-    soundfonts: Annotated[list[Path], typer.Option("--soundfont", exists=True, dir_okay=False)],
+    soundfonts: SoundfontsOption,
     example_count: int = 3000,
     first_seed: int = 0,
 ) -> None:
@@ -47,12 +50,14 @@ def run_generation(
 @app.command("train")
 def run_training(
     network_name: NetworkName,
-    examples_directory: InputDirectory,
+    examples_directory: ExistingDirectory,
     checkpoint_directory: Path,
     step_count: int = 3000,
     initial_checkpoint: Annotated[Path | None, typer.Option(exists=True, dir_okay=False)] = None,
 ) -> None:
     """Train one network and write beat.pt or chord.pt to CHECKPOINT_DIRECTORY."""
+    random.seed(0)
+    torch.manual_seed(0)
     is_beat = network_name is NetworkName.BEAT
     network = BeatNetwork() if is_beat else ChordNetwork()
     if initial_checkpoint:
@@ -69,10 +74,10 @@ def run_training(
 
 @app.command("export")
 def run_export(
-    checkpoint_directory: InputDirectory,
+    checkpoint_directory: ExistingDirectory,
     output_path: Path,
-    beatnet_wheel: InputFileOption,
-    crema_wheel: InputFileOption,
+    beatnet_wheel: ExistingFileOption,
+    crema_wheel: ExistingFileOption,
 ) -> None:
     """Write the app's ONNX graph. `pip download --no-deps BeatNet crema` fetches the wheels."""
     beat_network, chord_network = BeatNetwork(), ChordNetwork()
@@ -83,7 +88,9 @@ def run_export(
 
 
 @app.command("evaluate")
-def run_evaluation(reference_directory: InputDirectory, analysis_directory: InputDirectory) -> None:
+def run_evaluation(
+    reference_directory: ExistingDirectory, analysis_directory: ExistingDirectory
+) -> None:
     """Score ANALYSIS_DIRECTORY/NAME/analysis.json against NAME.beats and NAME.chords.lab."""
     scores = score_recordings(
         reference_directory=reference_directory, analysis_directory=analysis_directory
@@ -94,6 +101,5 @@ def run_evaluation(reference_directory: InputDirectory, analysis_directory: Inpu
 
 
 if __name__ == "__main__":
-    logging.basicConfig(format="%(asctime)s %(message)s")
-    logging.getLogger("harbour_jam_ml").setLevel(logging.INFO)
+    configure_logging()
     app()

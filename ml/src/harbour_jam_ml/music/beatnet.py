@@ -13,12 +13,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from harbour_jam_ml.music.networks import compute_positive_difference
-
-
-def reorder_gates(weights: Tensor) -> Tensor:
-    """Convert LSTM weights from PyTorch's gate order to ONNX's."""
-    input_gate, forget_gate, cell_gate, output_gate = weights.chunk(4)
-    return torch.cat([input_gate, output_gate, forget_gate, cell_gate])
+from harbour_jam_ml.onnx_export import convert_to_onnx_gate_order
 
 
 class BeatNet(nn.Module):
@@ -33,7 +28,7 @@ class BeatNet(nn.Module):
 
     def apply_lstm_layer(self, index: int, features: Tensor) -> Tensor:
         weight, recurrent_weight, bias, recurrent_bias = (
-            reorder_gates(self.lstm.get_parameter(f"{name}_l{index}"))[None]
+            convert_to_onnx_gate_order(self.lstm.get_parameter(f"{name}_l{index}"))[None]
             for name in ("weight_ih", "weight_hh", "bias_ih", "bias_hh")
         )
         states = torch.onnx.ops.symbolic(

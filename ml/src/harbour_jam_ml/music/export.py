@@ -17,7 +17,8 @@ from harbour_jam_ml.music.features import (
     normalize_level,
 )
 from harbour_jam_ml.music.networks import BeatNetwork, ChordNetwork
-from harbour_jam_ml.separation.graphs import PCM_FULL_SCALE, export_module
+from harbour_jam_ml.onnx_export import export_module
+from harbour_jam_ml.pcm import PCM_FULL_SCALE
 
 WINDOW_DURATION_SEC = 40
 OUTPUT_NAMES = ["beat", "downbeat", "chord", "bass", "power"]

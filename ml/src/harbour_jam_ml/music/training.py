@@ -4,21 +4,22 @@ import logging
 import random
 from collections.abc import Callable
 from pathlib import Path
+from statistics import fmean
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
 from harbour_jam_ml.music.dataset import Example
+from harbour_jam_ml.schedule import compute_schedule_factor
 
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 8
 BEAT_CROP_FRAMES = 700
 CHORD_CROP_FRAMES = 80
-CHECKPOINT_INTERVAL = 200
+CHECKPOINT_INTERVAL_STEPS = 200
 LEARNING_RATE = 0.003
-WARMUP_STEP_COUNT = 40
 
 
 def equalize_randomly(magnitudes: Tensor) -> Tensor:
@@ -83,20 +84,23 @@ def train_network(
     checkpoint_path: Path,
     step_count: int,
 ) -> None:
-    """Train in place. The directory is listed at each checkpoint, so generation may continue."""
+    paths = sorted(examples_directory.glob("*.pt"))
+    if not paths:
+        raise ValueError(f"examples_directory={examples_directory} has no .pt files")
     optimizers = create_optimizers(network)
-    for first_step in range(0, step_count, CHECKPOINT_INTERVAL):
-        paths = sorted(examples_directory.glob("*.pt"))
-        losses = []
-        for step in range(first_step, min(first_step + CHECKPOINT_INTERVAL, step_count)):
-            examples = [torch.load(path) for path in random.choices(paths, k=BATCH_SIZE)]
-            loss = compute_loss(network, examples)
-            network.zero_grad()
-            torch.autograd.backward(loss)
-            scale = min((step + 1) / WARMUP_STEP_COUNT, 1, 1.5 * (1 - step / step_count))
-            for optimizer in optimizers:
-                optimizer.param_groups[0]["lr"] = LEARNING_RATE * scale
-                optimizer.step()
-            losses.append(loss.item())
-        torch.save(network.state_dict(), checkpoint_path)
-        logger.info("step=%d loss=%.4f", step + 1, sum(losses) / len(losses))
+    losses = []
+    for step_index in range(step_count):
+        examples = [torch.load(path) for path in random.choices(paths, k=BATCH_SIZE)]
+        loss = compute_loss(network, examples)
+        network.zero_grad()
+        torch.autograd.backward(loss)
+        learning_rate = LEARNING_RATE * compute_schedule_factor(step_index, step_count)
+        for optimizer in optimizers:
+            optimizer.param_groups[0]["lr"] = learning_rate
+            optimizer.step()
+        losses.append(loss.item())
+        if len(losses) == CHECKPOINT_INTERVAL_STEPS:
+            torch.save(network.state_dict(), checkpoint_path)
+            logger.info("step_count=%d loss=%.4f", step_index + 1, fmean(losses))
+            losses.clear()
+    torch.save(network.state_dict(), checkpoint_path)

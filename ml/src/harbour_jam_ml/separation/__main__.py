@@ -1,21 +1,20 @@
 """Command line: python -m harbour_jam_ml.separation train|export|evaluate."""
 
-import logging
 from pathlib import Path
 from typing import Annotated
 
 import numpy as np
 import typer
 
+from harbour_jam_ml.cli import ExistingDirectory, SoundfontsOption, configure_logging
+from harbour_jam_ml.pcm import export_pcm_encoder
 from harbour_jam_ml.separation.corpus import build_cache
 from harbour_jam_ml.separation.evaluation import score_clip
-from harbour_jam_ml.separation.graphs import export_pcm_encoder, export_separator
+from harbour_jam_ml.separation.export import export_separator
 from harbour_jam_ml.separation.spectrum import STEM_NAMES
 from harbour_jam_ml.separation.training import load_network, train_network
 
 CHECKPOINT_NAME = "checkpoint.pt"
-
-ExistingDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
 
 app = typer.Typer(add_completion=False, no_args_is_help=True)
 
@@ -24,10 +23,7 @@ app = typer.Typer(add_completion=False, no_args_is_help=True)
 def run_training(
     corpus_directory: ExistingDirectory,
     run_directory: Path,
-    soundfonts: Annotated[
-        list[Path],
-        typer.Option("--soundfont", exists=True, help="A General MIDI soundfont. Repeatable."),
-    ],
+    soundfonts: SoundfontsOption,
     drum_kits: Annotated[
         list[Path] | None,
         typer.Option("--drum-kit", exists=True, help="A single-kit soundfont. Repeatable."),
@@ -40,7 +36,6 @@ def run_training(
     worker_count: Annotated[int, typer.Option(min=1)] = 2,
 ) -> None:
     """Train the network, resuming from the checkpoint in RUN_DIRECTORY if there is one."""
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
     cache_directory, checkpoint_path = run_directory / "cache", run_directory / CHECKPOINT_NAME
     if not checkpoint_path.exists():
         build_cache(
@@ -70,7 +65,7 @@ def export_graphs(run_directory: ExistingDirectory, output_directory: ExistingDi
 @app.command("evaluate")
 def print_scores(clips_directory: ExistingDirectory) -> None:
     """Print the app's SDR in dB for each stem in CLIPS_DIRECTORY/CLIP/STEM.flac."""
-    scores = {path.name: score_clip(path) for path in sorted(clips_directory.iterdir())}
+    scores = {path.name: score_clip(path) for path in sorted(clips_directory.glob("*/"))}
     scores["mean"] = list(np.nanmean(list(scores.values()), axis=0))
     typer.echo(f"{'clip':28}" + "".join(f"{name:>8}" for name in (*STEM_NAMES, "mean")))
     for name, sdrs in scores.items():
@@ -78,4 +73,5 @@ def print_scores(clips_directory: ExistingDirectory) -> None:
 
 
 if __name__ == "__main__":
+    configure_logging()
     app()

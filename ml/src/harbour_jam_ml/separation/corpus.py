@@ -15,11 +15,10 @@ import soundfile
 import soxr
 import torch
 
+from harbour_jam_ml.fourier import FFT_SIZE, HOP_SIZE
 from harbour_jam_ml.separation.effects import Audio, apply_random_effects, normalize_level
 from harbour_jam_ml.separation.rendered_bands import render_band, render_drum_kit
 from harbour_jam_ml.separation.spectrum import (
-    FFT_SIZE,
-    HOP_SIZE,
     SAMPLE_RATE,
     STEM_NAMES,
     Spectrum,

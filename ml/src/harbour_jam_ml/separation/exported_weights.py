@@ -6,10 +6,9 @@ import onnx
 import torch
 from torch import Tensor, nn
 
+from harbour_jam_ml.onnx_export import convert_to_pytorch_gate_order
 from harbour_jam_ml.separation.network import ConvolutionBlock, SeparationNetwork
 
-# ONNX orders an LSTM's gates as input, output, forget, cell. PyTorch puts the output gate last.
-PYTORCH_GATE_INDICES = [0, 2, 3, 1]
 LSTM_BIAS_NAMES = ("bias_ih_l0", "bias_hh_l0", "bias_ih_l0_reverse", "bias_hh_l0_reverse")
 
 
@@ -32,8 +31,7 @@ def _recover_folded_parameters(module: nn.Module, constants: list[Tensor]) -> di
             return {"weight": _pop_constant(constants, module.in_features, module.out_features).T}
         case nn.LSTM():
             biases = _pop_constant(constants, 2, 8 * module.hidden_size)
-            gates = biases.reshape(len(LSTM_BIAS_NAMES), -1, module.hidden_size)
-            reordered = gates[:, PYTORCH_GATE_INDICES].flatten(1)
+            reordered = map(convert_to_pytorch_gate_order, biases.reshape(len(LSTM_BIAS_NAMES), -1))
             return dict(zip(LSTM_BIAS_NAMES, reordered, strict=True))
         case ConvolutionBlock():
             mixer = _pop_constant(constants, *module.band_mixer.shape)

@@ -62,7 +62,7 @@ def _crop_clip(clip: Spectrum, frame_count: int, rng: Random) -> list[Spectrum]:
     return [Spectrum(*source) for source in zip(*tensors, strict=True)]
 
 
-def _place_source(source: Spectrum, pan: float, width: float) -> Spectrum:
+def _pan_source(source: Spectrum, pan: float, width: float) -> Spectrum:
     """Replace side with pan * mid + width * side."""
     mid, side = source.low_bins.float()
     mid_power, side_power, cross_power = source.high_covariance
@@ -81,7 +81,7 @@ def _place_source(source: Spectrum, pan: float, width: float) -> Spectrum:
 def _mix_source(source: Spectrum, rule: MixingRule, is_mono: bool, rng: Random) -> Spectrum:
     pan = rng.choice([0, math.tanh(rng.gauss(0, rule.pan_deviation * 1.5))])
     width = rng.choice([-1, 1]) * rng.choice([0, 1, 1, rng.uniform(0, 1.3), rng.uniform(0, 1.3)])
-    low_bins, high_covariance = _place_source(source, *((0, 0) if is_mono else (pan, width)))
+    low_bins, high_covariance = _pan_source(source, *((0, 0) if is_mono else (pan, width)))
 
     bell_gains_db = torch.tensor([rng.gauss(0, EQUALIZER_DEVIATION_DB) for _ in EQUALIZER_BELLS])
     gains_db = bell_gains_db @ EQUALIZER_BELLS

@@ -6,11 +6,10 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from harbour_jam_ml.fourier import FFT_SIZE, HOP_SIZE
 from harbour_jam_ml.separation.spectrum import (
     BAND_COUNT,
-    FFT_SIZE,
     HIGH_BAND_COUNT,
-    HOP_SIZE,
     LOW_BIN_COUNT,
     LOW_POOLING,
     STEM_NAMES,

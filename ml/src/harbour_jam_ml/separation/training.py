@@ -11,6 +11,7 @@ import torch
 from torch import Tensor, nn
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
+from harbour_jam_ml.schedule import compute_schedule_factor
 from harbour_jam_ml.separation.corpus import load_cache
 from harbour_jam_ml.separation.exported_weights import load_exported_network
 from harbour_jam_ml.separation.loss import compute_loss
@@ -25,19 +26,11 @@ MUON_LEARNING_RATE = 0.01
 ADAMW_LEARNING_RATE = 0.002
 # The peak learning rates when training starts from an exported model, relative to those above.
 CONTINUATION_FACTOR = 0.5
-WARMUP_STEP_COUNT = 40
-DECAY_FRACTION = 0.75
 CHECKPOINT_INTERVAL_STEPS = 50
 
 # Threads that each compute a whole micro-batch scale better than threads within an operator.
 MICRO_BATCH_COUNT = 2
 MICRO_BATCH_SIZE = 4
-
-
-def compute_schedule_factor(step_index: int, step_count: int) -> float:
-    """Return the fraction of the peak learning rate: a warm-up, a plateau and a linear decay."""
-    warmup_factor = (step_index + 1) / WARMUP_STEP_COUNT
-    return min(1, warmup_factor, (1 - step_index / step_count) / DECAY_FRACTION)
 
 
 class Trainer:

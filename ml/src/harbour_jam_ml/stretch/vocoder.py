@@ -13,16 +13,23 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from harbour_jam_ml.separation.fourier import RADIX, ROW_COUNT, MatrixFourierTransform, sort_bins
-from harbour_jam_ml.separation.graphs import export_module
-from harbour_jam_ml.separation.spectrum import FFT_SIZE, HOP_SIZE
+from harbour_jam_ml.fourier import (
+    FFT_SIZE,
+    HOP_SIZE,
+    RADIX,
+    ROW_COUNT,
+    TAIL_SIZE,
+    MatrixFourierTransform,
+    create_windows,
+    overlap_add_frames,
+    sort_bins,
+)
+from harbour_jam_ml.onnx_export import export_module
 
 WINDOW_COUNT = 16
 SEGMENT_SIZE = HOP_SIZE + FFT_SIZE
 """An analysis window, preceded by one hop that gives each bin's phase advance."""
 BIN_COUNT = FFT_SIZE // 2
-TAIL_SIZE = FFT_SIZE - HOP_SIZE
-HOPS_PER_WINDOW = FFT_SIZE // HOP_SIZE
 ONSET_POWER_RATIO = 4.0
 """A peak whose power grows by this factor within one hop takes its original phase."""
 
@@ -48,8 +55,7 @@ class PhaseVocoder(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.fourier = MatrixFourierTransform()
-        self.window = nn.Buffer(torch.hann_window(FFT_SIZE))
-        self.synthesis_window = nn.Buffer(self.window * HOP_SIZE / self.window.square().sum())
+        self.window, self.synthesis_window = map(nn.Buffer, create_windows())
         self.bin_indices = nn.Buffer(self.fourier.bin_indices.clamp(max=BIN_COUNT - 1).flatten())
         # Coefficients above the Nyquist frequency are conjugates, and 0 Hz must stay real.
         frequencies = torch.arange(ROW_COUNT)[:, None] + RADIX * torch.arange(RADIX)
@@ -69,7 +75,9 @@ class PhaseVocoder(nn.Module):
 
         coefficients = self.fourier.transform_frames(segments[..., HOP_SIZE:] * self.window)
         windows = self.fourier.restore_frames(self._rotate_bins(coefficients, rotations))
-        audio = self._overlap_add(windows * self.synthesis_window)
+        audio = overlap_add_frames(
+            windows.reshape(-1, WINDOW_COUNT, FFT_SIZE) * self.synthesis_window
+        )
         audio = audio + functional.pad(tail, (0, WINDOW_COUNT * HOP_SIZE))
         return audio[:, :-TAIL_SIZE], next_phases, audio[:, -TAIL_SIZE:]
 
@@ -100,14 +108,6 @@ class PhaseVocoder(nn.Module):
         channels = coefficients.reshape(ROW_COUNT, -1, WINDOW_COUNT, 2, RADIX)
         swapped = channels.index_select(3, torch.tensor([1, 0]))
         return channels * torch.cat([cosines, cosines], 3) + swapped * torch.cat([-sines, sines], 3)
-
-    def _overlap_add(self, windows: Tensor) -> Tensor:
-        hops = windows.reshape(-1, WINDOW_COUNT, HOPS_PER_WINDOW, HOP_SIZE)
-        first, *others = (
-            functional.pad(hop.flatten(1), (index * HOP_SIZE, TAIL_SIZE - index * HOP_SIZE))
-            for index, hop in enumerate(hops.unbind(2))
-        )
-        return sum(others, start=first)
 
 
 def export_vocoder(path: Path) -> None:

@@ -1,12 +1,12 @@
 """The command line: python -m harbour_jam_ml.synthesis --help."""
 
 from pathlib import Path
-from typing import Annotated
 
 import numpy as np
 import soundfile
 import typer
 
+from harbour_jam_ml.cli import ExistingFileOption
 from harbour_jam_ml.synthesis.demo_song import compose_demo_song
 from harbour_jam_ml.synthesis.rendering import render_arrangement
 
@@ -15,9 +15,7 @@ FADE_OUT_SEC = 2
 PEAK_AMPLITUDE = 0.85
 
 
-def write_demo_song(
-    output_path: Path, soundfont: Annotated[Path, typer.Option(exists=True, dir_okay=False)]
-) -> None:
+def write_demo_song(output_path: Path, soundfont: ExistingFileOption) -> None:
     """Render the demo song to an MP3 file with a General MIDI soundfont."""
     song = compose_demo_song()
     samples = render_arrangement(

@@ -1,58 +1,49 @@
-"""The graphs that the app runs. They do all per-sample work, because Hermes has no JIT.
+"""The separation graph that the app runs. It does all per-sample work, because Hermes has no JIT.
 
 The constants here have counterparts in frontend/src/practice/.
 """
 
 from pathlib import Path
 
-import onnx
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from harbour_jam_ml.separation.fourier import RADIX, ROW_COUNT, MatrixFourierTransform, sort_bins
+from harbour_jam_ml.fourier import (
+    HOP_SIZE,
+    HOPS_PER_FRAME,
+    RADIX,
+    ROW_COUNT,
+    TAIL_SIZE,
+    MatrixFourierTransform,
+    create_windows,
+    overlap_add_frames,
+    sort_bins,
+)
+from harbour_jam_ml.onnx_export import export_module
+from harbour_jam_ml.pcm import PCM_FULL_SCALE, quantize_samples
 from harbour_jam_ml.separation.network import CHUNK_FRAME_COUNT, extract_features
 from harbour_jam_ml.separation.spectrum import (
     BAND_COUNT,
     BAND_WIDTHS,
-    FFT_SIZE,
     HIGH_BIN_COUNT,
-    HOP_SIZE,
     LOW_BIN_COUNT,
     STEM_NAMES,
     reduce_bins,
 )
 
-PCM_FULL_SCALE = 16_384
-"""The int16 value of amplitude 1. A stem can peak above its mixture, so 6 dB stay free."""
-SAMPLES_PER_PEAK = 882
-PEAKS_PER_BLOCK = 250
-
 # The stride is odd, so a frame meets the network's pooling at a different phase in each of its
 # two chunks, and the cross-fade averages two less correlated estimates.
 STRIDE_FRAME_COUNT = 65
 OVERLAP_FRAME_COUNT = CHUNK_FRAME_COUNT - STRIDE_FRAME_COUNT
-HOPS_PER_FRAME = FFT_SIZE // HOP_SIZE
-CHUNK_SAMPLE_COUNT = (CHUNK_FRAME_COUNT + HOPS_PER_FRAME - 1) * HOP_SIZE
+CHUNK_SAMPLE_COUNT = CHUNK_FRAME_COUNT * HOP_SIZE + TAIL_SIZE
 STRIDE_SAMPLE_COUNT = STRIDE_FRAME_COUNT * HOP_SIZE
 
 # The last stem is the remainder, which makes the integer stems add up to the mixture exactly.
 FILTERED_STEM_COUNT = len(STEM_NAMES) - 1
 FILTER_STATE_SHAPE = torch.Size([FILTERED_STEM_COUNT, 3, OVERLAP_FRAME_COUNT, BAND_COUNT])
-TAIL_STATE_SHAPE = torch.Size([FILTERED_STEM_COUNT, 2, FFT_SIZE - HOP_SIZE])
+TAIL_STATE_SHAPE = torch.Size([FILTERED_STEM_COUNT, 2, TAIL_SIZE])
 STATE_SIZE = FILTER_STATE_SHAPE.numel() + TAIL_STATE_SHAPE.numel()
-
-
-def _quantize_samples(samples: Tensor) -> Tensor:
-    return samples.round().clamp(-32_768, 32_767)
-
-
-class PcmEncoder(nn.Module):
-    def forward(self, audio: Tensor, downmix: Tensor) -> tuple[Tensor, Tensor]:
-        """Convert float audio (channel, sample) to int16 stereo and waveform peaks of 0 to 255."""
-        stereo = downmix @ audio
-        peaks = stereo.abs().reshape(2, -1, SAMPLES_PER_PEAK).amax(2).amax(0).clamp(max=1)
-        return _quantize_samples(stereo * PCM_FULL_SCALE).short(), (peaks * 255).round().short()
 
 
 class ChunkSeparator(nn.Module):
@@ -66,8 +57,7 @@ class ChunkSeparator(nn.Module):
         super().__init__()
         self.network = network
         self.fourier = MatrixFourierTransform()
-        self.window = nn.Buffer(torch.hann_window(FFT_SIZE))
-        self.synthesis_window = nn.Buffer(self.window * HOP_SIZE / self.window.square().sum())
+        self.window, self.synthesis_window = map(nn.Buffer, create_windows())
         self.fade_in = nn.Buffer(torch.linspace(0, 1, OVERLAP_FRAME_COUNT)[:, None])
         self.sum_and_difference = nn.Buffer(torch.tensor([[1.0, 1.0], [1.0, -1.0]]))
         # Bins above the top band share its filter.
@@ -89,8 +79,8 @@ class ChunkSeparator(nn.Module):
 
         padding = (0, STRIDE_SAMPLE_COUNT - previous_tail.shape[-1])
         finished = mid_side[..., :STRIDE_SAMPLE_COUNT] + functional.pad(previous_tail, padding)
-        stems = _quantize_samples((self.sum_and_difference * PCM_FULL_SCALE) @ finished)
-        remainder = _quantize_samples(mixture[None, :, :STRIDE_SAMPLE_COUNT] - stems.sum(0))
+        stems = quantize_samples((self.sum_and_difference * PCM_FULL_SCALE) @ finished)
+        remainder = quantize_samples(mixture[None, :, :STRIDE_SAMPLE_COUNT] - stems.sum(0))
         next_state = [filters[:, :, STRIDE_FRAME_COUNT:], mid_side[..., STRIDE_SAMPLE_COUNT:]]
         return torch.cat([stems, remainder]).short(), torch.cat([*map(torch.flatten, next_state)])
 
@@ -114,8 +104,8 @@ class ChunkSeparator(nn.Module):
         # One channel at a time, so that the intermediate tensors stay in the processor's cache.
         for stem_filters in filters:
             mid_gain, side_gain, cross_gain = map(self._spread_gains, stem_filters)
-            signals.append(self._overlap_add(mid_gain * mid + cross_gain * side))
-            signals.append(self._overlap_add(side_gain * side + cross_gain * mid))
+            signals.append(self._restore_signal(mid_gain * mid + cross_gain * side))
+            signals.append(self._restore_signal(side_gain * side + cross_gain * mid))
         return torch.cat(signals).reshape(FILTERED_STEM_COUNT, 2, -1)
 
     def _spread_gains(self, band_gains: Tensor) -> Tensor:
@@ -123,37 +113,9 @@ class ChunkSeparator(nn.Module):
         gains = band_gains.T.index_select(0, self.band_indices.flatten())
         return gains.reshape(ROW_COUNT, RADIX, -1).transpose(1, 2)[:, :, None]
 
-    def _overlap_add(self, coefficients: Tensor) -> Tensor:
+    def _restore_signal(self, coefficients: Tensor) -> Tensor:
         frames = self.fourier.restore_frames(coefficients) * self.synthesis_window
-        first, *others = (
-            functional.pad(hops, (0, 0, index, HOPS_PER_FRAME - 1 - index))
-            for index, hops in enumerate(frames.chunk(HOPS_PER_FRAME, dim=1))
-        )
-        return sum(others, start=first)
-
-
-def export_module(
-    module: nn.Module,
-    inputs: dict[str, Tensor],
-    dynamic_shapes: dict[str, dict[int, str]],
-    output_names: list[str],
-    path: Path,
-) -> None:
-    torch.onnx.export(
-        module.eval(),
-        tuple(inputs.values()),
-        path,
-        input_names=list(inputs),
-        output_names=output_names,
-        dynamic_shapes={name: dynamic_shapes.get(name) for name in inputs},
-        external_data=False,
-        verbose=False,
-    )
-    # The exporter attaches a stack trace with absolute paths to every node.
-    model = onnx.load(path)
-    for node in model.graph.node:
-        node.ClearField("metadata_props")
-    onnx.save(model, path)
+        return overlap_add_frames(frames)
 
 
 def export_separator(network: nn.Module, path: Path) -> None:
@@ -163,12 +125,3 @@ def export_separator(network: nn.Module, path: Path) -> None:
     }
     dynamic_shapes = {"state": {0: "state_size"}}
     export_module(ChunkSeparator(network), inputs, dynamic_shapes, ["stems", "nextState"], path)
-
-
-def export_pcm_encoder(path: Path) -> None:
-    inputs = {
-        "audio": torch.zeros(6, SAMPLES_PER_PEAK * PEAKS_PER_BLOCK),
-        "downmix": torch.zeros(2, 6),
-    }
-    dynamic_shapes = {"audio": {0: "channel_count"}, "downmix": {1: "channel_count"}}
-    export_module(PcmEncoder(), inputs, dynamic_shapes, ["pcm", "peaks"], path)

@@ -1,5 +1,6 @@
-"""A real FFT as two matrix products, which ONNX Runtime runs faster than its DFT operator.
+"""The STFT of the separation and stretch graphs.
 
+The real FFT is two matrix products, which ONNX Runtime runs faster than its DFT operator.
 With n = 64·n1 + n2 and k = k1 + 64·k2, the first product sums over n1 and the second over n2.
 A real signal needs only k1 <= 32: the other bins are complex conjugates of these.
 """
@@ -8,8 +9,13 @@ import math
 
 import torch
 from torch import Tensor, nn
+from torch.nn import functional
 
-from harbour_jam_ml.separation.spectrum import FFT_SIZE
+FFT_SIZE = 4096
+HOP_SIZE = 1024
+HOPS_PER_FRAME = FFT_SIZE // HOP_SIZE
+TAIL_SIZE = FFT_SIZE - HOP_SIZE
+"""The samples at the end of an overlap-add that later frames still add to."""
 
 RADIX = math.isqrt(FFT_SIZE)
 ROW_COUNT = RADIX // 2 + 1
@@ -53,3 +59,18 @@ def sort_bins(coefficients: Tensor, bin_count: int) -> Tensor:
     mirrored = coefficients[1:-1, :, :, -column_count:].flip(0, 3) * torch.tensor([[1.0], [-1.0]])
     rows = torch.cat([coefficients[..., :column_count], mirrored])
     return rows.reshape(RADIX, -1).T.reshape(-1, 2, bin_count)
+
+
+def create_windows() -> tuple[Tensor, Tensor]:
+    """Return an analysis window and a synthesis window whose product overlap-adds to 1."""
+    window = torch.hann_window(FFT_SIZE)
+    return window, window * HOP_SIZE / window.square().sum()
+
+
+def overlap_add_frames(frames: Tensor) -> Tensor:
+    """Map (..., frame, FFT_SIZE) to (..., frame * HOP_SIZE + TAIL_SIZE)."""
+    first, *others = (
+        functional.pad(hops.flatten(-2), (index * HOP_SIZE, TAIL_SIZE - index * HOP_SIZE))
+        for index, hops in enumerate(frames.chunk(HOPS_PER_FRAME, dim=-1))
+    )
+    return sum(others, start=first)
