@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
+import { requestEmailedCode } from '../support/steps';
 
 function readStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
@@ -29,6 +30,16 @@ test('a guest is asked to sign in outside Practice', async ({ app, page }) => {
   await app.openTab('discover');
 
   await expect(app.findText('Sign in to book and chat')).toBeVisible();
+});
+
+test('the right code can be typed straight after a wrong one', async ({ app, page }) => {
+  await requestEmailedCode(app, 'jasonwong@example.com');
+  await app.fillField('Sign-in code', '000000');
+  await expect(app.findText(/That code isn’t right/)).toBeVisible();
+
+  await page.keyboard.type(await app.getEmailedCode('jasonwong@example.com'));
+
+  await expect(app.findText('Musicians')).toBeVisible();
 });
 
 test('an expired token returns to Welcome', async ({ app }) => {

@@ -3,12 +3,17 @@ import { expect } from '@playwright/test';
 import { createHold, getProvider, searchProviders } from '../../frontend/src/api/generated';
 import type { AppDriver } from './AppDriver';
 
-/** From Welcome, signs in with the e-mailed code. */
-export async function signInWithCode(app: AppDriver, email: string): Promise<void> {
+/** From Welcome, opens the screen that asks for the code. */
+export async function requestEmailedCode(app: AppDriver, email: string): Promise<void> {
   await app.pressButton(app.t('auth.signInWithEmail'));
   await app.fillField(app.t('auth.email'), email);
   await app.pressButton(app.t('auth.sendCode'));
   await expect(app.findText(app.t('auth.codeTitle'))).toBeVisible();
+}
+
+/** From Welcome, signs in with the e-mailed code. */
+export async function signInWithCode(app: AppDriver, email: string): Promise<void> {
+  await requestEmailedCode(app, email);
   await app.fillField(app.t('auth.code'), await app.getEmailedCode(email));
 }
 

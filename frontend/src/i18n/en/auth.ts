@@ -33,7 +33,7 @@ export default {
   profileMessage: 'Tell musicians and venues what to call you.',
   displayName: 'Name',
   handle: 'Handle',
-  handleHint: 'Friends use it to send you tickets.',
+  handleHint: 'Letters, digits or underscores. Friends use it to send you tickets.',
   handleInvalid: 'Use 3–20 letters, digits or underscores.',
   acceptTerms: 'I accept the terms and privacy policy',
   readTerms: 'Read the terms and privacy policy',

@@ -14,7 +14,7 @@ export default {
   },
   data: {
     title: 'Your data',
-    text: 'We keep your email, name, bookings and messages to run the service. Card numbers go to the card processor and never reach our servers. Deleting your account erases your personal data and leaves only anonymous payment records.',
+    text: 'We keep your email, name, bookings and messages to run the service. Card numbers go to the card processor and never reach our servers. Deleting your account erases your personal data and leaves only anonymous payment records. If an account is suspended or has an open report when it is deleted, we keep a one-way code of its email for up to 2 years, and any reported text for 30 days.',
   },
   practice: {
     title: 'Your music',

@@ -28,7 +28,15 @@ export default function CodeScreen({ route }: RootScreenProps<'Code'>) {
   const [resendTime, setResendTime] = useState(now + route.params.resendAfterSec * 1000);
 
   function submitCode(typedCode: string) {
-    verifyMutation.mutate({ email, code: typedCode }, { onError: haptics.playError });
+    verifyMutation.mutate({ email, code: typedCode }, { onError: handleVerifyError });
+  }
+
+  function handleVerifyError(error: unknown) {
+    haptics.playError();
+    // Full boxes would ignore the next code, whether it is typed or pasted.
+    if (isCodeRefused(error)) {
+      setCode('');
+    }
   }
 
   function changeCode(typedCode: string) {
@@ -43,7 +51,8 @@ export default function CodeScreen({ route }: RootScreenProps<'Code'>) {
   }
 
   function resendCode() {
-    changeCode('');
+    setCode('');
+    verifyMutation.reset();
     resendMutation.mutate(email, {
       onSuccess: ({ resendAfterSec }) => setResendTime(Date.now() + resendAfterSec * 1000),
     });
@@ -56,7 +65,7 @@ export default function CodeScreen({ route }: RootScreenProps<'Code'>) {
         <AuthHeading title={t('auth.codeTitle')} message={t('auth.codeMessage', { email })} />
         <CodeInput
           code={code}
-          isInvalid={hasErrorCode(verifyMutation.error, 'code_incorrect', 'code_expired')}
+          isInvalid={isCodeRefused(verifyMutation.error)}
           onChange={changeCode}
         />
         <ErrorNotice error={verifyMutation.error ?? resendMutation.error} />
@@ -81,4 +90,8 @@ export default function CodeScreen({ route }: RootScreenProps<'Code'>) {
       </ScrollContent>
     </Screen>
   );
+}
+
+function isCodeRefused(error: unknown): boolean {
+  return hasErrorCode(error, 'code_incorrect', 'code_expired');
 }

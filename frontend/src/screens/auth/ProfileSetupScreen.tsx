@@ -32,7 +32,7 @@ export default function ProfileSetupScreen({ navigation }: RootScreenProps<'Prof
   const locale = useLocale();
   const createMutation = useCreateAccountMutation();
   const signOutMutation = useSignOutMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { displayName: '', handle: '', acceptsTerms: false },
     resolver: zodResolver(
       z.object({
@@ -61,6 +61,10 @@ export default function ProfileSetupScreen({ navigation }: RootScreenProps<'Prof
           requestError={createMutation.error}
           autoComplete="name"
           maxLength={MAX_NAME_LENGTH}
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('handle')}
         />
         <FormField
           control={control}
@@ -88,6 +92,7 @@ export default function ProfileSetupScreen({ navigation }: RootScreenProps<'Prof
         />
         <LinkButton
           icon="document-text-outline"
+          color="contentPrimary"
           label={t('auth.readTerms')}
           onPress={() => navigation.navigate('Terms')}
         />
