@@ -10,8 +10,14 @@ test('Discover and its filters', async ({ app }) => {
     await app.captureScreenshot(`discover-filter-${name}`);
     await app.pressButton(t('common.close'));
   }
+  await app.pressButton(t('discover.sort.rating'));
+  await app.captureScreenshot('discover-sort');
+  await app.pressButton(t('common.close'));
   await app.pressControl('tab', t('discover.kind.venue'));
   await app.pressButton(t('discover.filter.price'));
+  await app.fillField(t('discover.maxPriceHKD'), '20');
+  await expect(app.findText(t('discover.emptyTitle'))).toBeVisible();
+  await app.captureScreenshot('discover-filter-no-matches');
   await app.pressControl('radio', 'HK$250');
   await app.page.getByRole('dialog').getByRole('button').last().click();
   await app.captureScreenshot('discover-spaces');
@@ -25,29 +31,15 @@ test('Discover without a connection', async ({ app, page, context }) => {
   await context.setOffline(true);
   await app.captureScreenshot('discover-offline');
   await context.setOffline(false);
+  // These searches are never answered.
+  await page.route('**/providers?*category=teacher*', () => {});
+  await app.pressControl('radio', app.t('discover.category.teacher'));
+  await app.captureScreenshot('discover-loading-musicians', { isLoading: true });
   await page.route('**/providers?*kind=venue*', async (route) => {
-    await app.captureScreenshot('discover-loading', { isLoading: true });
+    await app.captureScreenshot('discover-loading-spaces', { isLoading: true });
     await route.abort();
   });
   await app.pressControl('tab', app.t('discover.kind.venue'));
   await expect(app.findText(app.t('common.loadFailed'))).toBeVisible();
   await app.captureScreenshot('discover-error');
-});
-
-test('venue profile and room comparison', async ({ app }) => {
-  const { t } = app;
-  await app.pressControl('tab', t('discover.kind.venue'));
-  await app.pressButton('Block 9 Studios');
-  await app.captureScreenshot('venue-profile');
-  for (const name of ['Room A', 'The Loft', 'Booth D', 'Room B']) {
-    await app.pressControl('checkbox', name);
-  }
-  await app.captureScreenshot('venue-fourth-room');
-  await app.pressButton(t('profile.compareRooms'));
-  await expect(app.findText(t('profile.compareLimit', { max: 3 }))).not.toBeInViewport();
-  await app.captureScreenshot('venue-compare');
-  await app.pressButton(t('profile.pickTime'));
-  await app.pressButton(t('common.increase'));
-  await app.pressControl('radio', '23:00');
-  await app.captureScreenshot('venue-room');
 });

@@ -11,9 +11,15 @@ import Row from './Row';
 interface DistrictPickerProps {
   selectedDistricts: District[];
   onToggle: (district: District) => void;
+  /** radio when only one district can be selected. */
+  role?: 'checkbox' | 'radio';
 }
 
-export default function DistrictPicker({ selectedDistricts, onToggle }: DistrictPickerProps) {
+export default function DistrictPicker({
+  selectedDistricts,
+  onToggle,
+  role = 'checkbox',
+}: DistrictPickerProps) {
   const { t } = useTranslation();
 
   return (
@@ -27,7 +33,7 @@ export default function DistrictPicker({ selectedDistricts, onToggle }: District
             {region.districts.map((district) => (
               <Chip
                 key={district}
-                role="checkbox"
+                role={role}
                 label={t(`codes.district.${district}`)}
                 isSelected={selectedDistricts.includes(district)}
                 onPress={() => onToggle(district)}

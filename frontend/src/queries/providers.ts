@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useApiClient } from '../api/context';
@@ -20,6 +21,7 @@ export type OfferingSelection = Omit<SlotsQuery, 'date' | 'days'>;
 
 export const providerKeys = {
   all: ['providers'] as const,
+  searches: ['providers', 'search'] as const,
   search: (filters: SearchFilters) => ['providers', 'search', filters] as const,
   profile: (providerId: string) => ['providers', providerId] as const,
   reviews: (providerId: string) => ['providers', providerId, 'reviews'] as const,
@@ -83,6 +85,8 @@ export function useSlotsQuery(providerId: string, query: SlotsQuery, movedBookin
     queryKey: providerKeys.slots(providerId, query, movedBookingId),
     staleTime: 0,
     refetchInterval: 30_000,
+    // Returning from Checkout refetches, and a covered screen does not poll.
+    subscribed: useIsFocused(),
     queryFn: async ({ signal }) => {
       const response = movedBookingId
         ? await listRescheduleSlots({ client, path: { booking_id: movedBookingId }, query, signal })

@@ -30,7 +30,9 @@ export function updateFilters(changes: Partial<SearchFilters>): void {
 
 /** Categories and prices mean different things for musicians and venues, so they are cleared. */
 export function selectProviderKind(kind: ProviderKind): void {
-  updateFilters({ kind, category: null, minPriceHKD: null, maxPriceHKD: null });
+  if (kind !== useFilterStore.getState().kind) {
+    updateFilters({ kind, category: null, minPriceHKD: null, maxPriceHKD: null });
+  }
 }
 
 export function clearFilters(): void {

@@ -65,5 +65,6 @@ export default {
   roomCount_other: '{{count}} rooms',
   capacityRange: '{{min}}–{{max}} people',
   emptyTitle: 'No matches. Widen filters.',
+  emptyTextMessage: 'Try other words, such as an instrument or a neighbourhood.',
   emptyMessage: 'Try another district, a higher price or a different day.',
 };

@@ -65,5 +65,6 @@ export default {
   roomCount_other: '{{count}} 个房间',
   capacityRange: '{{min}}–{{max}} 人',
   emptyTitle: '没有匹配结果，请放宽筛选条件。',
-  emptyMessage: '试试其他地区、更高的价格或换一天。',
+  emptyTextMessage: '换个关键词试试，比如乐器或地区名称。',
+  emptyMessage: '试试其他地区、价格或日期。',
 } satisfies Translation<typeof english.default>;

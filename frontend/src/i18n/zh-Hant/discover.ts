@@ -7,7 +7,7 @@ export default {
     venue: '場地',
   },
   placeholder: {
-    musician: '結他課、婚禮樂隊、混音…',
+    musician: '學結他、婚禮樂隊、混音…',
     venue: '房間、錄音室或器材',
   },
   category: {
@@ -65,5 +65,6 @@ export default {
   roomCount_other: '{{count}} 間房',
   capacityRange: '{{min}}–{{max}} 人',
   emptyTitle: '沒有相符結果，請放寬篩選條件。',
-  emptyMessage: '試試其他地區、較高價錢或另一天。',
+  emptyTextMessage: '試試其他字詞，例如樂器或地區名稱。',
+  emptyMessage: '試試其他地區、價錢或日期。',
 } satisfies Translation<typeof english.default>;

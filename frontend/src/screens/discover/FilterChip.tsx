@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
+import { joinDetails } from '../../utils/text';
 
 const HIT_SLOP = { top: 6, bottom: 6 };
 
@@ -22,6 +23,7 @@ export default function FilterChip({ label, value, onPress, onClear }: FilterChi
   return (
     <View style={[styles.chip, value !== undefined && styles.active]}>
       <Touchable
+        aria-label={joinDetails(label, value)}
         hitSlop={HIT_SLOP}
         onPress={onPress}
         style={[styles.label, !value && styles.centered]}

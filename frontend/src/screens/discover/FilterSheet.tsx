@@ -5,6 +5,7 @@ import BottomSheet from '../../components/BottomSheet';
 import ButtonPair from '../../components/ButtonPair';
 import DistrictPicker from '../../components/DistrictPicker';
 import MonthCalendar from '../../components/MonthCalendar';
+import Notice from '../../components/Notice';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useProviderSearchQuery } from '../../queries/providers';
 import { type SearchFilters, updateFilters } from '../../store/filterStore';
@@ -30,6 +31,7 @@ export default function FilterSheet({ name, filters, onClose }: FilterSheetProps
   const { t } = useTranslation();
   const [draft, setDraft] = useState(filters);
   const previewPage = useProviderSearchQuery(useDebouncedValue(draft)).data?.pages[0];
+  const isRangeInverted = (draft.minPriceHKD ?? 0) > (draft.maxPriceHKD ?? Infinity);
 
   function applyFilters(changes: Partial<SearchFilters>) {
     updateFilters(changes);
@@ -41,18 +43,26 @@ export default function FilterSheet({ name, filters, onClose }: FilterSheetProps
       title={t(`discover.filter.${name}`)}
       onClose={onClose}
       footer={
-        <ButtonPair
-          secondary={{
-            label: t('common.clear'),
-            onPress: () => applyFilters(CLEARED_VALUES[name]),
-          }}
-          primary={{
-            label: previewPage
-              ? t('discover.showCount', { results: formatResultCount(t, draft.kind, previewPage) })
-              : t('discover.showResults'),
-            onPress: () => applyFilters(draft),
-          }}
-        />
+        <>
+          {previewPage?.totalCount === 0 && !isRangeInverted && (
+            <Notice tone="warning" icon="search-outline" message={t('discover.emptyTitle')} />
+          )}
+          <ButtonPair
+            secondary={{
+              label: t('common.clear'),
+              onPress: () => applyFilters(CLEARED_VALUES[name]),
+            }}
+            primary={{
+              label: previewPage
+                ? t('discover.showCount', {
+                    results: formatResultCount(t, draft.kind, previewPage),
+                  })
+                : t('discover.showResults'),
+              disabled: isRangeInverted,
+              onPress: () => applyFilters(draft),
+            }}
+          />
+        </>
       }
     >
       {name === 'district' && (
@@ -67,6 +77,7 @@ export default function FilterSheet({ name, filters, onClose }: FilterSheetProps
         <PriceFilter
           kind={draft.kind}
           range={draft}
+          isInverted={isRangeInverted}
           onChange={(range) => setDraft({ ...draft, ...range })}
         />
       )}

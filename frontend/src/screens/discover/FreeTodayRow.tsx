@@ -8,14 +8,15 @@ import HorizontalList from '../../components/HorizontalList';
 import LinkButton from '../../components/LinkButton';
 import RemotePhoto from '../../components/RemotePhoto';
 import SectionHeader from '../../components/SectionHeader';
-import { BlocksSkeleton } from '../../components/Skeleton';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTime } from '../../i18n/formatters';
 import { useProviderSearchQuery } from '../../queries/providers';
 import { type SearchFilters, updateFilters } from '../../store/filterStore';
 import { getLocalDate } from '../../utils/dates';
+import { FreeTodaySkeleton } from './skeletons';
 
 const MAX_TILE_COUNT = 10;
 const MAX_FULL_NAME_LENGTH = 10;
@@ -23,6 +24,7 @@ const MAX_FULL_NAME_LENGTH = 10;
 export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const today = getLocalDate(useCurrentTime());
   const searchQuery = useProviderSearchQuery({ ...filters, date: today });
   const tiles = (searchQuery.data?.pages[0]?.items ?? [])
@@ -31,7 +33,7 @@ export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
     .sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
 
   if (searchQuery.isLoading) {
-    return <BlocksSkeleton heights={[154]} isPadded={false} />;
+    return <FreeTodaySkeleton />;
   }
   if (tiles.length === 0) {
     return null;
@@ -49,7 +51,7 @@ export default function FreeTodayRow({ filters }: { filters: SearchFilters }) {
             onPress={() =>
               navigation.navigate('ProviderProfile', { providerId: provider.id, date: today })
             }
-            style={styles.tile}
+            style={isLargeText ? styles.wideTile : styles.tile}
           >
             <View style={styles.frame}>
               <RemotePhoto photo={provider.photo} style={styles.photo} />
@@ -73,6 +75,7 @@ function shortenName(name: string): string {
 
 const styles = StyleSheet.create({
   tile: { width: 68 },
+  wideTile: { width: 104 },
   frame: {
     height: 88,
     marginBottom: spacing.tiny,

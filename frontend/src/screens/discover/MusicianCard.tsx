@@ -54,5 +54,6 @@ export default function MusicianCard({ provider, onPress }: ResultCardProps) {
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 96, height: 96, borderRadius: radii.button },
+  // Narrow phones give the text more of the card.
+  photo: { width: '29%', minWidth: 72, aspectRatio: 1, borderRadius: radii.button },
 });

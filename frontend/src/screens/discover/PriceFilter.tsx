@@ -17,12 +17,12 @@ const SUGGESTED_MAXIMUMS_HKD = { musician: [300, 500, 1000, 5000], venue: [100, 
 interface PriceFilterProps {
   kind: ProviderKind;
   range: PriceRange;
+  isInverted: boolean;
   onChange: (changes: Partial<PriceRange>) => void;
 }
 
-export default function PriceFilter({ kind, range, onChange }: PriceFilterProps) {
+export default function PriceFilter({ kind, range, isInverted, onChange }: PriceFilterProps) {
   const { t } = useTranslation();
-  const isInverted = (range.minPriceHKD ?? 0) > (range.maxPriceHKD ?? Infinity);
 
   return (
     <>

@@ -35,11 +35,9 @@ export default function VenueCard({ provider, onPress }: ResultCardProps) {
       <RemotePhoto photo={provider.photo} isLarge style={styles.photo} />
       {provider.instantBooking && <PhotoLabel icon="flash" label={t('discover.instant')} />}
       <Column gap={2} style={styles.details}>
-        <Row justify="space-between" stacksOnLargeText>
+        <Row justify="space-between" wraps style={styles.heading}>
           <ProviderName provider={provider} variant="heading" />
-          <Column>
-            <FromPrice provider={provider} />
-          </Column>
+          <FromPrice provider={provider} />
         </Row>
         <RatingLine provider={provider} details={roomDetails} />
         <Row gap={6} wraps style={styles.times}>
@@ -58,5 +56,6 @@ export default function VenueCard({ provider, onPress }: ResultCardProps) {
 const styles = StyleSheet.create({
   photo: { height: 136 },
   details: { padding: spacing.compact, paddingTop: 10 },
+  heading: { rowGap: 0 },
   times: { marginTop: 6 },
 });
