@@ -1,5 +1,10 @@
-import { createReview, listBookings } from '../../frontend/src/api/generated';
-import { openBooking, openNotifiedBooking } from '../support/bookingSteps';
+import {
+  createReview,
+  listBookings,
+  listCards,
+  removeCard,
+} from '../../frontend/src/api/generated';
+import { dropNextResponse, openBooking, openNotifiedBooking } from '../support/bookingSteps';
 import { expect, test } from '../support/fixtures';
 
 test.describe('as a client', () => {
@@ -27,6 +32,31 @@ test.describe('as a client', () => {
     await app.pressButton('Confirm new time');
 
     await expect(app.findText('Thu 14 Jan, 19:00')).toBeVisible();
+  });
+
+  test('a move whose response was lost still returns to the booking', async ({ app }) => {
+    await dropNextResponse(app, '**/reschedule');
+    await openBooking(app, 'upcoming', 'Private guitar lesson');
+    await app.pressButton('Reschedule');
+    await app.pressControl('radio', '19:00');
+
+    await app.pressButton('Confirm new time');
+
+    await expect(app.findText('Tue 12 Jan, 19:00')).toBeVisible();
+  });
+
+  test('a booking whose card was removed can still be cancelled', async ({ app }) => {
+    const client = await app.createClientFor('jasonwong');
+    const [card] = (await listCards({ client })).data.items;
+    await removeCard({ client, path: { card_id: card!.id } });
+    await app.setTime('2027-01-08T10:00:00+08:00');
+    await openBooking(app, 'upcoming', 'Drum room 2');
+    await expect(app.findText('Update payment')).toBeVisible();
+
+    await app.pressButton('Cancel');
+    await app.pressButton('Yes, cancel');
+
+    await expect(app.findText('Booking cancelled')).toBeVisible();
   });
 
   test('a review appears on its booking', async ({ app }) => {

@@ -21,3 +21,28 @@ export async function openNotifiedBooking(app: AppDriver, text: RegExp): Promise
   await app.pressButton(text);
   await expect(app.findText(app.t('bookings.detailTitle'))).toBeVisible();
 }
+
+/** Lets the next request that matches urlPattern reach the server, and drops its response. */
+export async function dropNextResponse(app: AppDriver, urlPattern: string): Promise<void> {
+  await app.page.route(urlPattern, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+}
+
+/** From Discover, opens a musician's profile. */
+export async function openMusician(app: AppDriver, name: string): Promise<void> {
+  await app.fillField(app.t('common.search'), name);
+  await expect(
+    app.findText(app.t('discover.resultCount.musician', { count: 1, total: 1 })),
+  ).toBeVisible();
+  await app.pressButton(new RegExp(`${name}.*HK\\$`));
+}
+
+/** From Discover, opens Checkout for a service that needs approval and the client's address. */
+export async function openWeddingCheckout(app: AppDriver): Promise<void> {
+  await openMusician(app, 'Priya');
+  await app.pressControl('radio', 'Wedding ceremony singer');
+  await app.pressControl('radio', /14 Jan|1月14日/);
+  await app.pressControl('radio', '15:00');
+  await app.pressButton(app.t('profile.request'));
+}

@@ -45,7 +45,7 @@ def seed_booking_history(
             select(Provider).options(selectinload(Provider.offerings)).order_by(Provider.name)
         ).all()
         for provider in providers:
-            booking_count = random.randint(3, 8) if provider.verified else random.randint(0, 2)
+            booking_count = random.randint(3, 8) if provider.verified else 0
             four_star_interval = random.randint(2, 6)
             if provider.user_id in test_login_ids:
                 booking_count, four_star_interval = 36, 10

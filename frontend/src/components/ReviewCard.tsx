@@ -30,11 +30,13 @@ export default function ReviewCard({ review, providerName, children }: ReviewCar
         <RingAvatar name={review.author.displayName} size={40} />
         <Column grows>
           <AppText variant="bodyStrong">{review.author.displayName}</AppText>
-          <AppText variant="label" color="contentTertiary">
-            {formatDate(review.createdAt)}
-          </AppText>
+          <Row wraps style={styles.rating}>
+            <StarRating stars={review.stars} />
+            <AppText variant="label" color="contentTertiary">
+              {formatDate(review.createdAt, 'monthAndYear')}
+            </AppText>
+          </Row>
         </Column>
-        <StarRating stars={review.stars} />
         <ReportReviewButton review={review} />
       </Row>
       {review.text ? <AppText>{review.text}</AppText> : null}
@@ -54,5 +56,6 @@ export default function ReviewCard({ review, providerName, children }: ReviewCar
 }
 
 const styles = StyleSheet.create({
+  rating: { rowGap: 0 },
   reply: { paddingLeft: spacing.compact, borderLeftWidth: 2, borderLeftColor: colors.accent },
 });

@@ -8,7 +8,7 @@ import {
   holdSeries,
   releaseSeries,
 } from '../api/generated';
-import { quoteQueryOptions, useBookingMutation } from './bookings';
+import { bookingKeys, quoteQueryOptions, useBookingMutation } from './bookings';
 
 /** Checks weekCount weeks of a hold, and holds the free ones for as long as that hold lasts. */
 export function useSeriesPreviewQuery(holdId: string, weekCount: number | null) {
@@ -43,7 +43,7 @@ export function useSeriesRefundQuoteQuery(bookingId: string, { enabled }: { enab
   return useQuery({
     ...quoteQueryOptions,
     enabled,
-    queryKey: ['bookingQuotes', bookingId, 'seriesRefund'],
+    queryKey: bookingKeys.seriesRefundQuote(bookingId),
     queryFn: async ({ signal }) => {
       const path = { booking_id: bookingId };
       const response = await getSeriesRefundQuote({ client, path, signal });

@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     overflow: 'hidden',
     paddingHorizontal: spacing.compact,
+    paddingVertical: spacing.small,
     borderRadius: radii.button,
   },
   progress: { position: 'absolute', bottom: 0, left: 0, height: 3 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import ActionBar from '../ActionBar';
 import ActionButton, { type ActionButtonProps } from '../ActionButton';
 import Notice from '../Notice';
@@ -12,7 +13,7 @@ interface PaymentBarProps {
   error: unknown;
   /** Defaults to pressing action again. */
   onRetry?: () => void;
-  /** Says what action does with the user's money. */
+  /** Says what action does with the user's money. Hidden while the keyboard needs the space. */
   children: ReactNode;
 }
 
@@ -25,13 +26,13 @@ export default function PaymentBar({
 }: PaymentBarProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   return (
     <ActionBar>
       <PaymentErrorNotice error={error} onRetry={onRetry} />
-      {isOnline ? (
-        children
-      ) : (
+      {isOnline && !isKeyboardVisible && children}
+      {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('payment.offlineReason')} />
       )}
       <ActionButton {...action} disabled={action.disabled || !isOnline} />

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
+import Column from '../Column';
 import ErrorNotice from '../ErrorNotice';
 import Icon from '../Icon';
 import ListGroup from '../ListGroup';
@@ -12,18 +13,31 @@ import { BlocksSkeleton } from '../Skeleton';
 import AddCardSheet from './AddCardSheet';
 import { type PaymentChoice, WALLET_OPTION_ID } from './usePaymentChoice';
 
-export default function PaymentMethodPicker({ choice }: { choice: PaymentChoice }) {
+interface PaymentMethodPickerProps {
+  choice: PaymentChoice;
+  /** The picker's parent, which scrolls to it after a decline. */
+  scrollViewRef?: RefObject<ScrollView | null>;
+}
+
+export default function PaymentMethodPicker({ choice, scrollViewRef }: PaymentMethodPickerProps) {
   const { t } = useTranslation();
   const { formatPaymentMethod } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { cardsQuery } = choice;
+  const [offsetY, setOffsetY] = useState<number>();
+  const { cardsQuery, isDeclined } = choice;
   const options = [...(cardsQuery.data ?? []), { id: WALLET_OPTION_ID, brand: null, last4: null }];
+
+  useEffect(() => {
+    if (isDeclined && offsetY !== undefined) {
+      scrollViewRef?.current?.scrollTo({ y: offsetY });
+    }
+  }, [isDeclined, offsetY, scrollViewRef]);
 
   if (cardsQuery.isLoading) {
     return <BlocksSkeleton heights={[158]} isPadded={false} />;
   }
   return (
-    <>
+    <Column gap={spacing.small} onLayout={(event) => setOffsetY(event.nativeEvent.layout.y)}>
       <ErrorNotice error={cardsQuery.error} onRetry={cardsQuery.refetch} />
       <ListGroup>
         {options.map(({ id, brand, last4 }) => (
@@ -57,7 +71,7 @@ export default function PaymentMethodPicker({ choice }: { choice: PaymentChoice 
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </>
+    </Column>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import AppText from '../AppText';
 import Touchable from '../Touchable';
 
 const MIN_CELL_WIDTH = 36;
+const CELL_GAP = 6;
 const APPEARANCES = {
   selected: { background: 'accent', weekday: 'onAccent', day: 'onAccent', dot: 'onAccent' },
   free: {
@@ -34,10 +36,20 @@ export default function DateStrip({ days, selectedDate, onSelect }: DateStripPro
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
+
+  // The strip overflows with large text, which can hide the preselected date.
+  function scrollToSelectedDate() {
+    const offsetX = Math.max(0, selectedIndex - 1) * (minWidth + CELL_GAP);
+    scrollViewRef.current?.scrollTo({ x: offsetX, animated: false });
+  }
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
+      onContentSizeChange={scrollToSelectedDate}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.strip}
     >
@@ -71,7 +83,7 @@ export default function DateStrip({ days, selectedDate, onSelect }: DateStripPro
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 1, gap: 6 },
+  strip: { flexGrow: 1, gap: CELL_GAP },
   cell: {
     flex: 1,
     minHeight: 64,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Slot } from '../../api/generated';
-import { type ColorName, colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatPrice, formatTime } from '../../i18n/formatters';
 import { useServices } from '../../services/context';
@@ -13,17 +13,19 @@ interface SlotGridProps {
   slots: Slot[];
   selectedStart: string | undefined;
   onSelect: (start: string) => void;
-  backgroundColor?: ColorName;
+  /** A filled grid sits on the base background, and a tinted one in a sheet. */
+  variant?: 'filled' | 'tinted';
 }
 
 export default function SlotGrid({
   slots,
   selectedStart,
   onSelect,
-  backgroundColor = 'backgroundCard',
+  variant = 'filled',
 }: SlotGridProps) {
   const { haptics } = useServices();
   const width = useIsLargeText() ? '50%' : '25%';
+  const selectedColor = variant === 'filled' ? 'onAccent' : 'contentPrimary';
   const hasVaryingPrices = new Set(slots.map((slot) => slot.priceHKD)).size > 1;
 
   return (
@@ -39,20 +41,17 @@ export default function SlotGrid({
                 haptics.playSelection();
                 onSelect(start);
               }}
-              style={[
-                styles.slot,
-                { backgroundColor: colors[isSelected ? 'accent' : backgroundColor] },
-              ]}
+              style={[styles.slot, styles[variant], isSelected && styles[`${variant}Selected`]]}
             >
               <AppText
                 variant="bodyStrong"
-                color={isSelected ? 'onAccent' : 'contentPrimary'}
+                color={isSelected ? selectedColor : 'contentPrimary'}
                 isTabular
               >
                 {formatTime(start)}
               </AppText>
               {hasVaryingPrices && (
-                <AppText variant="micro" color={isSelected ? 'onAccent' : 'contentSecondary'}>
+                <AppText variant="micro" color={isSelected ? selectedColor : 'contentSecondary'}>
                   {formatPrice(priceHKD)}
                 </AppText>
               )}
@@ -72,5 +71,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.button,
+  },
+  filled: { backgroundColor: colors.backgroundCard },
+  filledSelected: { backgroundColor: colors.accent },
+  tinted: { backgroundColor: colors.backgroundRaised },
+  tintedSelected: {
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentContainer,
   },
 });

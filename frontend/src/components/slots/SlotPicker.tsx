@@ -26,24 +26,25 @@ export default function SlotPicker({ picker }: { picker: SlotPickerState }) {
 
   return (
     <Column gap={spacing.compact}>
-      <Row gap={0} wraps style={styles.header}>
-        <AppText role="heading" variant="heading">
-          {formatDate(picker.date, 'monthAndYear')}
-        </AppText>
-        <IconButton
-          icon="chevron-back"
-          size={18}
-          label={t('slots.previousWeek')}
-          disabled={picker.pageIndex === 0}
-          onPress={() => picker.selectPage(picker.pageIndex - 1)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          size={18}
-          label={t('slots.nextWeek')}
-          onPress={() => picker.selectPage(picker.pageIndex + 1)}
-        />
-        <Column grows />
+      <Row justify="space-between" wraps style={styles.header}>
+        <Row gap={0} style={styles.month}>
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {formatDate(picker.date, 'monthAndYear')}
+          </AppText>
+          <IconButton
+            icon="chevron-back"
+            size={18}
+            label={t('slots.previousWeek')}
+            disabled={picker.pageIndex === 0}
+            onPress={() => picker.selectPage(picker.pageIndex - 1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            size={18}
+            label={t('slots.nextWeek')}
+            onPress={() => picker.selectPage(picker.pageIndex + 1)}
+          />
+        </Row>
         <LinkButton
           icon="calendar-outline"
           label={t('slots.fullCalendar')}
@@ -116,5 +117,7 @@ function NoSlotsCard({ picker, listing }: { picker: SlotPickerState; listing: Sl
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -spacing.small },
+  header: { columnGap: 0 },
+  month: { flexShrink: 1, marginVertical: -spacing.small },
+  title: { flexShrink: 1 },
 });

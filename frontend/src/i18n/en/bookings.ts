@@ -21,12 +21,16 @@ export default {
     refunded: 'Refunded',
   },
   empty: {
-    upcoming: 'Nothing booked yet',
+    upcoming: 'No upcoming bookings',
     past: 'No past bookings',
   },
   emptyMessage: 'Your lessons, sessions and rooms will appear here.',
   emptyAction: 'Find a musician or room',
   awaitingReply: '{{name}} has {{duration}} left to reply. Not charged yet.',
+  paymentFailed: {
+    client: 'Card declined. Update your payment.',
+    provider: 'The client’s card was declined.',
+  },
   detailTitle: 'Booking details',
   startsIn: 'Starts in {{duration}}',
   address: 'Address',
@@ -49,15 +53,24 @@ export default {
     provider: 'The slot and the client’s payment are held until you reply.',
   },
   outcome: {
-    declined: '{{provider}} declined this request. Nothing was charged.',
-    expired: 'This request wasn’t answered in time. Nothing was charged.',
-    cancelled_by_viewer: 'You cancelled this booking. Refund: {{refund}}.',
-    cancelled_by_client: '{{client}} cancelled this booking. Refund: {{refund}}.',
-    cancelled_by_provider: '{{provider}} cancelled this booking, so it’s refunded in full.',
-    cancelled_by_admin: 'Harbour Jam cancelled this booking, so it’s refunded in full.',
-    cancelled_unpaid: 'Cancelled because the card was declined. Nothing was charged.',
-    cancelled_for_weather: 'Cancelled because of severe weather, and refunded in full.',
-    problem_upheld: 'We upheld the problem report. Refund: {{refund}}.',
+    summary: '{{event}} {{settlement}}',
+    event: {
+      declined: '{{provider}} declined this request.',
+      expired: 'This request wasn’t answered in time.',
+      cancelled_by_viewer: 'You cancelled this booking.',
+      cancelled_by_client: '{{client}} cancelled this booking.',
+      cancelled_by_provider: '{{provider}} cancelled this booking.',
+      cancelled_by_admin: 'Harbour Jam cancelled this booking.',
+      cancelled_unpaid: 'Cancelled because the card was declined.',
+      cancelled_for_weather: 'Cancelled because of severe weather.',
+      problem_upheld: 'We upheld the problem report.',
+    },
+    settlement: {
+      noCharge: 'Nothing was charged.',
+      fullRefund: 'Full refund: {{refund}}.',
+      partialRefund: 'Refund: {{refund}}.',
+      noRefund: 'It was too close to the start for a refund.',
+    },
   },
   renewalDeclined: {
     client:
@@ -76,7 +89,7 @@ export default {
     capture: 'Automatic charge',
     release: 'Releasing hold',
     refund: 'Sending refund',
-    review: '14 days to review',
+    review: 'Review opens',
   },
   stepIfAccepted: 'If accepted',
   stepPending: 'Pending',
@@ -91,7 +104,7 @@ export default {
   currentRefund: {
     full: 'Free to cancel now',
     half: '50% refund now',
-    none: 'No longer refundable',
+    none: 'Non-refundable',
   },
   providerGuarantee: 'Full refund if {{name}} cancels',
   approval: {
@@ -154,8 +167,8 @@ export default {
     sent: 'Request sent',
     pending: 'New time requested',
     pendingNote: 'The current time stands unless this is accepted by {{time}}.',
-    withdraw: 'Withdraw request',
   },
+  withdrawRequest: 'Withdraw request',
   replacePayment: {
     action: 'Update payment',
     title: 'Payment method',
@@ -179,6 +192,8 @@ export default {
     hint: 'Shown publicly with your name · {{length}}/1,000',
     submit: 'Post review',
     done: 'Thanks for your review',
+    closed: 'Reviews have closed',
+    window: 'A booking can be reviewed for 14 days after it is completed.',
     removed: 'This review was removed',
   },
   reply: {
@@ -205,6 +220,8 @@ export default {
     hint: 'Only the Harbour Jam team reads this.',
     submit: 'Send report',
     done: 'Report sent',
+    closed: 'This booking can’t be reported',
+    window: 'A problem can be reported for 48 hours after the end.',
     open: {
       client: 'We’re looking into your report and will tell you what we decide.',
       provider: 'The client reported a problem. This payout is on hold while we look into it.',

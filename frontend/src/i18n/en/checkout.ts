@@ -9,7 +9,7 @@ export default {
   title: 'Checkout',
   holding: 'We’re holding this slot for you',
   total: 'Total',
-  address: 'Address',
+  address: 'Where is the session?',
   addressHint: 'Shared only once the booking is confirmed.',
   note: 'Note (optional)',
   notePlaceholder: 'Your level, songs or gear you need',
@@ -19,6 +19,9 @@ export default {
     half: '50% refund',
     none: 'No refund',
   },
+  refundDeadline: '{{weekday}} {{date}}',
+  refundUntil: 'Until {{time}}',
+  refundAfterwards: 'After that',
   policy:
     'Reschedule up to twice, at least 24 hours ahead. If {{name}} cancels, you get a full refund.',
   charge: {
@@ -34,7 +37,8 @@ export default {
   notCharged: 'You haven’t been charged.',
   otherTimes: 'You haven’t been charged.\nThere are other times on {{date}}.',
   continueWith: 'Continue with {{time}}',
-  chooseAnotherDay: 'Choose another time',
+  chooseAnotherTime: 'Choose another time',
+  holdFailed: 'We couldn’t hold this time',
   holdAgain: 'Hold this slot again',
   confirmedTitle: 'Booking confirmed',
   confirmedMessage: 'See you on {{time}}.',

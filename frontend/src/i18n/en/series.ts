@@ -29,6 +29,7 @@ export default {
   replacementNote: 'We keep this payment method for the later sessions of this weekly series too.',
   title: 'Weekly series',
   firstAuthorization: 'Payment hold',
+  notAuthorized: 'Nothing has been held or charged for this session.',
   weekly: 'Weekly',
   position: 'Session {{number}} of {{total}}',
   showAll: 'Show all {{sessions}}',
@@ -47,7 +48,5 @@ export default {
     retained: 'This close to the start, you still pay {{retained}}. The rest costs you nothing.',
     byProvider: '{{name}} pays nothing for them, and you earn nothing from them.',
     charge: 'Cancellation charge',
-    outcome: 'This session was cancelled without charge.',
-    notAuthorized: 'Nothing has been held or charged for this session.',
   },
 };

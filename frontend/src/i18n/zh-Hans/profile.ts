@@ -33,7 +33,7 @@ export default {
   compareRooms: '对比房间',
   compareHint: '可选 2 至 {{max}} 个',
   compareLimit: '最多可对比 {{max}} 个房间，请先移除一个。',
-  comparedCount: '{{total}} 个房间中的 {{selected}} 个',
+  comparedCount: '{{selected}}/{{total}} 个房间',
   perHour: '每小时',
   pricePerHour: '每小时 {{price}}',
   lowest: '最低价',

@@ -32,8 +32,8 @@ export default {
     },
   },
   moveOption: {
-    client: '免费改期，不占用改期次数',
-    provider: '客户可免费改期，不占用改期次数',
+    client: '可以改期，不占用改期次数',
+    provider: '客户可改期，不占用改期次数',
   },
   refundOption: {
     client: '或全额退回 {{price}}',

@@ -33,7 +33,7 @@ export default {
   compareRooms: '比較房間',
   compareHint: '可選 2 至 {{max}} 間',
   compareLimit: '最多可比較 {{max}} 間房，請先移除一間。',
-  comparedCount: '{{total}} 間房中的 {{selected}} 間',
+  comparedCount: '{{selected}}/{{total}} 間房',
   perHour: '每小時',
   pricePerHour: '每小時 {{price}}',
   lowest: '最低價',

@@ -26,6 +26,7 @@ export default {
   replacementNote: '我們亦會保留此付款方式，用於這個每星期預約的其後各節。',
   title: '每星期預約',
   firstAuthorization: '預先授權',
+  notAuthorized: '這一節尚未預先授權或扣款。',
   weekly: '每星期',
   position: '第 {{number}} 節，共 {{total}} 節',
   showAll: '顯示全部 {{sessions}}',
@@ -43,7 +44,5 @@ export default {
     retained: '由於臨近開始時間，你仍需支付 {{retained}}，其餘毋須付款。',
     byProvider: '{{name}} 毋須付款，你亦不會有相關收入。',
     charge: '取消費用',
-    outcome: '這一節已取消，不會收費。',
-    notAuthorized: '這一節尚未預先授權或扣款。',
   },
 } satisfies Translation<typeof english.default>;

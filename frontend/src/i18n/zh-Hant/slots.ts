@@ -13,5 +13,5 @@ export default {
   dayLabel_other: '{{date}}，{{count}} 個時段',
   fullyBooked: '暫無時段',
   noneOnDate: '{{date}}沒有可預約時段。',
-  goToDate: '最早可約：{{date}}',
+  goToDate: '最早可預約：{{date}}',
 } satisfies Translation<typeof english.default>;

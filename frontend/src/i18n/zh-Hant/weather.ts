@@ -32,8 +32,8 @@ export default {
     },
   },
   moveOption: {
-    client: '免費改期，不計入改期次數',
-    provider: '客戶可免費改期，不計入改期次數',
+    client: '可以改期，不計入改期次數',
+    provider: '客人可改期，不計入改期次數',
   },
   refundOption: {
     client: '或取回全數 {{price}}',
@@ -51,7 +51,7 @@ export default {
     message:
       '如 {{name}} 同意，預約會取消並退回 {{price}}。如對方拒絕或 24 小時內未有回覆，將由 Harbour Jam 決定。',
     confirm: '提交申請',
-    sent: '已送出退款申請',
+    sent: '已提交退款申請',
     pending: '已申請全額退款',
     replyDeadline: '回覆期限：{{time}}',
     label: '退款申請',

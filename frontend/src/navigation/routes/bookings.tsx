@@ -1,3 +1,4 @@
+import type { Slot } from '../../api/generated';
 import type { OfferingSelection } from '../../queries/providers';
 import BookingDetailScreen from '../../screens/bookings/BookingDetailScreen';
 import ReplacePaymentScreen from '../../screens/bookings/ReplacePaymentScreen';
@@ -12,7 +13,7 @@ import RootStack from '../RootStack';
 export interface SlotSelection {
   providerId: string;
   offering: OfferingSelection;
-  start: string;
+  slot: Slot;
 }
 
 export type BookingRoutes = {

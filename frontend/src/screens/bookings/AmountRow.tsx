@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
+import { spacing } from '../../constants/theme';
 import { formatPrice } from '../../i18n/formatters';
 
 interface AmountRowProps {
@@ -10,11 +13,10 @@ interface AmountRowProps {
 
 export default function AmountRow({ label, amountHkd, isTotal }: AmountRowProps) {
   return (
-    <Row accessible>
+    <Row accessible gap={0} justify="space-between" wraps style={styles.row}>
       <AppText
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'contentPrimary' : 'contentSecondary'}
-        grows
       >
         {label}
       </AppText>
@@ -24,3 +26,7 @@ export default function AmountRow({ label, amountHkd, isTotal }: AmountRowProps)
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.small },
+});

@@ -11,16 +11,20 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import CancelSheet from './CancelSheet';
 import RefundRequestSheet from './weather/RefundRequestSheet';
 
-/** The two most important of the actions that the server allows. */
+/** The actions that the server allows. The two most important share a row. */
 export default function BookingActions({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
-  const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
+  const [sheetAction, setSheetAction] = useState<'cancel' | 'request_refund' | null>(null);
   const { id: bookingId, allowedActions, provider, roomId, serviceId } = booking;
   const isCancelSecondary =
     allowedActions.includes('reschedule') || allowedActions.includes('replace_payment_method');
+
+  // The action can take effect although its response is lost, or the other party can act first.
+  if (sheetAction && !allowedActions.includes(sheetAction)) {
+    setSheetAction(null);
+  }
 
   const buttonsByPriority: (ActionButtonProps & { action: BookingAction })[] = [
     {
@@ -38,7 +42,7 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
     {
       action: 'request_refund',
       label: t('weather.refundRequest.action'),
-      onPress: () => setIsRefundSheetOpen(true),
+      onPress: () => setSheetAction('request_refund'),
     },
     {
       action: 'review',
@@ -62,10 +66,10 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
       variant: 'destructive',
       icon: 'close-circle-outline',
       label: t(isCancelSecondary ? 'bookings.cancel.shortAction' : 'bookings.cancel.action'),
-      onPress: () => setIsCancelSheetOpen(true),
+      onPress: () => setSheetAction('cancel'),
     },
   ];
-  const [primary, secondary] = buttonsByPriority
+  const [primary, secondary, ...otherButtons] = buttonsByPriority
     .filter(({ action }) => allowedActions.includes(action))
     .map((button) => ({ ...button, disabled: !isOnline }));
 
@@ -85,13 +89,16 @@ export default function BookingActions({ booking }: { booking: BookingResponse }
           ) : (
             <ActionButton {...primary} />
           )}
+          {otherButtons.map((button) => (
+            <ActionButton key={button.action} variant="tonal" isCompact {...button} />
+          ))}
         </ActionBar>
       )}
-      {isCancelSheetOpen && (
-        <CancelSheet booking={booking} onClose={() => setIsCancelSheetOpen(false)} />
+      {sheetAction === 'cancel' && (
+        <CancelSheet booking={booking} onClose={() => setSheetAction(null)} />
       )}
-      {isRefundSheetOpen && (
-        <RefundRequestSheet booking={booking} onClose={() => setIsRefundSheetOpen(false)} />
+      {sheetAction === 'request_refund' && (
+        <RefundRequestSheet booking={booking} onClose={() => setSheetAction(null)} />
       )}
     </>
   );

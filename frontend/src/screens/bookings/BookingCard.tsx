@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import type { BookingSummary } from '../../api/generated';
 import AppText from '../../components/AppText';
@@ -14,11 +13,12 @@ import PhotoLabel from '../../components/PhotoLabel';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import { spacing } from '../../constants/theme';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useSessionStore } from '../../store/sessionStore';
 import { joinDetails } from '../../utils/text';
+import BookingCardNotes from './BookingCardNotes';
 
 interface BookingCardProps {
   booking: BookingSummary;
@@ -28,16 +28,11 @@ interface BookingCardProps {
 
 export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
   const { t } = useTranslation();
-  const { formatLocation, formatPeriod, formatRelativeDay, formatTimeDistance, formatTimeRange } =
-    useFormatters();
+  const { formatLocation, formatPeriod, formatRelativeDay, formatTimeRange } = useFormatters();
   const navigation = useNavigation();
-  const now = useCurrentTime();
+  const hasDateBlock = !useIsLargeText() && !isFeatured;
   const isProviderView = useSessionStore(({ accountId }) => accountId === booking.provider.userId);
   const otherName = isProviderView ? booking.client.displayName : booking.provider.name;
-  const replyDeadline =
-    !isProviderView && booking.status === 'requested' && booking.requestExpiresAt
-      ? Date.parse(booking.requestExpiresAt)
-      : 0;
 
   return (
     <Card
@@ -52,8 +47,8 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
         </>
       )}
       <Column gap={spacing.small} style={styles.details}>
-        <Row gap={spacing.compact} stacksOnLargeText>
-          {!isFeatured && <DateBlock date={booking.start} />}
+        <Row gap={spacing.compact}>
+          {hasDateBlock && <DateBlock date={booking.start} />}
           <Column grows gap={2}>
             <Row align="flex-start" stacksOnLargeText>
               <AppText variant={isFeatured ? 'heading' : 'bodyStrong'} grows>
@@ -70,42 +65,13 @@ export default function BookingCard({ booking, isFeatured }: BookingCardProps) {
             </AppText>
             <Row gap={spacing.tiny} justify="space-between" wraps>
               <IconText icon="time-outline">
-                {isFeatured ? formatPeriod(booking) : formatTimeRange(booking)}
+                {hasDateBlock ? formatTimeRange(booking) : formatPeriod(booking)}
               </IconText>
               <BookingStatusTag status={booking.status} />
             </Row>
           </Column>
         </Row>
-        {booking.isWeatherAffected && (
-          <>
-            <Divider />
-            <IconText icon="thunderstorm" iconColor="statusWarning" color="statusWarning">
-              {t(booking.isRefundRequested ? 'weather.refundRequest.pending' : 'weather.affected')}
-            </IconText>
-          </>
-        )}
-        {booking.pendingReschedule && (
-          <>
-            <Divider />
-            <IconText icon="swap-horizontal" iconColor="statusWarning">
-              {joinDetails(
-                t('bookings.reschedule.pending'),
-                formatPeriod(booking.pendingReschedule),
-              )}
-            </IconText>
-          </>
-        )}
-        {now < replyDeadline && (
-          <>
-            <Divider />
-            <AppText variant="caption" color="contentSecondary">
-              {t('bookings.awaitingReply', {
-                name: booking.provider.name,
-                duration: formatTimeDistance(now, replyDeadline),
-              })}
-            </AppText>
-          </>
-        )}
+        <BookingCardNotes booking={booking} isProviderView={isProviderView} />
       </Column>
     </Card>
   );

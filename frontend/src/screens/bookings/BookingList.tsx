@@ -9,14 +9,17 @@ import { CardListSkeleton } from '../../components/Skeleton';
 import StateView from '../../components/StateView';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
-import { useBookingsQuery } from '../../queries/bookings';
+import { bookingKeys, useBookingsQuery } from '../../queries/bookings';
+import { useRefetchOnFocus } from '../../queries/refetchOnFocus';
 import BookingCard from './BookingCard';
+import ClientBookingsLink from './ClientBookingsLink';
 
 export default function BookingList({ scope }: { scope: BookingScope }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const bookingsQuery = useBookingsQuery(scope);
+  useRefetchOnFocus(bookingKeys.lists);
   // The next booking is featured above the month sections.
   const firstSectionIndex = scope === 'upcoming' ? 1 : 0;
 
@@ -43,6 +46,7 @@ export default function BookingList({ scope }: { scope: BookingScope }) {
   return (
     <PagedList
       query={bookingsQuery}
+      header={<ClientBookingsLink />}
       renderItem={renderBooking}
       skeleton={<CardListSkeleton imageSize={64} />}
       empty={

@@ -6,10 +6,10 @@ import AppText from '../../components/AppText';
 import { BOOKING_STATUS_APPEARANCES } from '../../components/BookingStatusTag';
 import Column from '../../components/Column';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import OtherPartyRow from './OtherPartyRow';
+import { describeOutcome } from './outcome';
 import StatusCard from './StatusCard';
 
 export default function BookingOverview({ booking }: { booking: BookingResponse }) {
@@ -17,7 +17,7 @@ export default function BookingOverview({ booking }: { booking: BookingResponse 
   const { formatDateTime, formatLocation, formatPeriodDuration, formatTimeDistance } =
     useFormatters();
   const now = useCurrentTime();
-  const { status, lastEvent, requestExpiresAt } = booking;
+  const { status, requestExpiresAt } = booking;
   const viewer = booking.isProviderView ? 'provider' : 'client';
 
   function getCountdown(): string | undefined {
@@ -30,29 +30,10 @@ export default function BookingOverview({ booking }: { booking: BookingResponse 
     return undefined;
   }
 
-  function getExplanation(): string | undefined {
-    if (status === 'requested') {
-      return t(`bookings.requestNote.${viewer}`, { name: booking.provider.name });
-    }
-    if (
-      !lastEvent ||
-      lastEvent === 'accepted' ||
-      lastEvent === 'completed' ||
-      lastEvent === 'reopened'
-    ) {
-      return undefined;
-    }
-    const isOwnCancellation = lastEvent === `cancelled_by_${viewer}`;
-    if (isOwnCancellation && booking.paymentSteps.length === 0) {
-      return t('series.cancel.outcome');
-    }
-    return t(`bookings.outcome.${isOwnCancellation ? 'cancelled_by_viewer' : lastEvent}`, {
-      client: booking.client.displayName,
-      provider: booking.provider.name,
-      refund: formatPrice(booking.priceHKD - booking.totalHKD),
-    });
-  }
-  const explanation = getExplanation();
+  const explanation =
+    status === 'requested'
+      ? t(`bookings.requestNote.${viewer}`, { name: booking.provider.name })
+      : describeOutcome(t, booking);
 
   return (
     <StatusCard

@@ -4,22 +4,17 @@ import { Divider } from 'react-native-paper';
 
 import { hasErrorCode } from '../../api/errors';
 import type { BookingResponse, RefundQuote, SeriesRefundQuote } from '../../api/generated';
-import AppText from '../../components/AppText';
 import BottomSheet from '../../components/BottomSheet';
 import ButtonPair from '../../components/ButtonPair';
 import Column from '../../components/Column';
 import ErrorNotice from '../../components/ErrorNotice';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
-import RefundTimeline from '../../components/RefundTimeline';
 import { BlocksSkeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/ToastHost';
-import { spacing } from '../../constants/theme';
-import { formatPrice } from '../../i18n/formatters';
 import { useCancelBookingMutation, useRefundQuoteQuery } from '../../queries/bookings';
 import { useCancelSeriesMutation, useSeriesRefundQuoteQuery } from '../../queries/series';
-import SeriesRefund from './SeriesRefund';
-import Notice from '../../components/Notice';
+import CancellationQuote from './CancellationQuote';
 
 interface CancelSheetProps {
   booking: BookingResponse;
@@ -70,6 +65,7 @@ export default function CancelSheet({ booking, onClose }: CancelSheetProps) {
         />
       }
     >
+      <ErrorNotice error={cancelMutation.error} />
       {hasFollowing && (
         <Column role="radiogroup">
           <ListRow
@@ -92,58 +88,8 @@ export default function CancelSheet({ booking, onClose }: CancelSheetProps) {
         isCompact
         skeleton={<BlocksSkeleton heights={[108, 92]} isPadded={false} />}
       >
-        {(quote) =>
-          'bookingCount' in quote ? (
-            <SeriesRefund booking={booking} quote={quote} />
-          ) : (
-            <BookingRefund booking={booking} quote={quote} />
-          )
-        }
+        {(quote) => <CancellationQuote booking={booking} quote={quote} />}
       </QueryView>
-      <ErrorNotice error={cancelMutation.error} />
     </BottomSheet>
   );
-}
-
-function BookingRefund({ booking, quote }: { booking: BookingResponse; quote: RefundQuote }) {
-  const { t } = useTranslation();
-  // A session that was never authorised has nothing to refund.
-  const movesNoMoney = booking.authState === 'scheduled' && quote.retainedHKD === 0;
-  const viewer = booking.isProviderView ? 'provider' : 'client';
-
-  return (
-    <Column gap={spacing.large}>
-      <Column align="center" gap={spacing.tiny}>
-        <AppText variant="captionStrong" color="contentSecondary">
-          {t(movesNoMoney ? 'series.cancel.charge' : `bookings.cancel.refund.${viewer}`)}
-        </AppText>
-        <AppText variant="display">{formatPrice(movesNoMoney ? 0 : quote.refundHKD)}</AppText>
-        <AppText color="contentSecondary" align="center">
-          {t(
-            movesNoMoney
-              ? 'series.cancel.notAuthorized'
-              : `bookings.cancel.effect.${getEffect(booking, quote)}`,
-            {
-              name: booking.client.displayName,
-              retained: formatPrice(quote.retainedHKD),
-            },
-          )}
-        </AppText>
-      </Column>
-      {booking.weather && (
-        <Notice tone="warning" icon="thunderstorm" message={t('weather.cancelNotice')} />
-      )}
-      {quote.refundTiers.length > 0 && <RefundTimeline tiers={quote.refundTiers} />}
-    </Column>
-  );
-}
-
-function getEffect(booking: BookingResponse, quote: RefundQuote) {
-  if (booking.isProviderView) {
-    return 'byProvider';
-  }
-  if (quote.retainedHKD > 0) {
-    return quote.refundHKD > 0 ? 'partial' : 'none';
-  }
-  return quote.isCharged ? 'refunded' : 'released';
 }

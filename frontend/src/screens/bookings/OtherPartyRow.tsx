@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import type { BookingResponse } from '../../api/generated';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
-import IconButton from '../../components/IconButton';
+import Icon from '../../components/Icon';
 import ProviderName from '../../components/ProviderName';
 import RingAvatar from '../../components/RingAvatar';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
+import { buildThreadParams } from '../chat/threadParams';
 
 /** The provider as the client sees them, or the client as the provider does. */
 export default function OtherPartyRow({ booking }: { booking: BookingResponse }) {
@@ -21,7 +22,7 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
   const { client, provider, isProviderView } = booking;
 
   return (
-    <Row>
+    <Row stacksOnLargeText>
       {isProviderView ? (
         <Row gap={spacing.compact} style={styles.identity}>
           <RingAvatar name={client.displayName} ringColor="accent" />
@@ -39,26 +40,35 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
             <RingAvatar name={provider.name} photo={provider.photo} ringColor="accent" />
             <Column grows>
               <ProviderName provider={provider} variant="bodyStrong" />
-              <AppText variant="caption" color="contentSecondary" numberOfLines={1}>
-                {formatCategories(provider)}
+              <AppText variant="caption" color="contentSecondary">
+                {formatCategories({ ...provider, categories: provider.categories.slice(0, 1) })}
               </AppText>
             </Column>
           </Row>
         </Touchable>
       )}
-      <IconButton
-        backgroundColor="backgroundRaised"
-        size={20}
-        icon="chatbubble-outline"
-        label={t('chat.message')}
+      <Touchable
         onPress={() =>
-          navigation.navigate('Thread', { userId: isProviderView ? client.id : provider.userId })
+          navigation.navigate('Thread', buildThreadParams(isProviderView ? client : provider))
         }
-      />
+        style={styles.messageButton}
+      >
+        <Icon name="chatbubble-outline" size={18} />
+        <AppText variant="labelStrong">{t('chat.message')}</AppText>
+      </Touchable>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1 },
+  identity: { flexGrow: 1, flexShrink: 1 },
+  messageButton: {
+    minWidth: 56,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 6,
+    borderRadius: radii.button,
+    backgroundColor: colors.backgroundRaised,
+  },
 });

@@ -8,7 +8,7 @@ import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import { colors, spacing } from '../../constants/theme';
-import { formatPrice } from '../../i18n/formatters';
+import { formatPrice, formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 
 interface Step {
@@ -20,31 +20,37 @@ interface Step {
 
 export default function PaymentSteps({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatPaymentMethod } = useFormatters();
+  const { formatDate, formatPaymentMethod } = useFormatters();
   const hasMixedAmounts = booking.paymentSteps.some((step) => step.amountHKD !== booking.totalHKD);
   const undatedCaption = t(
     booking.status === 'requested' ? 'bookings.stepIfAccepted' : 'bookings.stepPending',
   );
+
+  /** Omits the weekday, so that a step fits on one line. */
+  function formatStepTime(timestamp: string): string {
+    return `${formatDate(timestamp, 'monthDay')} ${formatTime(timestamp)}`;
+  }
+
   const steps: Step[] = booking.paymentSteps.map(({ kind, amountHKD, at, isDone }) => ({
     label:
       kind === 'authorize' && booking.authState === 'scheduled'
         ? t('series.firstAuthorization')
         : t(`bookings.${isDone ? 'step' : 'plannedStep'}.${kind}`),
-    time: at ? formatDateTime(at) : undatedCaption,
+    time: at ? formatStepTime(at) : undatedCaption,
     amount: hasMixedAmounts ? formatPrice(amountHKD) : undefined,
     isDone,
   }));
   if (booking.completeAt && !booking.isProviderView) {
     steps.push({
       label: t('bookings.plannedStep.review'),
-      time: formatDateTime(booking.completeAt),
+      time: formatStepTime(booking.completeAt),
       isDone: false,
     });
   }
 
   return (
     <Card>
-      <Row>
+      <Row gap={spacing.tiny} stacksOnLargeText>
         <AppText role="heading" variant="bodyStrong" grows>
           {t(booking.isProviderView ? 'bookings.clientPayment' : 'bookings.payment')}
           {!booking.isProviderView && (
@@ -59,7 +65,7 @@ export default function PaymentSteps({ booking }: { booking: BookingResponse }) 
       </Row>
       <Column>
         {steps.length === 0 && (
-          <AppText color="contentSecondary">{t('series.cancel.notAuthorized')}</AppText>
+          <AppText color="contentSecondary">{t('series.notAuthorized')}</AppText>
         )}
         {steps.map((step, index) => (
           <StepRow key={index} step={step} isLast={index === steps.length - 1} />
@@ -87,13 +93,13 @@ function StepRow({ step, isLast }: { step: Step; isLast: boolean }) {
         {!isLast && <View style={styles.connector} />}
       </Column>
       <Column grows style={!isLast && styles.spaced}>
-        <Row wraps justify="space-between">
+        <Row wraps justify="space-between" style={styles.step}>
           <AppText color={step.isDone ? 'contentPrimary' : 'contentSecondary'}>
             {step.label}
           </AppText>
           {step.amount ? <AppText>{step.amount}</AppText> : time}
         </Row>
-        {step.amount && time}
+        {step.amount !== undefined && time}
       </Column>
     </Row>
   );
@@ -101,5 +107,6 @@ function StepRow({ step, isLast }: { step: Step; isLast: boolean }) {
 
 const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, backgroundColor: colors.outlineSubtle },
+  step: { rowGap: 0 },
   spaced: { paddingBottom: spacing.compact },
 });

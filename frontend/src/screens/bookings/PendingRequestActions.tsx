@@ -31,7 +31,7 @@ export default function PendingRequestActions({
         <ActionButton
           variant="tonal"
           isCompact
-          label={t('bookings.reschedule.withdraw')}
+          label={t('bookings.withdrawRequest')}
           disabled={!isOnline}
           isLoading={withdrawMutation.isPending}
           onPress={withdrawMutation.mutate}

@@ -7,8 +7,8 @@ import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useWithdrawRescheduleMutation } from '../../queries/bookings';
 import AmountRow from './AmountRow';
-import StatusCard from './StatusCard';
 import PendingRequestActions from './PendingRequestActions';
+import StatusCard from './StatusCard';
 
 export default function PendingRescheduleCard({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();

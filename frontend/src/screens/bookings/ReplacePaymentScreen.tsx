@@ -18,12 +18,12 @@ export default function ReplacePaymentScreen({
   navigation,
 }: RootScreenProps<'ReplacePayment'>) {
   const { t } = useTranslation();
-  const paymentChoice = usePaymentChoice();
-  const { mutate, isPending, error } = useReplacePaymentMethodMutation(route.params.bookingId);
+  const replaceMutation = useReplacePaymentMethodMutation(route.params.bookingId);
+  const paymentChoice = usePaymentChoice(replaceMutation);
 
   function replacePaymentMethod(amountHkd: number) {
     paymentChoice.requestPaymentMethod(amountHkd, (paymentMethod) =>
-      mutate(
+      replaceMutation.mutate(
         { paymentMethod },
         {
           onSuccess({ hasPaymentFailed }) {
@@ -59,11 +59,11 @@ export default function ReplacePaymentScreen({
               {booking.seriesId && <IconText icon="repeat">{t('series.replacementNote')}</IconText>}
             </ScrollContent>
             <PaymentBar
-              error={paymentChoice.walletError ?? error}
+              error={paymentChoice.error}
               action={{
                 icon: 'lock-closed',
                 label: t('bookings.replacePayment.confirm'),
-                isLoading: isPending || paymentChoice.isBusy,
+                isLoading: replaceMutation.isPending || paymentChoice.isBusy,
                 onPress: () => replacePaymentMethod(priceHKD),
               }}
             >

@@ -1,34 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
-import { hasErrorCode } from '../../api/errors';
-import type { BookingResponse, RescheduleQuote, RescheduleRequest } from '../../api/generated';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import type { BookingResponse } from '../../api/generated';
+import IconText from '../../components/IconText';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
 import PaymentBar from '../../components/payment/PaymentBar';
 import PaymentMethodPicker from '../../components/payment/PaymentMethodPicker';
-import { usePaymentChoice } from '../../components/payment/usePaymentChoice';
+import RefundPolicyCard from '../../components/payment/RefundPolicyCard';
 import QueryView from '../../components/QueryView';
-import RefundTimeline from '../../components/RefundTimeline';
 import ScrollContent from '../../components/ScrollContent';
 import { BlocksSkeleton } from '../../components/Skeleton';
 import SlotPicker from '../../components/slots/SlotPicker';
 import { useSlotPicker } from '../../components/slots/useSlotPicker';
-import StateView from '../../components/StateView';
 import TintedIcon from '../../components/TintedIcon';
-import { showToast } from '../../components/ToastHost';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
-import { useRescheduleMutation, useRescheduleQuoteQuery } from '../../queries/bookings';
 import { addLocalDays, getLocalDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import BookingScreenLayout from './BookingScreenLayout';
+import ClosedActionView from './ClosedActionView';
 import RescheduleSummary from './RescheduleSummary';
-import Notice from '../../components/Notice';
+import { useReschedule } from './useReschedule';
 
 export default function RescheduleScreen({ route }: RootScreenProps<'Reschedule'>) {
   const { t } = useTranslation();
@@ -47,7 +43,6 @@ export default function RescheduleScreen({ route }: RootScreenProps<'Reschedule'
 function RescheduleForm({ booking }: { booking: BookingResponse }) {
   const { t } = useTranslation();
   const { formatPeriod } = useFormatters();
-  const navigation = useNavigation();
   const picker = useSlotPicker({
     providerId: booking.provider.id,
     offering: { serviceId: booking.serviceId, roomId: booking.roomId },
@@ -55,57 +50,24 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
     // The other slots of an affected day are likely to be affected too.
     initialDate: addLocalDays(getLocalDate(booking.start), booking.weather ? 1 : 0),
   });
-  const quoteQuery = useRescheduleQuoteQuery(booking.id, picker.slot?.start);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const reschedule = useReschedule(booking, picker.slot?.start);
+  const { quoteQuery, paymentChoice } = reschedule;
   const quote = quoteQuery.data;
-  const paymentChoice = usePaymentChoice();
-  const { mutate, isPending, isSuccess, error, variables } = useRescheduleMutation(booking.id);
-  const [wasCardDeclined, setWasCardDeclined] = useState(false);
-  const needsPaymentMethod =
-    quote && quote.authorizationHKD > 0 && (quote.needsPaymentMethod || wasCardDeclined);
 
-  function sendRequest(request: RescheduleRequest) {
-    mutate(request, {
-      onSuccess({ pendingReschedule }) {
-        showToast('success', t(`bookings.reschedule.${pendingReschedule ? 'sent' : 'done'}`));
-        navigation.goBack();
-      },
-      onError(requestError) {
-        if (hasErrorCode(requestError, 'payment_declined')) {
-          setWasCardDeclined(true);
-        }
-        if (
-          hasErrorCode(requestError, 'reschedule_price_changed', 'booking_payment_method_required')
-        ) {
-          quoteQuery.refetch();
-        }
-      },
-    });
-  }
-
-  function confirmQuote({ start, priceHKD, authorizationHKD }: RescheduleQuote) {
-    if (needsPaymentMethod) {
-      paymentChoice.requestPaymentMethod(authorizationHKD, (paymentMethod) =>
-        sendRequest({ start, priceHKD, paymentMethod }),
-      );
-    } else {
-      sendRequest({ start, priceHKD });
-    }
-  }
-
-  if (booking.rescheduleRefusal && !isPending && !isSuccess) {
+  if (booking.rescheduleRefusal && !reschedule.isSubmitted) {
     return (
-      <StateView
+      <ClosedActionView
         icon="calendar-outline"
         tone="warning"
         title={t('bookings.reschedule.unavailable')}
         message={t(`bookings.reschedule.refusal.${booking.rescheduleRefusal}`)}
-        action={{ label: t('checkout.viewBooking'), onPress: navigation.goBack }}
       />
     );
   }
   return (
     <>
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         {booking.weather && (
           <Notice tone="warning" icon="thunderstorm" message={t('weather.rescheduleNotice')} />
         )}
@@ -125,30 +87,31 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
           >
             {({ refundTiers }) => (
               <>
-                {needsPaymentMethod && <PaymentMethodPicker choice={paymentChoice} />}
-                <Card>
-                  <AppText role="heading" variant="bodyStrong">
-                    {t('bookings.reschedule.newPolicy')}
-                  </AppText>
-                  <RefundTimeline tiers={refundTiers} />
-                </Card>
+                {reschedule.needsPaymentMethod && (
+                  <PaymentMethodPicker choice={paymentChoice} scrollViewRef={scrollViewRef} />
+                )}
+                <RefundPolicyCard title={t('bookings.reschedule.newPolicy')} tiers={refundTiers} />
               </>
             )}
           </QueryView>
         )}
       </ScrollContent>
       <PaymentBar
-        error={paymentChoice.walletError ?? error}
-        // If the move took effect, its slot is no longer listed and has no quote.
-        onRetry={variables && (() => sendRequest(variables))}
+        error={reschedule.error}
+        onRetry={reschedule.resendRequest}
         action={{
           label: t(`bookings.reschedule.${quote?.needsApproval ? 'request' : 'confirm'}`),
           disabled: !quote || quoteQuery.isFetching,
-          isLoading: isPending || paymentChoice.isBusy,
-          onPress: () => quote && confirmQuote(quote),
+          isLoading: reschedule.isSubmitted || paymentChoice.isBusy,
+          onPress: () => quote && reschedule.confirmQuote(quote),
         }}
       >
         {quote && <RescheduleSummary quote={quote} providerName={booking.provider.name} />}
+        {!picker.slot && !booking.weather && (
+          <IconText icon="swap-horizontal">
+            {t('bookings.reschedule.remaining', { count: booking.remainingRescheduleCount })}
+          </IconText>
+        )}
       </PaymentBar>
     </>
   );

@@ -27,9 +27,9 @@ export default function StatusCard({ tone, icon, title, caption, children }: Sta
         justify="space-between"
         style={[styles.strip, { backgroundColor: colors[container] }]}
       >
-        <Row gap={6}>
+        <Row gap={6} style={styles.title}>
           <Icon name={icon} size={18} color={foreground} />
-          <AppText role="heading" variant="bodyStrong" color={foreground}>
+          <AppText role="heading" variant="bodyStrong" color={foreground} style={styles.title}>
             {title}
           </AppText>
         </Row>
@@ -48,5 +48,6 @@ export default function StatusCard({ tone, icon, title, caption, children }: Sta
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.medium, paddingVertical: 10 },
+  title: { flexShrink: 1 },
   content: { padding: spacing.medium, paddingTop: spacing.compact },
 });

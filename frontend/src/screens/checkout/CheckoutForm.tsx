@@ -1,33 +1,33 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
-import { hasErrorCode, isOutcomeUnknown } from '../../api/errors';
+import { getErrorField, hasErrorCode } from '../../api/errors';
 import type { HoldResponse } from '../../api/generated';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
+import Notice from '../../components/Notice';
 import HoldCountdown from '../../components/payment/HoldCountdown';
 import PaymentBar from '../../components/payment/PaymentBar';
 import PaymentMethodPicker from '../../components/payment/PaymentMethodPicker';
+import { useHoldStatus } from '../../components/payment/useHoldStatus';
 import { usePaymentChoice } from '../../components/payment/usePaymentChoice';
-import RefundTimeline from '../../components/RefundTimeline';
 import ScrollContent from '../../components/ScrollContent';
-import { showToast } from '../../components/ToastHost';
+import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import { spacing } from '../../constants/theme';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatPrice } from '../../i18n/formatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useConfirmBookingMutation } from '../../queries/checkout';
 import { useServices } from '../../services/context';
 import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '../../utils/validation';
 import ChargeNote from './ChargeNote';
+import CheckoutPolicy from './CheckoutPolicy';
 import CheckoutSummary from './CheckoutSummary';
 import HoldExpiredSheet from './HoldExpiredSheet';
+import HoldFailure, { isSlotLost } from './HoldFailure';
 import RepeatWeeklyCard from './RepeatWeeklyCard';
-import SlotLostSheet, { isSlotLost } from './SlotLostSheet';
 import { useSeriesChoice } from './useSeriesChoice';
 
 export interface CheckoutValues {
@@ -40,30 +40,28 @@ export interface CheckoutValues {
 interface CheckoutFormProps {
   hold: HoldResponse;
   form: UseFormReturn<CheckoutValues>;
-  /** Epoch milliseconds on the phone's clock. */
-  expiresAt: number;
+  /** On the phone's clock. */
+  expiresAtMs: number;
   onHoldAgain: () => void;
 }
 
-export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: CheckoutFormProps) {
+export default function CheckoutForm({ hold, form, expiresAtMs, onHoldAgain }: CheckoutFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Checkout'>['navigation']>();
   const { haptics } = useServices();
-  const remainingSec = Math.max(0, (expiresAt - useCurrentTime(1000)) / 1000);
-  const paymentChoice = usePaymentChoice();
-  const { field: weekCountField } = useController({ control: form.control, name: 'weekCount' });
+  const scrollViewRef = useRef<ScrollView>(null);
+  const confirmMutation = useConfirmBookingMutation(hold.id);
+  const { isPending, isSuccess, error } = confirmMutation;
+  const { remainingSec, mayBePaid, hasExpired } = useHoldStatus(expiresAtMs, confirmMutation);
+  const paymentChoice = usePaymentChoice(confirmMutation);
+  const { control } = form;
+  const [note, clientAddress] = useWatch({ control, name: ['note', 'clientAddress'] });
+  const { field: weekCountField } = useController({ control, name: 'weekCount' });
   const series = useSeriesChoice(hold.id, weekCountField.value, weekCountField.onChange);
   const { preview, laterStarts } = series;
   const isOffer = hold.offerId !== null;
   const isSeries = laterStarts.length > 0;
-  const {
-    mutate: confirmBooking,
-    isPending,
-    isSuccess,
-    error,
-  } = useConfirmBookingMutation(hold.id);
 
-  usePreventRemove(isPending, () => showToast('info', t('payment.inProgress')));
   useEffect(() => {
     if (isSuccess) {
       haptics.playSuccess();
@@ -73,6 +71,10 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
 
   function handleConfirmError(confirmError: unknown) {
     haptics.playError();
+    const field = getErrorField(confirmError);
+    if (field === 'note' || field === 'clientAddress') {
+      form.setFocus(field);
+    }
     if (hasErrorCode(confirmError, 'series_changed')) {
       series.previewQuery.refetch();
     }
@@ -89,54 +91,46 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
   }
 
   function submitBooking() {
-    const { note, clientAddress } = form.getValues();
-    if (hold.locationType === 'client' && !clientAddress.trim()) {
-      form.setError(
-        'clientAddress',
-        { message: t('errors.address_required') },
-        { shouldFocus: true },
-      );
-      return;
-    }
-    form.clearErrors();
     paymentChoice.requestPaymentMethod(hold.priceHKD, (paymentMethod) =>
-      confirmBooking(
+      confirmMutation.mutate(
         { note, clientAddress, laterStarts, paymentMethod },
         { onError: handleConfirmError },
       ),
     );
   }
 
-  // While the booking may exist, the countdown must not claim that nothing was charged.
-  const mayBeBooked = isPending || isSuccess || isOutcomeUnknown(error);
-  const isExpired = hasErrorCode(error, 'hold_expired') || (remainingSec === 0 && !mayBeBooked);
-
-  if (isSlotLost(error) || isExpired) {
+  if (isSlotLost(error)) {
+    return <HoldFailure error={error} onRetry={onHoldAgain} />;
+  }
+  if (hasExpired || hasErrorCode(error, 'hold_expired')) {
     return (
       <ScrollContent>
         <CheckoutSummary purchase={hold} />
-        {isSlotLost(error) ? (
-          <SlotLostSheet error={error} />
-        ) : (
-          <HoldExpiredSheet isOffer={isOffer} onHoldAgain={onHoldAgain} />
-        )}
+        <CheckoutPolicy hold={hold} isSeries={isSeries} />
+        <HoldExpiredSheet isOffer={isOffer} onHoldAgain={onHoldAgain} />
       </ScrollContent>
     );
   }
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent ref={scrollViewRef} contentContainerStyle={styles.content}>
         <HoldCountdown
           label={t('checkout.holding')}
           remainingSec={remainingSec}
           durationSec={hold.holdDurationSec}
         />
         <CheckoutSummary purchase={hold} isFirstOfSeries={isSeries} />
-        {!isOffer && <RepeatWeeklyCard choice={series} disabled={mayBeBooked} />}
+        {!hold.instantBooking && (
+          <Notice
+            tone="info"
+            icon="paper-plane-outline"
+            message={t('bookings.requestNote.client', { name: hold.provider.name })}
+          />
+        )}
         {hold.locationType === 'client' && (
           <Card>
             <FormField
-              control={form.control}
+              control={control}
               name="clientAddress"
               label={t('checkout.address')}
               hint={t('checkout.addressHint')}
@@ -146,24 +140,12 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
             />
           </Card>
         )}
-        <Card>
-          <AppText role="heading" variant="bodyStrong">
-            {t('checkout.ifYouCancel')}
-          </AppText>
-          <RefundTimeline tiers={hold.refundTiers} />
-          {isSeries && (
-            <AppText variant="caption" color="contentSecondary">
-              {t('series.policy')}
-            </AppText>
-          )}
-          <AppText variant="caption" color="contentSecondary">
-            {t(isOffer ? 'offers.policy' : 'checkout.policy', { name: hold.provider.name })}
-          </AppText>
-        </Card>
-        <PaymentMethodPicker choice={paymentChoice} />
+        {!isOffer && <RepeatWeeklyCard choice={series} disabled={mayBePaid} />}
+        <CheckoutPolicy hold={hold} isSeries={isSeries} />
+        <PaymentMethodPicker choice={paymentChoice} scrollViewRef={scrollViewRef} />
         <Card>
           <FormField
-            control={form.control}
+            control={control}
             name="note"
             label={t('checkout.note')}
             placeholder={t('checkout.notePlaceholder')}
@@ -174,22 +156,18 @@ export default function CheckoutForm({ hold, form, expiresAt, onHoldAgain }: Che
         </Card>
       </ScrollContent>
       <PaymentBar
-        error={paymentChoice.walletError ?? error}
+        error={paymentChoice.error}
         action={{
           icon: 'lock-closed',
           label: getConfirmLabel(),
           disabled: !series.canConfirm,
           isLoading: isPending || paymentChoice.isBusy,
-          onPress: submitBooking,
+          onPress: form.handleSubmit(submitBooking),
         }}
       >
         <ChargeNote plan={hold} />
-        {isSeries && (
-          <AppText variant="label" color="contentSecondary" align="center">
-            {t('series.laterCharges')}
-          </AppText>
-        )}
       </PaymentBar>
+      <UnsavedChangesGuard hasChanges={Boolean(note || clientAddress) && !mayBePaid} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import type { BookingSummary, HoldResponse } from '../../api/generated';
+import type { HoldResponse, Slot } from '../../api/generated';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -10,24 +10,28 @@ import IconText from '../../components/IconText';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import { radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import PriceBreakdown from './PriceBreakdown';
 
 interface CheckoutSummaryProps {
-  purchase: HoldResponse | BookingSummary;
+  purchase: Slot &
+    Pick<HoldResponse, 'title' | 'photo' | 'provider' | 'locationType'> &
+    Partial<Pick<HoldResponse, 'priceSegments'>>;
   isFirstOfSeries?: boolean;
 }
 
 export default function CheckoutSummary({ purchase, isFirstOfSeries }: CheckoutSummaryProps) {
   const { t } = useTranslation();
   const { formatLocation, formatPeriod, formatPeriodDuration } = useFormatters();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
       <Row gap={spacing.compact}>
-        <RemotePhoto photo={purchase.photo} style={styles.photo} />
+        {!isLargeText && <RemotePhoto photo={purchase.photo} style={styles.photo} />}
         <Column grows gap={2}>
           <AppText variant="heading">{purchase.title}</AppText>
           <IconText icon="person-outline">
@@ -37,9 +41,9 @@ export default function CheckoutSummary({ purchase, isFirstOfSeries }: CheckoutS
         </Column>
       </Row>
       <Divider />
-      {'priceSegments' in purchase && <PriceBreakdown segments={purchase.priceSegments} />}
-      <Row>
-        <AppText variant="bodyStrong" grows>
+      {purchase.priceSegments && <PriceBreakdown segments={purchase.priceSegments} />}
+      <Row justify="space-between" wraps>
+        <AppText variant="bodyStrong">
           {t(isFirstOfSeries ? 'series.firstSession' : 'checkout.total')}
           <AppText
             variant="caption"
@@ -55,5 +59,5 @@ export default function CheckoutSummary({ purchase, isFirstOfSeries }: CheckoutS
 }
 
 const styles = StyleSheet.create({
-  photo: { width: 64, height: 64, borderRadius: radii.button },
+  photo: { width: '19%', aspectRatio: 1, borderRadius: radii.button },
 });

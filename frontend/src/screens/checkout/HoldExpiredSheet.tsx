@@ -27,7 +27,7 @@ export default function HoldExpiredSheet({ isOffer, onHoldAgain }: HoldExpiredSh
       <ActionButton
         variant="text"
         isCompact
-        label={t(isOffer ? 'offers.backToChat' : 'checkout.chooseAnotherDay')}
+        label={t(isOffer ? 'offers.backToChat' : 'checkout.chooseAnotherTime')}
         onPress={navigation.goBack}
       />
     </BottomSheet>

@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Column from '../../components/Column';
 import SwitchRow from '../../components/form/SwitchRow';
+import IconText from '../../components/IconText';
 import { QueryPlaceholder } from '../../components/QueryView';
 import Row from '../../components/Row';
 import { BlocksSkeleton } from '../../components/Skeleton';
@@ -52,7 +53,7 @@ export default function RepeatWeeklyCard({ choice, disabled }: RepeatWeeklyCardP
                   onChange={setWeekCount}
                 />
               </Row>
-              <Row role="radiogroup" aria-label={t('series.length')} wraps>
+              <Row role="radiogroup" aria-label={t('series.length')} gap={spacing.tiny} wraps>
                 {SUGGESTED_WEEK_COUNTS.map((count) => (
                   <Chip
                     key={count}
@@ -75,6 +76,7 @@ export default function RepeatWeeklyCard({ choice, disabled }: RepeatWeeklyCardP
               skeleton={<BlocksSkeleton heights={[160]} isPadded={false} />}
             />
           )}
+          <IconText icon="card-outline">{t('series.laterCharges')}</IconText>
         </Column>
       )}
     </Card>

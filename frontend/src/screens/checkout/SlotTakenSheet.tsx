@@ -15,30 +15,28 @@ import { getLocalDate } from '../../utils/dates';
 
 const MAX_ALTERNATIVES = 4;
 
-interface SlotTakenSheetProps extends SlotSelection {
+interface SlotTakenSheetProps {
+  selection: SlotSelection;
   error: unknown;
 }
 
 /** Offers the nearest free times on the date of Checkout's slot. */
-export default function SlotTakenSheet({
-  providerId,
-  offering,
-  start,
-  error,
-}: SlotTakenSheetProps) {
+export default function SlotTakenSheet({ selection, error }: SlotTakenSheetProps) {
+  const { providerId, offering } = selection;
+  const { start } = selection.slot;
   const { t } = useTranslation();
   const { formatDate, formatError } = useFormatters();
   const navigation = useNavigation<RootScreenProps<'Checkout'>['navigation']>();
   const slotsQuery = useSlotsQuery(providerId, { ...offering, date: getLocalDate(start) });
   const [pickedStart, setPickedStart] = useState<string>();
 
-  const getDistance = (slot: { start: string }) =>
+  const getDistanceMs = (slot: { start: string }) =>
     Math.abs(Date.parse(slot.start) - Date.parse(start));
-  const freeSlots = slotsQuery.data?.days[0]?.slots.filter((slot) => getDistance(slot) > 0) ?? [];
+  const freeSlots = slotsQuery.data?.days[0]?.slots.filter((slot) => getDistanceMs(slot) > 0) ?? [];
   const nearestSlots = [...freeSlots]
-    .sort((first, second) => getDistance(first) - getDistance(second))
+    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second))
     .slice(0, MAX_ALTERNATIVES);
-  const selectedStart = pickedStart ?? nearestSlots[0]?.start;
+  const selectedSlot = nearestSlots.find((slot) => slot.start === pickedStart) ?? nearestSlots[0];
 
   return (
     <BottomSheet onClose={navigation.goBack}>
@@ -48,29 +46,29 @@ export default function SlotTakenSheet({
         tone="warning"
         title={formatError(error)}
         message={
-          selectedStart
+          selectedSlot
             ? t('checkout.otherTimes', { date: formatDate(start) })
             : t('checkout.notCharged')
         }
       />
-      {selectedStart !== undefined && (
+      {selectedSlot && (
         <>
           <SlotGrid
             slots={freeSlots.filter((slot) => nearestSlots.includes(slot))}
-            selectedStart={selectedStart}
+            selectedStart={selectedSlot.start}
             onSelect={setPickedStart}
-            backgroundColor="backgroundRaised"
+            variant="tinted"
           />
           <ActionButton
-            label={t('checkout.continueWith', { time: formatTime(selectedStart) })}
-            onPress={() => navigation.setParams({ start: selectedStart })}
+            label={t('checkout.continueWith', { time: formatTime(selectedSlot.start) })}
+            onPress={() => navigation.setParams({ slot: selectedSlot })}
           />
         </>
       )}
       <ActionButton
         variant="text"
         isCompact
-        label={t('checkout.chooseAnotherDay')}
+        label={t('checkout.chooseAnotherTime')}
         onPress={navigation.goBack}
       />
     </BottomSheet>

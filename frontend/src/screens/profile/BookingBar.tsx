@@ -42,8 +42,7 @@ export default function BookingBar({ provider, picker, listedPrice, isInstant }:
       action={{
         label: t(isInstant ? 'profile.bookNow' : 'profile.request'),
         disabled: !slot || !isOnline || isOwnProfile,
-        onPress: () =>
-          slot && navigation.navigate('Checkout', { providerId, offering, start: slot.start }),
+        onPress: () => slot && navigation.navigate('Checkout', { providerId, offering, slot }),
       }}
     />
   );

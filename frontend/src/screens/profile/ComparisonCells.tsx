@@ -6,7 +6,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import LinkButton from '../../components/LinkButton';
 import RemotePhoto from '../../components/RemotePhoto';
-import { SkeletonBlock } from '../../components/Skeleton';
+import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { formatPrice, formatTime } from '../../i18n/formatters';
@@ -101,10 +101,15 @@ export function NextFreeCell({
   const { formatPeriodDuration } = useFormatters();
   const slotsQuery = useSlotsQuery(providerId, { roomId: room.id, date });
 
+  if (slotsQuery.isLoading) {
+    return (
+      <Skeleton>
+        <SkeletonBlock width={48} height={53} />
+      </Skeleton>
+    );
+  }
   if (!slotsQuery.data) {
-    return slotsQuery.isFetching ? (
-      <SkeletonBlock width={48} height={16} />
-    ) : (
+    return (
       <LinkButton
         label={t('common.retry')}
         disabled={slotsQuery.isPaused}
@@ -131,7 +136,7 @@ export function NextFreeCell({
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, alignSelf: 'stretch', paddingBottom: spacing.tiny },
+  room: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: 2, paddingBottom: spacing.tiny },
   photo: { height: 92, marginBottom: spacing.small, borderRadius: radii.button },
   check: {
     position: 'absolute',

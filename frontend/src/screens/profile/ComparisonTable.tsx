@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Amenity, type RoomResponse } from '../../api/generated';
 import AppText from '../../components/AppText';
+import HorizontalList from '../../components/HorizontalList';
 import Row from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
 import { AmenityCell, NextFreeCell, PriceCell, RoomCell } from './ComparisonCells';
 
-const LABEL_WIDTH = 82;
-const MIN_COLUMN_WIDTH = 88;
+const MIN_LABEL_WIDTH = 66;
+const MIN_COLUMN_WIDTH = 74;
+const FOUR_DIGIT_PRICE_COLUMN_WIDTH = 96;
 
 interface ComparisonTableProps {
   providerId: string;
@@ -33,9 +35,12 @@ export default function ComparisonTable({
 }: ComparisonTableProps) {
   const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const minColumnWidth = rooms.some((room) => room.hourlyHKD >= 1000)
+    ? FOUR_DIGIT_PRICE_COLUMN_WIDTH
+    : MIN_COLUMN_WIDTH;
   const width = Math.max(
     windowWidth - 2 * spacing.medium,
-    (LABEL_WIDTH + MIN_COLUMN_WIDTH * rooms.length) * fontScale,
+    (MIN_LABEL_WIDTH + minColumnWidth * rooms.length) * fontScale,
   );
   const amenities = Object.values(Amenity).filter((amenity) =>
     rooms.some((room) => room.amenities.includes(amenity)),
@@ -57,28 +62,22 @@ export default function ComparisonTable({
       label: t('profile.capacity'),
       renderCell: (room) => <AppText variant="bodyStrong">{room.capacity}</AppText>,
     },
-    ...amenities.map((amenity) => ({
-      label: t(`codes.amenity.${amenity}`),
-      renderCell: (room: RoomResponse) => <AmenityCell room={room} amenity={amenity} />,
-    })),
     {
       label: t('profile.nextFree'),
       renderCell: (room) => <NextFreeCell providerId={providerId} room={room} date={date} />,
     },
+    ...amenities.map((amenity) => ({
+      label: t(`codes.amenity.${amenity}`),
+      renderCell: (room: RoomResponse) => <AmenityCell room={room} amenity={amenity} />,
+    })),
   ];
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <HorizontalList>
       <View style={{ width }}>
         {rows.map(({ label, renderCell }, index) => (
           <Row key={label} gap={0} align="stretch">
-            <View
-              style={[
-                styles.label,
-                { width: LABEL_WIDTH * fontScale },
-                index > 0 && styles.divided,
-              ]}
-            >
+            <View style={[styles.label, index > 0 && styles.divided]}>
               <AppText variant="label" color="contentSecondary">
                 {label}
               </AppText>
@@ -104,18 +103,19 @@ export default function ComparisonTable({
           </Row>
         ))}
       </View>
-    </ScrollView>
+    </HorizontalList>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { justifyContent: 'center', paddingRight: spacing.tiny },
+  label: { width: '23%', justifyContent: 'center', paddingRight: spacing.tiny },
   cell: {
     flex: 1,
     minHeight: 44,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.tiny,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.tiny,
   },
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outlineSubtle },
   selected: {

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import Row from '../../components/Row';
+import { spacing } from '../../constants/theme';
 
 interface OfferingDetailsProps {
   details: string;
@@ -12,10 +15,24 @@ export default function OfferingDetails({ details, isInstant }: OfferingDetailsP
   const { t } = useTranslation();
 
   return (
-    <AppText variant="caption" color="contentSecondary">
-      {`${details} · `}
-      {isInstant && <Icon name="flash" size={12} color="statusWarning" />}
-      {isInstant ? ` ${t('profile.instantBooking')}` : t('profile.byRequest')}
-    </AppText>
+    <Row gap={0} wraps style={styles.details}>
+      <AppText variant="caption" color="contentSecondary">
+        {details}
+      </AppText>
+      <Row gap={3}>
+        <Icon
+          name={isInstant ? 'flash' : 'paper-plane-outline'}
+          size={12}
+          color={isInstant ? 'statusWarning' : 'contentSecondary'}
+        />
+        <AppText variant="caption" color="contentSecondary">
+          {t(isInstant ? 'profile.instantBooking' : 'profile.byRequest')}
+        </AppText>
+      </Row>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.small },
+});

@@ -41,7 +41,7 @@ export default function ProfileHeader({ provider }: { provider: ProviderProfile 
         size={88}
         ringColor={isBookable ? 'statusSuccess' : 'outlineControl'}
       />
-      <ProviderName provider={provider} variant="title" />
+      <ProviderName provider={provider} role="heading" variant="title" align="center" />
       <AppText variant="caption" color="contentSecondary" align="center">
         {joinDetails(formatCategories(provider), t(`codes.district.${provider.district}`))}
       </AppText>

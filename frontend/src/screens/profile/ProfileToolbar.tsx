@@ -14,6 +14,7 @@ import UserMenuButton from '../../components/safety/UserMenuButton';
 import Touchable from '../../components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import { useSessionStore } from '../../store/sessionStore';
+import { buildThreadParams } from '../chat/threadParams';
 
 interface ProfileToolbarProps {
   provider: ProviderProfile;
@@ -39,7 +40,7 @@ export default function ProfileToolbar({ provider, isOpaque }: ProfileToolbarPro
       <AppText variant="heading" numberOfLines={1} grows>
         {isOpaque && provider.name}
       </AppText>
-      {provider.photos.length > 0 && (
+      {provider.photos.length > 0 && !isOpaque && (
         <Touchable
           aria-label={t('profile.viewPhotos')}
           onPress={() => setIsViewerOpen(true)}
@@ -56,7 +57,7 @@ export default function ProfileToolbar({ provider, isOpaque }: ProfileToolbarPro
             size={22}
             backgroundColor="scrim"
             label={t('chat.message')}
-            onPress={() => navigation.navigate('Thread', { userId: provider.userId })}
+            onPress={() => navigation.navigate('Thread', buildThreadParams(provider))}
           />
           <UserMenuButton userId={provider.userId} name={provider.name} backgroundColor="scrim" />
         </>

@@ -1,11 +1,12 @@
 import AppBar from '../../components/AppBar';
 import { QueryPlaceholder } from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import { BlocksSkeleton } from '../../components/Skeleton';
+import ScrollContent from '../../components/ScrollContent';
 import type { RootScreenProps } from '../../navigation/types';
 import { useProviderQuery } from '../../queries/providers';
 import MusicianProfile from './MusicianProfile';
 import ProfileLayout from './ProfileLayout';
+import ProfileSkeleton from './ProfileSkeleton';
 import VenueProfile from './VenueProfile';
 
 export default function ProviderProfileScreen({ route }: RootScreenProps<'ProviderProfile'>) {
@@ -17,10 +18,9 @@ export default function ProviderProfileScreen({ route }: RootScreenProps<'Provid
     return (
       <Screen>
         <AppBar />
-        <QueryPlaceholder
-          query={providerQuery}
-          skeleton={<BlocksSkeleton heights={[220, 44, 60, 60, 160]} />}
-        />
+        <ScrollContent>
+          <QueryPlaceholder query={providerQuery} skeleton={<ProfileSkeleton />} />
+        </ScrollContent>
       </Screen>
     );
   }

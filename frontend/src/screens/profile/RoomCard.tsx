@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import type { RoomResponse } from '../../api/generated';
-import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Checkbox from '../../components/Checkbox';
 import Column from '../../components/Column';
@@ -12,14 +11,10 @@ import LinkButton from '../../components/LinkButton';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
-import { formatTime } from '../../i18n/formatters';
-import { useFormatters } from '../../i18n/useFormatters';
-import { useSlotsQuery } from '../../queries/providers';
+import { radii, spacing } from '../../constants/theme';
 import AmenityTags from './AmenityTags';
+import RoomFreeTimes from './RoomFreeTimes';
 import RoomHeading from './RoomHeading';
-
-const MAX_SHOWN_SLOTS = 5;
 
 interface RoomCardProps {
   providerId: string;
@@ -38,18 +33,16 @@ export default function RoomCard({
   onToggleCompare,
 }: RoomCardProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const slots = useSlotsQuery(providerId, { roomId: room.id, date }).data?.days[0]?.slots;
 
-  function openRoom(start?: string) {
-    navigation.navigate('Room', { providerId, roomId: room.id, date, start });
+  function openRoom() {
+    navigation.navigate('Room', { providerId, roomId: room.id, date });
   }
 
   return (
     <Card padding={spacing.compact} style={styles.card}>
-      <Touchable onPress={() => openRoom()}>
-        <Row gap={spacing.compact}>
+      <Touchable onPress={openRoom}>
+        <Row gap={spacing.compact} stacksOnLargeText>
           <RemotePhoto photo={room.photos[0]} style={styles.photo} />
           <Column grows>
             <RoomHeading room={room} />
@@ -57,23 +50,10 @@ export default function RoomCard({
         </Row>
       </Touchable>
       <AmenityTags amenities={room.amenities} />
-      <Row gap={6} wraps style={styles.slots}>
-        {slots?.slice(0, MAX_SHOWN_SLOTS).map(({ start }) => (
-          <Touchable key={start} hitSlop={4} onPress={() => openRoom(start)} style={styles.slot}>
-            <AppText variant="captionStrong" color="statusSuccess" isTabular>
-              {formatTime(start)}
-            </AppText>
-          </Touchable>
-        ))}
-        {slots?.length === 0 && (
-          <AppText variant="caption" color="contentSecondary">
-            {t('slots.noneOnDate', { date: formatDate(date) })}
-          </AppText>
-        )}
-      </Row>
+      <RoomFreeTimes providerId={providerId} roomId={room.id} date={date} />
       <Column>
         <Divider />
-        <Row justify="space-between" style={styles.footer}>
+        <Row justify="space-between" wraps style={styles.footer}>
           {onToggleCompare && (
             <Checkbox
               label={t('profile.compare')}
@@ -92,13 +72,5 @@ export default function RoomCard({
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
   photo: { width: 68, height: 68, borderRadius: radii.button },
-  slots: { minHeight: 36 },
-  slot: {
-    minHeight: 36,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.compact,
-    borderRadius: radii.field,
-    backgroundColor: colors.successContainer,
-  },
-  footer: { minHeight: 48 },
+  footer: { minHeight: 48, alignContent: 'center' },
 });

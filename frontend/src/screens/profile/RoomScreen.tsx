@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import type { ProviderProfile, RoomResponse } from '../../api/generated';
 import AppBar from '../../components/AppBar';
-import ListGroup from '../../components/ListGroup';
-import ListRow from '../../components/ListRow';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
 import PhotoViewer from '../../components/PhotoViewer';
 import QueryView from '../../components/QueryView';
 import RemotePhoto from '../../components/RemotePhoto';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { BlocksSkeleton } from '../../components/Skeleton';
@@ -17,7 +18,7 @@ import { useSlotPicker } from '../../components/slots/useSlotPicker';
 import StateView from '../../components/StateView';
 import Stepper from '../../components/Stepper';
 import Touchable from '../../components/Touchable';
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { formatPrice } from '../../i18n/formatters';
 import type { RootScreenProps } from '../../navigation/types';
 import { useProviderQuery } from '../../queries/providers';
@@ -26,7 +27,7 @@ import BookingBar from './BookingBar';
 import PriceRuleList from './PriceRuleList';
 import RoomHeading from './RoomHeading';
 
-export default function RoomScreen({ route }: RootScreenProps<'Room'>) {
+export default function RoomScreen({ navigation, route }: RootScreenProps<'Room'>) {
   const { providerId, roomId, date, start } = route.params;
   const { t } = useTranslation();
   const providerQuery = useProviderQuery(providerId);
@@ -40,7 +41,11 @@ export default function RoomScreen({ route }: RootScreenProps<'Room'>) {
           room ? (
             <RoomBooking provider={provider} room={room} initialDate={date} initialStart={start} />
           ) : (
-            <StateView icon="calendar-outline" title={t('errors.not_found')} />
+            <StateView
+              icon="calendar-outline"
+              title={t('errors.not_found')}
+              action={{ label: t('common.back'), onPress: navigation.goBack }}
+            />
           )
         }
       </QueryView>
@@ -76,20 +81,18 @@ function RoomBooking({ provider, room, initialDate, initialStart }: RoomBookingP
         )}
         <RoomHeading room={room} />
         <AmenityTags amenities={room.amenities} />
-        <ListGroup>
-          <ListRow
-            title={t('profile.sessionLength')}
-            trailing={
-              <Stepper
-                value={hours}
-                valueLabel={t('common.hours', { count: hours })}
-                min={room.minHours}
-                max={room.maxHours}
-                onChange={setHours}
-              />
-            }
-          />
-        </ListGroup>
+        <Card padding={spacing.small}>
+          <Row justify="space-between" wraps style={styles.length}>
+            <AppText variant="bodyStrong">{t('profile.sessionLength')}</AppText>
+            <Stepper
+              value={hours}
+              valueLabel={t('common.hours', { count: hours })}
+              min={room.minHours}
+              max={room.maxHours}
+              onChange={setHours}
+            />
+          </Row>
+        </Card>
         <SlotPicker picker={picker} />
         <PriceRuleList room={room} />
       </ScrollContent>
@@ -105,5 +108,6 @@ function RoomBooking({ provider, room, initialDate, initialStart }: RoomBookingP
 }
 
 const styles = StyleSheet.create({
+  length: { paddingHorizontal: spacing.small },
   photo: { height: 148, borderRadius: radii.card },
 });
