@@ -3,7 +3,7 @@ from uuid import UUID
 import pytest
 
 from harbour_jam.reviews.service import remove_review
-from tests.support.bookings import submit_review
+from tests.support.bookings import list_notification_kinds, submit_review
 from tests.support.checkout import book_slot
 from tests.support.times import parse_time
 
@@ -60,6 +60,15 @@ def test_provider_replies_once(client, owner_client, booking):
 
     assert send_reply(owner_client, review, "Thanks again!").status_code == 409
     assert client.get(f"/bookings/{booking['id']}/review").json()["review"]["reply"] == "Thank you!"
+
+
+def test_retried_reply_succeeds_and_notifies_once(client, gateways, owner_client, user, booking):
+    review = submit_review(client, booking).json()
+
+    for _ in range(2):
+        send_reply(owner_client, review).raise_for_status()
+
+    assert list_notification_kinds(gateways, user).count("review_reply_received") == 1
 
 
 @pytest.mark.parametrize("text", ["  ", "WhatsApp me on 91234567"])

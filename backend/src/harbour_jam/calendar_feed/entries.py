@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session, joinedload
 from harbour_jam.bookings.models import Booking, BookingStatus
 from harbour_jam.providers.codes import ProviderKind
 from harbour_jam.providers.models import Provider
-from harbour_jam.ticketing.models import Event, Ticket, TicketStatus
+from harbour_jam.ticketing.models import SOLD_STATUSES, Event, Ticket
 
 HISTORY_LENGTH = timedelta(days=90)
 
@@ -83,11 +83,7 @@ def _list_ticket_entries(
         .where(Ticket.holder_id == user_id, Ticket.event.has(Event.starts_at >= min_starts_at))
         .options(joinedload(Ticket.event).joinedload(Event.venue))
     ).all()
-    attended_events = {
-        ticket.event
-        for ticket in tickets
-        if ticket.status in (TicketStatus.VALID, TicketStatus.USED)
-    }
+    attended_events = {ticket.event for ticket in tickets if ticket.status in SOLD_STATUSES}
     return [
         FeedEntry(
             id=event.id,

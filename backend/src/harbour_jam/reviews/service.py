@@ -12,6 +12,7 @@ from harbour_jam.bookings.notifications import notify_client, notify_provider
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.core.pagination import PageRequest
 from harbour_jam.providers.models import Provider
+from harbour_jam.providers.service import lock_provider
 from harbour_jam.reviews.errors import AlreadyReviewedError
 from harbour_jam.reviews.models import Review
 from harbour_jam.reviews.notification_kinds import REPLY_RECEIVED, REVIEW_RECEIVED
@@ -61,9 +62,12 @@ def can_reply(review: Review, *, user_id: UUID) -> bool:
 def add_reply(
     session: Session, *, review_id: UUID, user_id: UUID, text: str, now: datetime
 ) -> Review:
+    """Add the provider's only reply. A retry with the same text changes nothing."""
     review = session.get(Review, review_id, with_for_update=True)
     if review is None or user_id != review.booking.provider.user_id:
         raise NotFoundError(entity_name="review", entity_id=review_id)
+    if review.reply == text:
+        return review
     if not can_reply(review, user_id=user_id):
         raise ActionNotAllowedError(booking_id=review.booking_id, action="reply")
     review.reply = text
@@ -86,7 +90,7 @@ def erase_user_reviews(session: Session, *, user_id: UUID) -> None:
 
 
 def recompute_rating(session: Session, *, provider_id: UUID) -> None:
-    provider = session.get_one(Provider, provider_id, with_for_update={"key_share": True})
+    provider = lock_provider(session, provider_id=provider_id)
     provider.rating_count, provider.rating_avg = session.execute(
         select(func.count(), func.coalesce(func.avg(Review.stars), 0)).where(
             Review.provider_id == provider_id
