@@ -3,13 +3,36 @@ from uuid import uuid4
 import pytest
 
 from tests.support.bookings import cancel_booking
-from tests.support.business import get_schedule, list_conflict_ids, save_calendar, save_time_block
+from tests.support.business import (
+    get_schedule,
+    list_conflict_ids,
+    save_calendar,
+    save_service,
+    save_time_block,
+)
+from tests.support.chat import ChatUser
 from tests.support.checkout import book_slot, confirm_hold, hold_slot, list_start_times
 from tests.support.factory import ALWAYS_OPEN, MONDAY, TUESDAY
+from tests.support.offers import book_offer, hold_offer, send_offer
 from tests.support.times import format_time
 
 MONDAY_MORNING = [(MONDAY, "10:00", "13:00", 60)]
 TUESDAY_NIGHT = [(TUESDAY, "22:00", "02:00", 60)]
+
+
+@pytest.fixture
+def student(client, gateways, session_factory, user):
+    return ChatUser(user, client, session_factory, gateways)
+
+
+@pytest.fixture
+def offer(factory, gateways, musician_client, service, session_factory, student):
+    teacher = ChatUser(factory.get_owner(service), musician_client, session_factory, gateways)
+    return send_offer(teacher, student, service, start="01-12 19:00")
+
+
+def list_blocked_dates(client, offering_id):
+    return client.get(f"/business/offerings/{offering_id}/calendar").json()["blockedDates"]
 
 
 def test_several_ranges_in_a_day_give_their_slots(client, musician_client, service):
@@ -56,6 +79,26 @@ def test_date_is_blocked_for_other_rooms_on_request(
     assert len(list_start_times(client, other_room, "01-11")) == slot_count
 
 
+def test_new_service_inherits_the_dates_blocked_on_all_others(musician_client, factory, service):
+    other_service = factory.create_service(service.provider)
+    save_calendar(musician_client, service.id, [], blocked_dates=["01-11", "01-12"])
+    save_calendar(musician_client, other_service.id, [], blocked_dates=["01-11"])
+    new_service_id = uuid4()
+
+    save_service(musician_client, new_service_id).raise_for_status()
+
+    assert list_blocked_dates(musician_client, new_service_id) == ["2027-01-11"]
+
+
+def test_edited_service_inherits_no_blocked_date(musician_client, factory, service):
+    other_service = factory.create_service(service.provider)
+    save_calendar(musician_client, other_service.id, [], blocked_dates=["01-11"])
+
+    save_service(musician_client, service.id).raise_for_status()
+
+    assert list_blocked_dates(musician_client, service.id) == []
+
+
 def test_shorter_hours_list_only_the_bookings_outside_them(client, musician_client, service):
     book_slot(client, service, "01-11 12:00")
     outside_booking = book_slot(client, service, "01-11 13:00")
@@ -88,6 +131,29 @@ def test_blocking_a_date_ends_a_checkout_on_it(client, musician_client, service)
     save_calendar(musician_client, service.id, ALWAYS_OPEN, blocked_dates=["01-11"])
 
     assert confirm_hold(client, hold).json()["code"] == "slot_not_offered"
+
+
+def test_checkout_of_an_offer_outside_the_hours_survives_a_save(
+    client, musician_client, service, student, offer
+):
+    hold = hold_offer(student, offer)
+
+    save_calendar(musician_client, service.id, MONDAY_MORNING).raise_for_status()
+
+    assert confirm_hold(client, hold).json()["status"] == "confirmed"
+
+
+@pytest.mark.parametrize(("blocked_date", "conflict_count"), [("01-12", 1), ("01-13", 0)])
+def test_booked_offer_conflicts_only_with_a_blocked_date(
+    musician_client, service, student, offer, blocked_date, conflict_count
+):
+    book_offer(student, offer)
+
+    response = save_calendar(
+        musician_client, service.id, MONDAY_MORNING, blocked_dates=[blocked_date]
+    )
+
+    assert len(list_conflict_ids(response)) == conflict_count
 
 
 def test_time_block_covers_every_service_of_a_musician(client, musician_client, factory, service):

@@ -25,3 +25,10 @@ def is_open_throughout(calendar: Calendar, period: Period) -> bool:
         calendar, get_local_date(period.starts_at) - ONE_DAY, get_local_date(period.ends_at)
     )
     return not subtract_periods([period], open_periods)
+
+
+def overlaps_blocked_date(calendar: Calendar, period: Period) -> bool:
+    return any(
+        build_day_period(blackout_date).overlaps_period(period)
+        for blackout_date in calendar.blackout_dates
+    )

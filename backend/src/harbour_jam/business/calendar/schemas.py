@@ -79,6 +79,7 @@ class ScheduleBlock(ApiModel):
     id: UUID
     resource_id: UUID
     kind: ReservationKind
+    event_id: UUID | None
     starts_at: dt.datetime
     ends_at: dt.datetime
     note: str

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, and_, delete, func, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.availability.models import Reservation, ReservationKind
@@ -29,9 +29,8 @@ def save_time_block(
 
     period = Period(request.starts_at, request.ends_at)
     covered_ids = []
-    for reservation in list_reservations(
-        session, resource_ids=[request.resource_id], period=period
-    ):
+    is_overlapping = build_overlap_condition(resource_ids=[request.resource_id], period=period)
+    for reservation in session.scalars(select(Reservation).where(is_overlapping)):
         if reservation.kind in BLOCK_KINDS:
             raise TimeAlreadyBlockedError(reservation_id=reservation.id)
         if reservation.holder_id:
@@ -77,14 +76,8 @@ def delete_time_blocks(session: Session, *, resource_ids: Collection[UUID]) -> N
     )
 
 
-def list_reservations(
-    session: Session, *, resource_ids: Collection[UUID], period: Period
-) -> Sequence[Reservation]:
-    return session.scalars(
-        select(Reservation)
-        .where(
-            Reservation.resource_id.in_(resource_ids),
-            Reservation.period.overlaps(func.tstzrange(period.starts_at, period.ends_at)),
-        )
-        .order_by(Reservation.starts_at)
-    ).all()
+def build_overlap_condition(
+    *, resource_ids: Collection[UUID], period: Period
+) -> ColumnElement[bool]:
+    time_range = func.tstzrange(period.starts_at, period.ends_at)
+    return and_(Reservation.resource_id.in_(resource_ids), Reservation.period.overlaps(time_range))

@@ -8,6 +8,7 @@ from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from harbour_jam.business.calendar.blocked_dates import inherit_blocked_dates
 from harbour_jam.business.calendar.time_blocks import delete_time_blocks
 from harbour_jam.business.profile.errors import TooManyOfferingsError
 from harbour_jam.business.profile.photos import set_photos
@@ -32,12 +33,14 @@ def save_service(
     request: ServiceRequest,
     now: datetime,
 ) -> None:
-    service = _find_offering(session, Service, provider=provider, offering_id=service_id)
-    service = service or Service(id=service_id, created_at=now)
+    stored_service = _find_offering(session, Service, provider=provider, offering_id=service_id)
+    service = stored_service or Service(id=service_id, created_at=now)
     service.duration_min = request.duration_min
     service.price_hkd = request.price_hkd
     service.location_type = request.location_type
     _save_offering(service, provider=provider, request=request)
+    if stored_service is None:
+        inherit_blocked_dates(session, service, now=now)
 
 
 def save_room(
