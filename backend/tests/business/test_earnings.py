@@ -105,3 +105,26 @@ def test_sale_without_a_booking_is_listed(musician_client, sales):
     [sale] = musician_client.get("/business/sales").json()["items"]
 
     assert (sale["bookingId"], sale["netHKD"]) == (None, 270)
+
+
+def test_sales_are_paged_by_the_time_at_which_their_money_last_moved(musician_client, sales, clock):
+    payments = []
+    for amount_hkd in (100, 200, 300):
+        payments.append(sales.capture_sale(amount_hkd, payable_at=None))
+        clock.advance_time(minutes=1)
+    sales.settle_to_target(payments[0], target_hkd=40)
+
+    pages = [
+        musician_client.get("/business/sales", params={"offset": offset, "limit": 2}).json()
+        for offset in (0, 2)
+    ]
+
+    assert [[sale["grossHKD"] for sale in page["items"]] for page in pages] == [[40, 300], [200]]
+
+
+def test_sale_captured_and_refunded_at_the_same_instant_is_listed_once(musician_client, sales):
+    sales.settle_to_target(sales.capture_sale(300, payable_at=None), target_hkd=0)
+
+    [sale] = musician_client.get("/business/sales").json()["items"]
+
+    assert sale["grossHKD"] == 0

@@ -8,6 +8,7 @@ from harbour_jam.payouts.balances import calculate_unpaid_earnings_hkd
 from harbour_jam.payouts.errors import PayoutAlreadyRecordedError, PayoutFrozenError
 from harbour_jam.payouts.jobs import create_weekly_payouts
 from harbour_jam.users.models import UserStatus
+from tests.fakes.payment_gateway import Fault
 from tests.support.sales import BANK_ACCOUNT, SalesRecorder
 from tests.support.times import parse_time
 
@@ -67,6 +68,33 @@ def test_earning_that_is_not_payable_on_monday_waits(client, sales, run_job_at, 
     run_job_at("01-14 12:00")
 
     assert list_payouts(client) == []
+
+
+@pytest.mark.parametrize("payable_at", [None, parse_time("01-10 12:00"), parse_time("01-12 12:00")])
+@pytest.mark.parametrize("target_hkd", [0, 50])
+def test_sale_with_an_unfinished_refund_is_withheld_once(
+    client, gateways, sales, payment, run_job_at, payable_at, target_hkd
+):
+    refunded_payment = sales.capture_sale(100, payable_at=payable_at)
+    gateways.payments.faults.append(Fault.TIMEOUT_BEFORE_ACTING)
+    sales.settle_to_target(refunded_payment, target_hkd=target_hkd)
+
+    run_job_at(FIRST_MONDAY)
+
+    assert list_payouts(client) == [(360, "pending")]
+
+
+def test_sale_of_another_provider_withholds_nothing(
+    client, factory, gateways, session_factory, user, payment, run_job_at
+):
+    other_sales = SalesRecorder(
+        session_factory, gateways, payer=user, provider=factory.create_provider()
+    )
+    other_sales.capture_sale(100, payable_at=None)
+
+    run_job_at(FIRST_MONDAY)
+
+    assert list_payouts(client) == [(360, "pending")]
 
 
 @pytest.mark.parametrize("second_run", [FIRST_MONDAY, SECOND_MONDAY])

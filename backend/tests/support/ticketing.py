@@ -56,10 +56,12 @@ class VenueDriver:
         response = self.client.get(f"/business/events/{event['id']}/attendees", params=parameters)
         return response.raise_for_status().json()["items"]
 
-    def refund_first_order(self, event):
+    def request_first_refund(self, event):
         order_id = self.list_attendees(event)[0]["order"]["id"]
-        url = f"/business/events/{event['id']}/orders/{order_id}/refund"
-        self.client.post(url).raise_for_status()
+        return self.client.post(f"/business/events/{event['id']}/orders/{order_id}/refund")
+
+    def refund_first_order(self, event):
+        self.request_first_refund(event).raise_for_status()
 
     def scan_code(self, event, code, *, scan_id=None):
         body = {"code": code, "scanId": str(scan_id or uuid4())}
@@ -102,8 +104,3 @@ def list_ticket_statuses(client):
 
 def get_remaining_count(client, event):
     return client.get(f"/events/{event['id']}").raise_for_status().json()["remainingCount"]
-
-
-def list_notification_kinds(gateways, user):
-    payloads = gateways.realtime.list_payloads("notification:new", user_id=user.id)
-    return [payload["kind"] for payload in payloads]

@@ -2,7 +2,12 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.ticketing import buy_tickets, list_ticket_statuses, transfer_ticket
+from tests.support.ticketing import (
+    build_entry_type,
+    buy_tickets,
+    list_ticket_statuses,
+    transfer_ticket,
+)
 from tests.support.times import format_time, parse_time
 
 
@@ -85,3 +90,25 @@ def test_attendee_list_shows_the_current_holder_and_the_buyer(
 
     assert attendee["holder"]["handle"] == recipient.handle
     assert attendee["order"]["buyer"]["handle"] == user.handle
+
+
+def test_attendees_are_paged_by_name_in_any_case(create_client, event, factory, venue):
+    for name in ("dan", "Cara", "ben", "Amy"):
+        buy_tickets(create_client(factory.create_user(display_name=name)), event)
+
+    attendees = venue.list_attendees(event, offset=1, limit=2)
+
+    assert [attendee["holder"]["displayName"] for attendee in attendees] == ["ben", "Cara"]
+
+
+def test_search_without_a_match_is_empty(event, ticket, venue):
+    assert venue.list_attendees(event, search="nobody") == []
+
+
+def test_attendee_has_the_total_of_an_order_with_several_entry_types(client, venue):
+    event = venue.create_event(
+        entryTypes=[build_entry_type(), build_entry_type("Seated", price_hkd=325)]
+    )
+    buy_tickets(client, event, 2, 1)
+
+    assert [attendee["order"]["totalHKD"] for attendee in venue.list_attendees(event)] == [725] * 3

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.business import get_schedule
 from tests.support.checkout import book_slot, confirm_hold, hold_slot, request_hold
 from tests.support.images import upload_image
 from tests.support.ticketing import (
@@ -8,9 +9,7 @@ from tests.support.ticketing import (
     build_event_times,
     buy_tickets,
     hold_tickets,
-    list_notification_kinds,
     request_order,
-    transfer_ticket,
 )
 from tests.support.times import parse_time
 
@@ -148,38 +147,6 @@ def test_only_a_draft_can_be_deleted(venue, is_published, status_code):
     assert venue.client.delete(f"/business/events/{event['id']}").status_code == status_code
 
 
-def test_changed_time_notifies_each_current_holder_once(
-    client, event, gateways, recipient, user, venue
-):
-    for ticket in buy_tickets(client, event, 2):
-        transfer_ticket(client, ticket, recipient.handle)
-
-    venue.edit_event(event, **build_event_times("01-24 19:00"))
-
-    assert list_notification_kinds(gateways, recipient).count("event_moved") == 1
-    assert "event_moved" not in list_notification_kinds(gateways, user)
-
-
-def test_changed_title_notifies_nobody(event, gateways, ticket, user, venue):
-    venue.edit_event(event, title="Indie Night 2").raise_for_status()
-
-    assert list_notification_kinds(gateways, user) == ["order_confirmed"]
-
-
-def test_moved_event_is_reminded_once_at_its_new_time(
-    clock, event, gateways, run_jobs, ticket, user, venue
-):
-    venue.edit_event(event, **build_event_times("01-25 20:00"))
-
-    reminder_counts = []
-    for now in ("01-24 19:59", "01-24 20:00", "01-24 20:01"):
-        clock.now = parse_time(now)
-        run_jobs()
-        reminder_counts.append(list_notification_kinds(gateways, user).count("event_reminder"))
-
-    assert reminder_counts == [0, 1, 1]
-
-
 @pytest.mark.parametrize(("is_published", "status_code"), [(False, 201), (True, 409)])
 def test_only_a_published_event_occupies_its_room(client, room, venue, is_published, status_code):
     venue.create_event(roomId=str(room.id), isPublished=is_published)
@@ -226,3 +193,28 @@ def test_cancelling_an_event_frees_its_room(client, room, venue):
 
 def test_room_of_another_venue_is_refused(factory, venue):
     assert venue.request_event(roomId=str(factory.create_room().id)).status_code == 404
+
+
+def test_removed_room_stays_on_its_event(room, venue):
+    event = venue.create_event(roomId=str(room.id))
+
+    venue.client.delete(f"/business/offerings/{room.id}").raise_for_status()
+
+    assert venue.get_event(event)["roomName"] == room.name
+
+
+def test_schedule_links_a_block_to_its_event(room, venue):
+    event = venue.create_event(roomId=str(room.id))
+
+    [block] = get_schedule(venue.client, "01-23")["blocks"]
+
+    assert block["eventId"] == event["id"]
+
+
+@pytest.mark.parametrize(("month_day", "room_count"), [("01-23", 1), ("01-24", 0)])
+def test_schedule_shows_a_removed_room_on_the_day_of_its_event(room, venue, month_day, room_count):
+    venue.create_event(roomId=str(room.id))
+
+    venue.client.delete(f"/business/offerings/{room.id}")
+
+    assert len(get_schedule(venue.client, month_day)["resources"]) == room_count

@@ -4,12 +4,12 @@ import pytest
 
 from harbour_jam.payments.jobs import settle_due_payments
 from tests.fakes.payment_gateway import FakePaymentGateway
+from tests.support.bookings import list_notification_kinds
 from tests.support.ticketing import (
     buy_tickets,
     confirm_order,
     get_remaining_count,
     hold_tickets,
-    list_notification_kinds,
     list_ticket_statuses,
     transfer_ticket,
 )
@@ -110,15 +110,28 @@ def test_cancellation_invalidates_tickets_before_the_job_runs(client, event, tic
     assert list_ticket_statuses(client) == ["refunded"]
 
 
-def test_cancellation_announces_a_refund_only_to_the_payer(
+def test_order_refund_is_announced_only_to_the_payer(
     client, event, gateways, recipient, ticket, user, venue
 ):
     transfer_ticket(client, ticket, recipient.handle)
 
-    venue.cancel_event(event)
+    venue.refund_first_order(event)
 
-    assert list_notification_kinds(gateways, user)[-1] == "event_cancelled_with_refund"
-    assert list_notification_kinds(gateways, recipient)[-1] == "event_cancelled"
+    assert list_notification_kinds(gateways, user)[-1] == "order_refunded"
+    assert list_notification_kinds(gateways, recipient)[-1] == "ticket_cancelled"
+
+
+def test_cancellation_leaves_other_events_unchanged(
+    client, event, gateways, run_jobs, ticket, venue
+):
+    other_event = venue.create_event()
+    buy_tickets(client, other_event, 2)
+
+    venue.cancel_event(event)
+    run_jobs()
+
+    assert venue.get_event(other_event)["soldCount"] == 2
+    assert list_refunds_hkd(gateways) == [200, 0]
 
 
 def test_hold_on_a_cancelled_event_is_not_charged(client, event, gateways, venue):

@@ -1,13 +1,13 @@
 import pytest
 
 from harbour_jam.users.models import UserBlock, UserStatus
+from tests.support.bookings import list_notification_kinds
 from tests.support.ticketing import (
     build_event_times,
     buy_tickets,
     confirm_order,
     get_remaining_count,
     hold_tickets,
-    list_notification_kinds,
     list_ticket_statuses,
     list_tickets,
     transfer_ticket,

@@ -56,11 +56,12 @@ class Payment(Entity):
     __tablename__ = "payments"
     __table_args__ = (
         Index(None, "payer_id", "created_at"),
+        Index(None, "payee_id", "payable_at"),
         Index(None, "settle_at", postgresql_where=text("settle_at IS NOT NULL")),
     )
 
     payer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    payee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    payee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     title: Mapped[str]
     # The amount that the payer should end up paying. None while the money is only authorised.
     target_hkd: Mapped[int | None]
@@ -181,7 +182,9 @@ class LedgerEntry(Entity):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         CheckConstraint("gross_hkd = fee_hkd + net_hkd", name="balanced"),
-        Index(None, "payee_id", "created_at"),
+        Index(
+            None, "payee_id", "created_at", postgresql_include=["gross_hkd", "fee_hkd", "net_hkd"]
+        ),
     )
 
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)

@@ -3,10 +3,9 @@ from datetime import datetime
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session, sessionmaker
 
-from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.core.hong_kong_time import combine_local_time
 from harbour_jam.gateways.container import Gateways
-from harbour_jam.payouts.balances import build_payable_column
+from harbour_jam.payouts.balances import BALANCE_COLUMNS, Balance, lock_balances
 from harbour_jam.payouts.models import Payout, PayoutAccount
 from harbour_jam.payouts.policy import get_week_start
 from harbour_jam.providers.models import Provider
@@ -22,23 +21,25 @@ def create_weekly_payouts(
         Payout.provider_id == Provider.id, Payout.payout_date >= payout_date
     )
     query = (
-        select(PayoutAccount, build_payable_column(cutoff=combine_local_time(payout_date)))
+        select(PayoutAccount, *BALANCE_COLUMNS)
         .join(Provider, Provider.id == PayoutAccount.provider_id)
         .join(Provider.user)
         .where(Provider.verified, User.status == UserStatus.ACTIVE, ~has_payout)
     )
     with session_factory.begin() as session:
-        acquire_advisory_lock(session, key="weekly_payouts")
-        session.add_all(
-            Payout(
-                provider_id=account.provider_id,
-                payout_date=payout_date,
-                amount_hkd=payable_hkd,
-                holder_name=account.holder_name,
-                bank_code=account.bank_code,
-                account_number=account.account_number,
-                created_at=now,
-            )
-            for account, payable_hkd in session.execute(query).all()
-            if payable_hkd > 0
-        )
+        lock_balances(session)
+        rows = session.execute(query, {"cutoff": combine_local_time(payout_date)}).all()
+        for account, total_hkd, withheld_hkd in rows:
+            payable_hkd = Balance(total_hkd, withheld_hkd).payable_hkd
+            if payable_hkd > 0:
+                session.add(
+                    Payout(
+                        provider_id=account.provider_id,
+                        payout_date=payout_date,
+                        amount_hkd=payable_hkd,
+                        holder_name=account.holder_name,
+                        bank_code=account.bank_code,
+                        account_number=account.account_number,
+                        created_at=now,
+                    )
+                )

@@ -1,5 +1,4 @@
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.core.hong_kong_time import combine_local_time
@@ -7,7 +6,7 @@ from harbour_jam.core.pagination import Page, Pagination
 from harbour_jam.gateways.dependencies import RequestTime
 from harbour_jam.notifications.service import notify_user
 from harbour_jam.payouts import service
-from harbour_jam.payouts.balances import build_balance_column, build_payable_column
+from harbour_jam.payouts.balances import calculate_balance
 from harbour_jam.payouts.models import PayoutAccount
 from harbour_jam.payouts.notifications import PAYOUT_ACCOUNT_SAVED
 from harbour_jam.payouts.policy import ONE_WEEK, get_week_start
@@ -18,7 +17,6 @@ from harbour_jam.payouts.schemas import (
     PayoutResponse,
 )
 from harbour_jam.providers.dependencies import AuthenticatedProvider
-from harbour_jam.providers.models import Provider
 from harbour_jam.providers.service import lock_provider
 
 router = APIRouter(prefix="/business", tags=["payouts"])
@@ -29,16 +27,13 @@ def get_balance(
     provider: AuthenticatedProvider, session_factory: SessionFactory, now: RequestTime
 ) -> BalanceResponse:
     next_payout_date = get_week_start(now) + ONE_WEEK
-    payable_column = build_payable_column(cutoff=combine_local_time(next_payout_date))
     with session_factory.begin() as session:
-        balance_hkd, payable_hkd = session.execute(
-            select(build_balance_column(), payable_column)
-            .select_from(Provider)
-            .where(Provider.id == provider.id)
-        ).one()
+        balance = calculate_balance(
+            session, provider_id=provider.id, cutoff=combine_local_time(next_payout_date)
+        )
     return BalanceResponse(
-        balance_hkd=balance_hkd,
-        next_payout_hkd=max(payable_hkd, 0),
+        balance_hkd=balance.total_hkd,
+        next_payout_hkd=max(balance.payable_hkd, 0),
         next_payout_date=next_payout_date,
     )
 

@@ -1,16 +1,14 @@
-from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select, update
-from sqlalchemy.orm import Session, contains_eager, joinedload
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import Session
 
-from harbour_jam.core.pagination import PageRequest
-from harbour_jam.core.text_folding import fold_text
-from harbour_jam.ticketing.models import Order, Ticket, TicketStatus
+from harbour_jam.ticketing.attendees import ATTENDEES_QUERY
+from harbour_jam.ticketing.inventory import IS_SOLD, SOLD_AND_USED_COUNTS
+from harbour_jam.ticketing.models import Ticket, TicketStatus
 from harbour_jam.ticketing.schemas import CheckInOutcome
-from harbour_jam.users.models import User
 
 _REFUSALS_BY_STATUS = {
     TicketStatus.USED: CheckInOutcome.ALREADY_USED,
@@ -18,15 +16,7 @@ _REFUSALS_BY_STATUS = {
     TicketStatus.REFUNDED: CheckInOutcome.REFUNDED,
 }
 
-_ATTENDEES_QUERY = (
-    select(Ticket)
-    .join(Ticket.holder)
-    .options(
-        contains_eager(Ticket.holder),
-        joinedload(Ticket.entry_type),
-        joinedload(Ticket.order).joinedload(Order.buyer),
-    )
-)
+_TICKET_QUERY = ATTENDEES_QUERY.where(Ticket.code == bindparam("code"))
 
 
 class CheckInResult(NamedTuple):
@@ -43,7 +33,7 @@ def check_in_ticket(
         .filter_by(code=code, event_id=event_id, status=TicketStatus.VALID)
         .values(status=TicketStatus.USED, scan_id=scan_id, used_at=now)
     )
-    ticket = session.scalar(_ATTENDEES_QUERY.where(Ticket.code == code))
+    ticket = session.scalars(_TICKET_QUERY, {"code": code}).unique().one_or_none()
     if ticket is None:
         return CheckInResult(CheckInOutcome.UNKNOWN)
     if ticket.event_id != event_id:
@@ -53,32 +43,8 @@ def check_in_ticket(
     return CheckInResult(_REFUSALS_BY_STATUS[ticket.status], ticket)
 
 
-def list_attendees(
-    session: Session, *, event_id: UUID, search_text: str, page: PageRequest
-) -> Sequence[Ticket]:
-    """Return the event's tickets by holder name, without those that a transfer replaced."""
-    query = _ATTENDEES_QUERY.where(
-        Ticket.event_id == event_id, Ticket.status != TicketStatus.TRANSFERRED
-    )
-    if search_text:
-        holder_ids = _search_holders(session, event_id=event_id, search_text=search_text)
-        query = query.where(Ticket.holder_id.in_(holder_ids))
-    return session.scalars(
-        query.order_by(func.lower(User.display_name), User.id, Ticket.id)
-        .offset(page.offset)
-        .limit(page.fetch_limit)
-    ).all()
-
-
-def _search_holders(session: Session, *, event_id: UUID, search_text: str) -> list[UUID]:
-    # PostgreSQL cannot fold Chinese scripts, and the capacity bounds the number of rows.
-    terms = [term.removeprefix("@") for term in fold_text(search_text).split()]
-    holders = session.execute(
-        select(User.id, User.display_name + " " + User.handle).where(
-            User.id.in_(select(Ticket.holder_id).where(Ticket.event_id == event_id))
-        )
-    )
-    folded_names = {holder_id: fold_text(name) for holder_id, name in holders}
-    return [
-        holder_id for holder_id, name in folded_names.items() if all(term in name for term in terms)
-    ]
+def count_admissions(session: Session, *, event_id: UUID) -> tuple[int, int]:
+    """Return the number of sold tickets, and the number of those that have been used."""
+    query = select(*SOLD_AND_USED_COUNTS).where(Ticket.event_id == event_id, IS_SOLD)
+    sold_count, admitted_count = session.execute(query).one()
+    return sold_count, admitted_count

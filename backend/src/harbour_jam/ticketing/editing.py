@@ -1,16 +1,14 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from harbour_jam.availability.policy import MAX_LEAD_TIME
 from harbour_jam.availability.reservations import lock_resource
 from harbour_jam.core.database import acquire_advisory_lock
 from harbour_jam.media.attachments import attach_public_images, detach_images
-from harbour_jam.payments.models import Payment
+from harbour_jam.payments.bulk_updates import set_payable_time
 from harbour_jam.providers.service import get_own_offering
-from harbour_jam.ticketing import notifications
 from harbour_jam.ticketing.errors import (
     CapacityBelowSoldError,
     EventNotEditableError,
@@ -21,6 +19,8 @@ from harbour_jam.ticketing.events import lock_own_event
 from harbour_jam.ticketing.holds import release_orders
 from harbour_jam.ticketing.inventory import load_inventory
 from harbour_jam.ticketing.models import EntryType, Event, EventStatus, Order
+from harbour_jam.ticketing.orders import build_confirmed_condition, build_payment_condition
+from harbour_jam.ticketing.outbox import queue_move_notifications
 from harbour_jam.ticketing.policy import calculate_reminder_time
 from harbour_jam.ticketing.rooms import release_room, reserve_room
 from harbour_jam.ticketing.schemas import EntryTypeRequest, EventRequest
@@ -131,10 +131,6 @@ def _publish_event(session: Session, event: Event, *, request: EventRequest, now
     if request.room_id:
         reserve_room(session, event, room_id=request.room_id, now=now)
     if is_moved:
-        payment_ids = select(Order.payment_id).where(Order.event_id == event.id)
-        session.execute(
-            update(Payment)
-            .where(Payment.id.in_(payment_ids), Payment.payable_at.is_not(None))
-            .values(payable_at=event.ends_at)
-        )
-        notifications.notify_holders(session, notifications.EVENT_MOVED, event, now=now)
+        is_event_payment = build_payment_condition(build_confirmed_condition(event))
+        set_payable_time(session, is_event_payment, payable_at=event.ends_at)
+        queue_move_notifications(session, event)

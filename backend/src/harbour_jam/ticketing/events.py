@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, func, select
+from sqlalchemy import ColumnElement, case, exists, select
 from sqlalchemy.orm import Session, contains_eager, joinedload, selectinload
 
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.core.pagination import PageRequest
 from harbour_jam.providers.models import Provider
-from harbour_jam.ticketing.models import Event, EventStatus, Order, OrderItem, OrderStatus, Ticket
+from harbour_jam.ticketing.models import Event, EventStatus, Ticket
 from harbour_jam.ticketing.policy import MAX_EVENT_DURATION
 
 EVENTS_QUERY = (
@@ -18,13 +18,17 @@ EVENTS_QUERY = (
     .join(Event.venue)
     .options(contains_eager(Event.venue), joinedload(Event.room), selectinload(Event.entry_types))
 )
+LOCK_EVENT_QUERY = (
+    select(Event)
+    .options(joinedload(Event.venue, innerjoin=True))
+    .with_for_update(key_share=True, of=Event)
+    .execution_options(populate_existing=True)
+)
 
 
 def lock_event(session: Session, *, event_id: UUID) -> Event:
     """Take this lock after a room's, and before any ticket or payment row."""
-    event = session.get(
-        Event, event_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    event = session.scalar(LOCK_EVENT_QUERY.where(Event.id == event_id))
     if event is None:
         raise NotFoundError(entity_name="event", entity_id=event_id)
     return event
@@ -32,6 +36,11 @@ def lock_event(session: Session, *, event_id: UUID) -> Event:
 
 def get_own_event(session: Session, *, event_id: UUID, venue_id: UUID) -> Event:
     return _get_event(session, Event.venue_id == venue_id, event_id=event_id)
+
+
+def require_own_event(session: Session, *, event_id: UUID, venue_id: UUID) -> None:
+    if session.scalar(select(Event.venue_id).where(Event.id == event_id)) != venue_id:
+        raise NotFoundError(entity_name="event", entity_id=event_id)
 
 
 def lock_own_event(session: Session, *, event_id: UUID, venue_id: UUID) -> Event:
@@ -77,19 +86,6 @@ def list_venue_events(
         .offset(page.offset)
         .limit(page.fetch_limit)
     ).all()
-
-
-def sum_sales_by_event(session: Session, events: Sequence[Event]) -> dict[UUID, int]:
-    """Return the total in HKD of each event's confirmed orders."""
-    totals_hkd = {event.id: 0 for event in events}
-    for event_id, total_hkd in session.execute(
-        select(Order.event_id, func.sum(OrderItem.price_hkd * OrderItem.quantity))
-        .join(Order.items)
-        .where(Order.event_id.in_(totals_hkd), Order.status == OrderStatus.CONFIRMED)
-        .group_by(Order.event_id)
-    ):
-        totals_hkd[event_id] = total_hkd
-    return totals_hkd
 
 
 def _get_event(session: Session, condition: ColumnElement[bool], *, event_id: UUID) -> Event:

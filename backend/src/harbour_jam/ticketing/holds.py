@@ -1,12 +1,13 @@
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import Session
 
 from harbour_jam.core.errors import NotFoundError
-from harbour_jam.payments.service import lock_payment, set_target
+from harbour_jam.payments.bulk_updates import reverse_payments
+from harbour_jam.payments.models import Payment
 from harbour_jam.ticketing.errors import EventNotOnSaleError, NotEnoughTicketsError, OwnEventError
 from harbour_jam.ticketing.events import lock_event
 from harbour_jam.ticketing.inventory import Inventory, load_inventory
@@ -29,11 +30,14 @@ def hold_tickets(
     # An expired order must lose its status before its tickets are sold again, because a
     # confirmation that began before the expiry may still be waiting for the gateway.
     is_replaceable = (Order.expires_at <= now) | (Order.buyer_id == buyer_id)
-    for held_order in _list_held_orders(session, event, is_replaceable):
-        held_quantities = {item.entry_type_id: item.quantity for item in held_order.items}
-        if held_order.expires_at > now and held_quantities == quantities:
+    held_orders = session.scalars(
+        select(Order).filter_by(event_id=event_id, status=OrderStatus.HELD).where(is_replaceable)
+    ).all()
+    for held_order in held_orders:
+        if held_order.expires_at > now and held_order.quantities == quantities:
             return held_order
-        _release_order(session, held_order, now=now)
+    if held_orders:
+        release_orders(session, event, is_replaceable, now=now)
     order = Order(
         event=event,
         buyer_id=buyer_id,
@@ -57,13 +61,6 @@ def require_sale_allowed(session: Session, event: Event, *, buyer_id: UUID, now:
     require_not_blocked(session, user_id=buyer_id, other_user_id=event.venue.user_id)
 
 
-def get_own_order(session: Session, *, order_id: UUID, buyer_id: UUID) -> Order:
-    order = session.get(Order, order_id)
-    if order is None or order.buyer_id != buyer_id:
-        raise NotFoundError(entity_name="order", entity_id=order_id)
-    return order
-
-
 def release_hold(session: Session, order: Order, *, now: datetime) -> None:
     """Lock the event of order, and release order if it is still held."""
     event = lock_event(session, event_id=order.event_id)
@@ -74,25 +71,15 @@ def release_orders(
     session: Session, event: Event, *conditions: ColumnElement[bool], now: datetime
 ) -> None:
     """Release the held orders of a locked event that match conditions."""
-    for order in _list_held_orders(session, event, *conditions):
-        _release_order(session, order, now=now)
-
-
-def _list_held_orders(
-    session: Session, event: Event, *conditions: ColumnElement[bool]
-) -> Sequence[Order]:
-    return session.scalars(
-        select(Order)
+    payment_ids = session.scalars(
+        update(Order)
         .where(Order.event_id == event.id, Order.status == OrderStatus.HELD, *conditions)
-        .execution_options(populate_existing=True)
+        .values(status=OrderStatus.RELEASED)
+        .returning(Order.payment_id)
     ).all()
-
-
-def _release_order(session: Session, order: Order, *, now: datetime) -> None:
-    """Free the tickets, and have settlement return whatever a confirmation attempt took."""
-    order.status = OrderStatus.RELEASED
-    if order.payment_id:
-        set_target(lock_payment(session, payment_id=order.payment_id), target_hkd=0, now=now)
+    if any(payment_ids):
+        # Settlement returns whatever a confirmation attempt took.
+        reverse_payments(session, Payment.id.in_(payment_ids), now=now)
 
 
 def _build_items(inventory: Inventory, quantities: Mapping[UUID, int]) -> list[OrderItem]:

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.ticketing.models import (
@@ -17,18 +17,22 @@ from harbour_jam.ticketing.models import (
     OrderItem,
     OrderStatus,
     Ticket,
+    TicketStatus,
 )
 
+IS_SOLD = Ticket.status.in_(SOLD_STATUSES)
+SOLD_AND_USED_COUNTS = (func.count(), func.count().filter(Ticket.status == TicketStatus.USED))
+
 _SOLD_COUNTS_QUERY = (
-    select(Ticket.event_id, Ticket.entry_type_id, func.count(), func.count(Ticket.used_at))
-    .where(Ticket.event_id.in_(bindparam("event_ids")), Ticket.status.in_(SOLD_STATUSES))
+    select(Ticket.event_id, Ticket.entry_type_id, *SOLD_AND_USED_COUNTS)
+    .where(Ticket.event_id == any_(bindparam("event_ids")), IS_SOLD)
     .group_by(Ticket.event_id, Ticket.entry_type_id)
 )
 _HELD_COUNTS_QUERY = (
     select(Order.event_id, OrderItem.entry_type_id, func.sum(OrderItem.quantity))
     .join(Order.items)
     .where(
-        Order.event_id.in_(bindparam("event_ids")),
+        Order.event_id == any_(bindparam("event_ids")),
         Order.status == OrderStatus.HELD,
         Order.expires_at > bindparam("now"),
         Order.buyer_id.is_distinct_from(bindparam("viewer_id")),

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from harbour_jam.availability.models import Reservation
@@ -24,6 +24,10 @@ class OrderStatus(StrEnum):
     RELEASED = "released"
     CONFIRMED = "confirmed"
     REFUNDED = "refunded"
+
+
+# The orders whose tickets have been issued.
+PURCHASED_STATUSES = (OrderStatus.CONFIRMED, OrderStatus.REFUNDED)
 
 
 class TicketStatus(StrEnum):
@@ -49,9 +53,7 @@ class Event(Entity):
     )
 
     venue_id: Mapped[UUID] = mapped_column(ForeignKey("providers.id"))
-    room_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("offerings.id", ondelete="SET NULL"), index=True
-    )
+    room_id: Mapped[UUID | None] = mapped_column(ForeignKey("offerings.id"), index=True)
     # Set while the event is published and has a room.
     reservation_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("reservations.id", ondelete="SET NULL"), unique=True
@@ -113,11 +115,15 @@ class Order(Entity):
     event: Mapped[Event] = relationship()
     buyer: Mapped[User] = relationship()
     payment: Mapped[Payment | None] = relationship()
-    items: Mapped[list["OrderItem"]] = relationship(lazy="selectin")
+    items: Mapped[list["OrderItem"]] = relationship()
 
     @property
     def total_hkd(self) -> int:
         return sum(item.price_hkd * item.quantity for item in self.items)
+
+    @property
+    def quantities(self) -> dict[UUID, int]:
+        return {item.entry_type_id: item.quantity for item in self.items}
 
     @property
     def ticket_count(self) -> int:
@@ -161,3 +167,18 @@ class Ticket(Entity):
     entry_type: Mapped[EntryType] = relationship()
     holder: Mapped[User] = relationship(foreign_keys=[holder_id])
     recipient: Mapped[User | None] = relationship(foreign_keys=[recipient_id])
+
+
+class OutboxEntry(Base):
+    """A notification about an event that a job has yet to send."""
+
+    __tablename__ = "event_outbox"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    event_id: Mapped[UUID] = mapped_column(ForeignKey("events.id"))
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # The code of a NotificationKind.
+    kind: Mapped[str]
+    refund_hkd: Mapped[int] = mapped_column(default=0)
+
+    event: Mapped[Event] = relationship()

@@ -11,7 +11,7 @@ from harbour_jam.core.dependencies import SessionFactory
 from harbour_jam.core.pagination import Page, Pagination
 from harbour_jam.gateways.dependencies import AppGateways, RequestTime
 from harbour_jam.payments.errors import PaymentsUnavailableError
-from harbour_jam.ticketing import checkout, events, holds, responses, tickets, transfers
+from harbour_jam.ticketing import checkout, events, holds, orders, responses, tickets, transfers
 from harbour_jam.ticketing.inventory import load_inventories, load_inventory
 from harbour_jam.ticketing.schemas import (
     ConfirmedOrderResponse,
@@ -80,7 +80,7 @@ def release_order(
 ) -> None:
     """Release the caller's held tickets. It does nothing once the order is confirmed."""
     with session_factory.begin() as session:
-        order = holds.get_own_order(session, order_id=order_id, buyer_id=user.id)
+        order = orders.get_own_order(session, order_id=order_id, buyer_id=user.id)
         holds.release_hold(session, order, now=now)
 
 

@@ -14,7 +14,7 @@ from harbour_jam.media.jobs import delete_unattached_images, screen_pending_imag
 from harbour_jam.notifications.jobs import EMAIL_JOB_INTERVAL, send_notification_emails
 from harbour_jam.payments.jobs import settle_due_payments
 from harbour_jam.payouts.jobs import create_weekly_payouts
-from harbour_jam.ticketing.jobs import release_expired_orders, send_event_reminders
+from harbour_jam.ticketing.jobs import release_expired_orders, send_event_notifications
 from harbour_jam.verification.jobs import delete_expired_documents
 
 Job = Callable[[sessionmaker[Session], Gateways, datetime], None]
@@ -34,7 +34,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     retry_pending_messages: timedelta(seconds=5),
     release_expired_holds: timedelta(minutes=1),
     release_expired_orders: timedelta(minutes=1),
-    send_event_reminders: timedelta(minutes=1),
+    send_event_notifications: timedelta(seconds=5),
     settle_due_payments: timedelta(seconds=30),
     send_notification_emails: EMAIL_JOB_INTERVAL,
 }

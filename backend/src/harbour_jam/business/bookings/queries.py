@@ -2,8 +2,8 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
-from sqlalchemy.orm import Session, aliased, selectinload
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
 
 from harbour_jam.availability.periods import Period
 from harbour_jam.bookings.models import OPEN_STATUSES, Booking, BookingStatus
@@ -50,37 +50,6 @@ def list_provider_bookings(
         .limit(page.fetch_limit)
     )
     return session.scalars(SUMMARY_QUERY.where(Booking.id.in_(page_ids)).order_by(*ordering)).all()
-
-
-def list_requests(
-    session: Session, *, provider_id: UUID, page: PageRequest, now: datetime
-) -> Sequence[Booking]:
-    """Return the bookings that await the provider's answer, the most urgent first."""
-    return session.scalars(
-        SUMMARY_QUERY.where(Booking.provider_id == provider_id, _build_request_condition(now))
-        .options(selectinload(Booking.series_bookings))
-        .order_by(Booking.request_expires_at, Booking.starts_at, Booking.id)
-        .offset(page.offset)
-        .limit(page.fetch_limit)
-    ).all()
-
-
-def count_requests(session: Session, *, provider_id: UUID, now: datetime) -> int:
-    return session.scalars(
-        select(func.count()).where(
-            Booking.provider_id == provider_id, _build_request_condition(now)
-        )
-    ).one()
-
-
-def _build_request_condition(now: datetime) -> ColumnElement[bool]:
-    """A requested series is one request, which its earliest occurrence represents."""
-    earlier = aliased(Booking)
-    return (Booking.request_expires_at > now) & ~exists().where(
-        earlier.series_id == Booking.series_id,
-        earlier.status == BookingStatus.REQUESTED,
-        earlier.starts_at < Booking.starts_at,
-    )
 
 
 def _build_ends_after_condition(timestamp: datetime) -> ColumnElement[bool]:

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, exists, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import array
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
 from harbour_jam.bookings.models import Booking
 from harbour_jam.business.earnings.policy import list_period_starts
@@ -22,6 +22,43 @@ _AMOUNT_COLUMNS = (
     func.sum(LedgerEntry.gross_hkd).label("gross_hkd"),
     func.sum(LedgerEntry.fee_hkd).label("fee_hkd"),
     func.sum(LedgerEntry.net_hkd).label("net_hkd"),
+)
+
+_LATER_ENTRY = aliased(LedgerEntry)
+# The page is read from the end of the ledger's index, so its cost does not grow with the history.
+_LAST_ENTRIES = (
+    select(LedgerEntry.payment_id, LedgerEntry.created_at)
+    .where(
+        LedgerEntry.payee_id == bindparam("payee_id"),
+        ~exists().where(
+            _LATER_ENTRY.payment_id == LedgerEntry.payment_id,
+            tuple_(_LATER_ENTRY.created_at, _LATER_ENTRY.id)
+            > tuple_(LedgerEntry.created_at, LedgerEntry.id),
+        ),
+    )
+    .order_by(LedgerEntry.created_at.desc(), LedgerEntry.payment_id)
+    .offset(bindparam("offset"))
+    .limit(bindparam("limit"))
+    .subquery()
+)
+_SALE_AMOUNTS = (
+    select(*_AMOUNT_COLUMNS).where(LedgerEntry.payment_id == _LAST_ENTRIES.c.payment_id).lateral()
+)
+_SALES_QUERY = (
+    select(
+        Payment.id,
+        Payment.title,
+        Payment.payable_at,
+        User.display_name.label("payer_name"),
+        Booking.id.label("booking_id"),
+        _LAST_ENTRIES.c.created_at.label("at"),
+        _SALE_AMOUNTS,
+    )
+    .join_from(_LAST_ENTRIES, Payment, Payment.id == _LAST_ENTRIES.c.payment_id)
+    .join(_SALE_AMOUNTS, true())
+    .join(User, User.id == Payment.payer_id)
+    .outerjoin(Booking, Booking.payment_id == Payment.id)
+    .order_by(_LAST_ENTRIES.c.created_at.desc(), Payment.id)
 )
 
 
@@ -52,27 +89,8 @@ def summarize_earnings(
 
 
 def list_sales(session: Session, *, payee_id: UUID, page: PageRequest) -> list[Sale]:
-    last_entry_time = func.max(LedgerEntry.created_at).label("at")
-    totals = (
-        select(LedgerEntry.payment_id.label("id"), last_entry_time, *_AMOUNT_COLUMNS)
-        .where(LedgerEntry.payee_id == payee_id)
-        .group_by(LedgerEntry.payment_id)
-        .order_by(last_entry_time.desc(), LedgerEntry.payment_id)
-        .offset(page.offset)
-        .limit(page.fetch_limit)
-        .subquery()
-    )
-    rows = session.execute(
-        select(
-            totals,
-            Payment.title,
-            Payment.payable_at,
-            User.display_name.label("payer_name"),
-            Booking.id.label("booking_id"),
-        )
-        .join_from(totals, Payment, Payment.id == totals.c.id)
-        .join(User, User.id == Payment.payer_id)
-        .outerjoin(Booking, Booking.payment_id == Payment.id)
-        .order_by(totals.c.at.desc(), totals.c.id)
-    )
-    return [Sale.model_validate(row) for row in rows]
+    """Return the sales by the time at which their money last moved, newest first."""
+    parameters = {"payee_id": payee_id, "offset": page.offset, "limit": page.fetch_limit}
+    return [
+        Sale.model_validate(row) for row in session.execute(_SALES_QUERY, parameters).mappings()
+    ]
