@@ -1,4 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { createContext, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +11,7 @@ import { colors, LARGE_FONT_SCALE } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useWeekdayFormatter, WEEKDAYS } from '../../hooks/useWeekdayFormatter';
 import { useFormatters } from '../../i18n/useFormatters';
-import { getLocalDate, toHongKongTime } from '../../utils/dates';
+import { getLocalDate } from '../../utils/dates';
 import AppText from '../AppText';
 import Column from '../Column';
 import IconButton from '../IconButton';
@@ -75,7 +77,7 @@ export default function MonthGrid({ initialDate, renderDay }: MonthGridProps) {
 }
 
 function getMonthStart(date: string, monthOffset = 0): string {
-  return getLocalDate(addMonths(startOfMonth(toHongKongTime(date)), monthOffset).getTime());
+  return lightFormat(addMonths(startOfMonth(parseISO(date)), monthOffset), 'yyyy-MM-dd');
 }
 
 function WeekdayNames() {

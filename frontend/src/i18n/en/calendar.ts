@@ -44,6 +44,7 @@ export default {
   conflicts_other:
     'These {{count}} bookings are at times that you have closed. They still stand: open one to message the client or cancel.',
   dayView: 'Day view',
+  closedAllDay: 'Closed to bookings on this day.',
   previousDay: 'Previous day',
   nextDay: 'Next day',
   blockTime: 'Block time',

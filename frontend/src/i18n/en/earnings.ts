@@ -36,6 +36,7 @@ export default {
   balance: 'Balance',
   balanceHint: 'Clears 48 hours after each session. Paid out weekly.',
   nextPayout: '{{price}} pays out on {{date}}',
+  inTransit: 'On its way',
   needsVerification: 'Payouts start once your identity is verified.',
   verify: 'Verify',
   needsAccount: 'Add a bank account to get paid.',

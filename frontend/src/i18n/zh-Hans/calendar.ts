@@ -42,6 +42,7 @@ export default {
   conflicts_other:
     '有 {{count}} 个预约在你已关闭的时间内。预约仍然有效，你可以打开预约联系客户或取消。',
   dayView: '日程',
+  closedAllDay: '当天不开放预约。',
   previousDay: '前一天',
   nextDay: '后一天',
   blockTime: '暂停开放时段',

@@ -38,6 +38,7 @@ export default {
   balance: '余额',
   balanceHint: '每次服务结束 48 小时后入账，每周结算。',
   nextPayout: '{{date}}结算 {{price}}',
+  inTransit: '转账处理中',
   needsVerification: '完成身份认证后才能结算。',
   verify: '去认证',
   needsAccount: '添加银行账户以便收款。',

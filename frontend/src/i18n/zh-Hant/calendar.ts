@@ -42,6 +42,7 @@ export default {
   conflicts_other:
     '有 {{count}} 個預約在你已關閉的時間內。預約仍然有效，你可開啟預約聯絡客人或取消。',
   dayView: '日程',
+  closedAllDay: '這天不開放預約。',
   previousDay: '前一日',
   nextDay: '後一日',
   blockTime: '暫停開放時段',

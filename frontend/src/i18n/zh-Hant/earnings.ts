@@ -28,7 +28,7 @@ export default {
   cleared: '已入賬',
   clearsOn: '{{date}}入賬',
   onHold: '待入賬',
-  payout: '發放款項',
+  payout: '款項',
   state: {
     pending: '處理中',
     paid: '已發放',
@@ -38,6 +38,7 @@ export default {
   balance: '結餘',
   balanceHint: '每節完結 48 小時後入賬，每星期發放。',
   nextPayout: '{{date}}發放 {{price}}',
+  inTransit: '轉賬處理中',
   needsVerification: '完成身份驗證後才會發放款項。',
   verify: '驗證',
   needsAccount: '設定銀行戶口以收取款項。',

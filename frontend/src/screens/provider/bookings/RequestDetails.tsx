@@ -17,6 +17,7 @@ export default function RequestDetails({ request }: { request: BookingRequest })
   const { t } = useTranslation();
   const { formatDate, formatPeriod } = useFormatters();
   const isNarrow = useIsNarrow();
+  const isPaymentHeld = getRequestKind(request) === 'booking';
   const proposal = request.pendingReschedule ?? request;
   const lastSeriesSlot = request.slots.slice(1).at(-1);
   const amounts = (
@@ -47,8 +48,11 @@ export default function RequestDetails({ request }: { request: BookingRequest })
       {isNarrow && amounts}
       <IconText icon="calendar-outline">
         <AppText variant="captionStrong">{formatPeriod(proposal)}</AppText>
-        {getRequestKind(request) === 'booking' && ` · ${t('dashboard.paymentHeld')}`}
+        {isPaymentHeld && !isNarrow && ` · ${t('dashboard.paymentHeld')}`}
       </IconText>
+      {isPaymentHeld && isNarrow && (
+        <IconText icon="card-outline">{t('dashboard.paymentHeld')}</IconText>
+      )}
       {request.locationType !== 'provider' && (
         <IconText icon="location-outline">
           {t(`codes.locationType.${request.locationType}`)}

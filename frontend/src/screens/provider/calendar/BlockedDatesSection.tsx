@@ -10,7 +10,7 @@ import Row from '../../../components/Row';
 import SectionHeader from '../../../components/SectionHeader';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { toHongKongTime } from '../../../utils/dates';
+import { getLocalWeekday } from '../../../utils/dates';
 import { toggleItem } from '../../../utils/lists';
 import { joinDetails } from '../../../utils/text';
 
@@ -33,7 +33,7 @@ export default function BlockedDatesSection({
   function renderDay(date: string, today: string) {
     const isBlocked = blockedDates.includes(date);
     const isBooked = bookedDates.includes(date);
-    const isOpen = openWeekdays.includes(toHongKongTime(date).getDay());
+    const isOpen = openWeekdays.includes(getLocalWeekday(date));
     return (
       <DayCell
         role="checkbox"

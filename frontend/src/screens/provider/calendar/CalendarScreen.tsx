@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { BusinessResponse } from '../../../api/generated';
 import IconButton from '../../../components/IconButton';
 import QueryView from '../../../components/QueryView';
+import ScrollContent from '../../../components/ScrollContent';
 import { BlocksSkeleton } from '../../../components/Skeleton';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useCalendarQuery } from '../../../queries/calendar';
@@ -39,7 +40,9 @@ export default function CalendarScreen({ navigation, route }: RootScreenProps<'P
             onSelectOffering={(offeringId) => navigation.setParams({ offeringId })}
           />
         ) : (
-          <NoOfferingsView kind={business.kind} />
+          <ScrollContent>
+            <NoOfferingsView kind={business.kind} />
+          </ScrollContent>
         );
       }}
     </BusinessScreen>

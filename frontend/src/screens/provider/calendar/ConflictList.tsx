@@ -17,7 +17,7 @@ interface ConflictListProps {
 
 export default function ConflictList({ conflicts, onClose }: ConflictListProps) {
   const { t } = useTranslation();
-  const { formatPeriod } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const navigation = useNavigation();
 
   return (
@@ -32,7 +32,7 @@ export default function ConflictList({ conflicts, onClose }: ConflictListProps) 
           <ListRow
             key={booking.id}
             leading={<RingAvatar name={booking.client.displayName} size={40} />}
-            title={formatPeriod(booking)}
+            title={formatDateTime(booking.start)}
             subtitle={joinDetails(booking.client.displayName, booking.title)}
             onPress={() => {
               onClose();

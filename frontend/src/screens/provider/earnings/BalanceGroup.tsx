@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { BusinessResponse } from '../../../api/generated';
 import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
-import Icon from '../../../components/Icon';
+import Icon, { type IconName } from '../../../components/Icon';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
 import Notice from '../../../components/Notice';
@@ -15,7 +15,9 @@ import { BlocksSkeleton } from '../../../components/Skeleton';
 import { spacing } from '../../../constants/theme';
 import { formatPrice } from '../../../i18n/formatters';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { useBalanceQuery } from '../../../queries/earnings';
+import { useBalanceQuery, usePayoutsQuery } from '../../../queries/earnings';
+import { listPageItems } from '../../../queries/pagination';
+import { joinDetails } from '../../../utils/text';
 import { useReviewStatus } from '../../verification/reviewStatus';
 
 export default function BalanceGroup({ business }: { business: BusinessResponse }) {
@@ -23,6 +25,9 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const balanceQuery = useBalanceQuery();
+  const pendingPayouts = listPageItems(usePayoutsQuery().data).filter(
+    ({ state }) => state === 'pending',
+  );
   const isInReview = useReviewStatus(business.id) === 'pending';
   const { payoutAccount, verified } = business;
 
@@ -46,8 +51,10 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
       >
         {({ balanceHKD, nextPayoutHKD, nextPayoutDate }) => (
           <ListGroup>
-            <BalanceRow
-              balanceHkd={balanceHKD}
+            <AmountRow
+              icon="wallet-outline"
+              title={t('earnings.balance')}
+              amountHkd={balanceHKD}
               caption={
                 verified && payoutAccount && nextPayoutHKD > 0
                   ? t('earnings.nextPayout', {
@@ -57,6 +64,15 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
                   : t('earnings.balanceHint')
               }
             />
+            {pendingPayouts.map((payout) => (
+              <AmountRow
+                key={payout.id}
+                icon="paper-plane-outline"
+                title={t('earnings.inTransit')}
+                amountHkd={payout.amountHKD}
+                caption={joinDetails(formatDate(payout.payoutDate), `•••• ${payout.accountLast4}`)}
+              />
+            ))}
             <ListRow
               icon="business-outline"
               title={t('earnings.account')}
@@ -71,16 +87,21 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
   );
 }
 
-function BalanceRow({ balanceHkd, caption }: { balanceHkd: number; caption: string }) {
-  const { t } = useTranslation();
+interface AmountRowProps {
+  icon: IconName;
+  title: string;
+  amountHkd: number;
+  caption: string;
+}
 
+function AmountRow({ icon, title, amountHkd, caption }: AmountRowProps) {
   return (
     <Row gap={spacing.compact} style={styles.balance}>
-      <Icon name="wallet-outline" size={22} />
+      <Icon name={icon} size={22} />
       <Column grows>
         <Row gap={0} justify="space-between" wraps>
-          <AppText variant="bodyStrong">{t('earnings.balance')}</AppText>
-          <AppText variant="price">{formatPrice(balanceHkd)}</AppText>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="price">{formatPrice(amountHkd)}</AppText>
         </Row>
         <AppText variant="caption" color="contentSecondary">
           {caption}

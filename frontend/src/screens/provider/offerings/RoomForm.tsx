@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
-import { useController, useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -47,6 +48,14 @@ export default function RoomForm({ business, offeringId, onSaved }: OfferingForm
   const fieldProps = { control: form.control, requestError: saveMutation.error };
   const numberProps = { ...fieldProps, inputMode: 'numeric' } as const;
   const labels = { name: t('offerings.venue.name'), accessInstructions: t('offerings.access') };
+
+  // The form revalidates only the edited field, but minHours can also correct maxHours' error.
+  const minHours = useWatch({ control: form.control, name: 'minHours' });
+  useEffect(() => {
+    if (form.getFieldState('maxHours').invalid) {
+      form.trigger('maxHours');
+    }
+  }, [form, minHours]);
 
   return (
     <EditorForm

@@ -12,6 +12,7 @@ import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
 import { colors, spacing } from '../../../constants/theme';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatTime } from '../../../i18n/formatters';
 import ResourceColumn from './ResourceColumn';
@@ -40,7 +41,8 @@ export default function DayGrid({
   onPressEntry,
   onRefresh,
 }: DayGridProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const now = useCurrentTime();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);

@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ScheduleBlock } from '../../../api/generated';
 import ActionBar from '../../../components/ActionBar';
@@ -10,16 +10,18 @@ import ActionButton from '../../../components/ActionButton';
 import AppBar from '../../../components/AppBar';
 import DateButton from '../../../components/DateButton';
 import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
 import QueryView from '../../../components/QueryView';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
+import ScrollContent from '../../../components/ScrollContent';
 import { BlocksSkeleton } from '../../../components/Skeleton';
 import { spacing } from '../../../constants/theme';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useScheduleQuery } from '../../../queries/calendar';
-import { addLocalDays, getLocalDate, toHongKongTime } from '../../../utils/dates';
+import { addLocalDays, getLocalDate, getLocalTime } from '../../../utils/dates';
 import NoOfferingsView from '../offerings/NoOfferingsView';
 import DayGrid from './DayGrid';
 import { listScheduleEntries, type ScheduleEntry } from './scheduleEntries';
@@ -34,6 +36,7 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
   const scheduleQuery = useScheduleQuery(date);
   const { resources = [], blocks = [] } = scheduleQuery.data ?? {};
   const [firstResource] = resources;
+  const isClosed = resources.every(({ openPeriods }) => openPeriods.length === 0);
 
   function startBlock(resourceId: string, startMs: number) {
     const [start, end] = [new Date(startMs).toISOString(), addHours(startMs, 1).toISOString()];
@@ -53,7 +56,7 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
   return (
     <Screen>
       <AppBar title={t('calendar.dayView')} />
-      <Row justify="space-between" style={styles.dateRow}>
+      <Row justify="space-between" style={styles.header}>
         <IconButton
           icon="arrow-back"
           size={20}
@@ -74,6 +77,11 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
         {(schedule) =>
           firstResource ? (
             <>
+              {isClosed && (
+                <View style={styles.header}>
+                  <Notice tone="neutral" icon="moon-outline" message={t('calendar.closedAllDay')} />
+                </View>
+              )}
               <DayGrid
                 key={date}
                 date={date}
@@ -91,14 +99,16 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
                   onPress={() =>
                     startBlock(
                       firstResource.id,
-                      toHongKongTime(date).setHours(toHongKongTime(now).getHours()),
+                      Date.parse(`${date}T${getLocalTime(now).slice(0, 2)}:00:00+08:00`),
                     )
                   }
                 />
               </ActionBar>
             </>
           ) : (
-            <NoOfferingsView kind="venue" />
+            <ScrollContent>
+              <NoOfferingsView kind="venue" />
+            </ScrollContent>
           )
         }
       </QueryView>
@@ -115,5 +125,5 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
 }
 
 const styles = StyleSheet.create({
-  dateRow: { paddingHorizontal: spacing.medium, paddingBottom: spacing.small },
+  header: { paddingHorizontal: spacing.medium, paddingBottom: spacing.small },
 });
