@@ -57,7 +57,7 @@ module.exports = {
     require.resolve('./plugins/withoutRemotePush'),
     ['expo-audio', { enableBackgroundPlayback: false }],
     'expo-image-picker',
-    ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'] }],
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hant', 'zh-Hans'], supportsRTL: false }],
     ['expo-notifications', { icon: resolveAsset('notification-icon.png'), color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
