@@ -16,8 +16,8 @@ const restrictedComponents = [
     name: 'react-native-paper',
     allowImportNames: [
       'ActivityIndicator',
+      'DefaultTheme',
       'Divider',
-      'MD3DarkTheme',
       'MD3Theme',
       'ProgressBar',
       'Switch',

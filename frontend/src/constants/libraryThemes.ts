@@ -1,12 +1,14 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors } from './theme';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles the whole library.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     primaryContainer: colors.accentContainer,
