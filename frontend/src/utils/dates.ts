@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 /**
@@ -12,10 +11,6 @@ const HONG_KONG_OFFSET_MS = 8 * millisecondsInHour;
  * parses as midnight UTC, which falls on the same date in Hong Kong.
  */
 export type DateInput = string | number;
-
-export function toHongKongTime(value: DateInput): TZDate {
-  return new TZDate(new Date(value), '+08:00');
-}
 
 /** Returns the `yyyy-MM-dd` date in Hong Kong, whatever the phone's time zone. */
 export function getLocalDate(value: DateInput): string {
