@@ -4,8 +4,10 @@ import sys
 from pathlib import Path
 
 import pytest
+from fastapi import Response
 
-from harbour_jam.admin.security import SESSION_COOKIE
+from dev.settings import DevSettings
+from harbour_jam.admin.security import SESSION_COOKIE, set_admin_cookie
 from tests.support.admin import AdminBrowser, list_audit_actions
 
 
@@ -34,6 +36,15 @@ def test_session_cookie_is_hidden_from_scripts_and_other_sites(sign_in, admin):
     attributes = sign_in(admin.email).headers["Set-Cookie"].split("; ")
 
     assert {"HttpOnly", "SameSite=strict", "Path=/admin"} <= set(attributes)
+
+
+@pytest.mark.parametrize("public_url", ["https://api.example.com", "api.example.com"])
+def test_cookie_is_secure_unless_the_public_url_is_plain_http(public_url):
+    response = Response()
+
+    set_admin_cookie(response, DevSettings(public_url=public_url), name=SESSION_COOKIE, value="1")
+
+    assert "Secure" in response.headers["Set-Cookie"]
 
 
 def test_client_with_a_valid_code_gets_no_session(browser, sign_in, user):

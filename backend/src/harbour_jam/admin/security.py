@@ -38,7 +38,7 @@ def set_admin_cookie(response: Response, settings: Settings, *, name: str, value
         path="/admin",
         httponly=True,
         samesite="strict",
-        secure=settings.public_url.startswith("https:"),
+        secure=not settings.public_url.startswith("http:"),
     )
 
 
