@@ -5,6 +5,7 @@ import { createTestLibrary } from '../../../dev/practice/testLibrary';
 import { createLibraryStore, type LibraryStore } from '../library/libraryStore';
 import { PCM_BYTES_PER_FRAME, PCM_SAMPLE_RATE } from '../library/pcm';
 import { STEM_NAMES } from '../library/track';
+import { canAnalyzeTrack } from './analyzeTrack';
 import { MIN_SEPARATION_MEMORY_BYTES } from './separateStems';
 
 const { mixture } = generateSong(3);
@@ -85,8 +86,8 @@ describe('after the app is closed during separation', () => {
       services.loadModel = async (name) => {
         const { run, release } = await loadNodeModel(name);
         // Once part of a stem is on disk, the old process never gets another result.
-        const hang = () => new Promise<never>(() => onClosed(null));
-        return { release, run: (feeds) => (getStemBytes() > 0 ? hang() : run(feeds)) };
+        const blockForever = () => new Promise<never>(() => onClosed(null));
+        return { release, run: (feeds) => (getStemBytes() > 0 ? blockForever() : run(feeds)) };
       };
       void analyzeTrack(id);
     });
@@ -103,7 +104,13 @@ describe('after the app is closed during separation', () => {
     expect(store.getState().tracks[0]?.stages).toEqual({ music: 'done', stems: 'interrupted' });
   });
 
-  test('a restart replaces the partial stems', async () => {
+  test('the partial stems are removed', async () => {
+    const { getStemBytes } = await reopenLibrary();
+
+    expect(getStemBytes()).toBe(0);
+  });
+
+  test('a restart writes whole stems', async () => {
     const { store, id, getStemBytes } = await reopenLibrary();
 
     await store.getState().analyzeTrack(id);
@@ -121,6 +128,16 @@ test('a phone with too little memory still gets beats and chords', async () => {
   expect(track.stages).toEqual({ music: 'done', stems: 'needsMemory' });
   expect(track.beats).not.toEqual([]);
   expect(track.chords).not.toEqual([]);
+});
+
+test.each([
+  [MIN_SEPARATION_MEMORY_BYTES - 1, false],
+  [MIN_SEPARATION_MEMORY_BYTES, true],
+])('with %i bytes, retrying stems that needed memory is %s', async (totalMemoryBytes, expected) => {
+  const { id, getTrack } = await importSamples();
+  const stages = { music: 'done', stems: 'needsMemory' } as const;
+
+  expect(canAnalyzeTrack({ ...getTrack(id), stages }, totalMemoryBytes)).toBe(expected);
 });
 
 test('an allocation failure in the runtime is reported as needing memory', async () => {

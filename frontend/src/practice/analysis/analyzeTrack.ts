@@ -2,6 +2,7 @@ import type { AnalysisServices } from '../../services/practice';
 import { classifyError } from '../library/errors';
 import { ANALYSIS_STAGES, type AnalysisStage, type StageState, type Track } from '../library/track';
 import { runStage } from './runStage';
+import { MIN_SEPARATION_MEMORY_BYTES } from './separateStems';
 
 export interface AnalysisProgress {
   stage: 'queued' | AnalysisStage;
@@ -14,6 +15,13 @@ interface AnalysisOptions {
   onProgress(progress: AnalysisProgress): void;
   /** Throws if the changes cannot be stored. */
   saveChanges(changes: Partial<Track>): void;
+}
+
+/** False once only the stems are missing and the phone has reported too little memory for them. */
+export function canAnalyzeTrack({ stages }: Track, totalMemoryBytes: number): boolean {
+  const lacksMemory =
+    stages.stems === 'needsMemory' && totalMemoryBytes < MIN_SEPARATION_MEMORY_BYTES;
+  return stages.music !== 'done' || (stages.stems !== 'done' && !lacksMemory);
 }
 
 /**
@@ -32,7 +40,7 @@ export async function analyzeTrack(
     saveChanges({ ...results, stages, sizeBytes: services.files.getSizeBytes(track.id) });
   }
 
-  const allowSleep = services.keepAwake?.();
+  const releaseWakeLock = services.keepAwake?.();
   for (const stage of ANALYSIS_STAGES) {
     if (stages[stage] === 'done' || signal.aborted) continue;
     const reportProgress = (fraction: number) => {
@@ -52,7 +60,7 @@ export async function analyzeTrack(
       }
     }
   }
-  allowSleep?.();
+  releaseWakeLock?.();
   return stages;
 }
 

@@ -3,7 +3,7 @@ import { readPcm } from '../library/pcm';
 import type { AnalysisStage, Track } from '../library/track';
 import { analyzeMusic } from './music';
 import { separateStems } from './separateStems';
-import { withModel } from './withModel';
+import { runWithModel } from './runWithModel';
 
 /**
  * Runs one stage on the stored mixture and returns the fields of the track that it found.
@@ -19,7 +19,7 @@ export async function runStage(
     await separateStems(services, track, onProgress);
     return {};
   }
-  return withModel(services, 'music', (model) =>
+  return runWithModel(services, 'music', (model) =>
     analyzeMusic({
       frameCount: track.frameCount,
       readFrames: (startFrame, frameCount) =>

@@ -1,8 +1,8 @@
 import type { ModelSession, PracticeFiles, AnalysisServices } from '../../services/practice';
 import { assertFreeStorage, PracticeError } from '../library/errors';
-import { appendPcm, PCM_BYTES_PER_FRAME, readPcm, removePcm } from '../library/pcm';
+import { appendPcm, PCM_BYTES_PER_FRAME, readPcm, removeStems } from '../library/pcm';
 import { STEM_NAMES, type Track } from '../library/track';
-import { withModel } from './withModel';
+import { runWithModel } from './runWithModel';
 
 // separation.onnx reads CHUNK_FRAME_COUNT frames and separates the first STRIDE_FRAME_COUNT.
 const CHUNK_FRAME_COUNT = 131 * 1024;
@@ -22,22 +22,20 @@ export async function separateStems(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const { files, totalMemoryBytes } = services;
-  const removeStems = () => STEM_NAMES.forEach((stem) => removePcm(files, track.id, stem));
-
   if (totalMemoryBytes < MIN_SEPARATION_MEMORY_BYTES) {
     throw new PracticeError(
       'needsMemory',
       `totalMemoryBytes=${totalMemoryBytes} is below ${MIN_SEPARATION_MEMORY_BYTES}`,
     );
   }
-  // An interrupted run leaves partial files.
-  removeStems();
+  // A run whose result could not be saved leaves its files.
+  removeStems(files, track.id);
   assertFreeStorage(files, STEM_NAMES.length * track.frameCount * PCM_BYTES_PER_FRAME);
 
   try {
-    await withModel(services, 'separation', (model) => writeStems(model, files, track, onProgress));
+    await runWithModel(services, 'separation', (model) => writeStems(model, files, track, onProgress));
   } catch (error) {
-    removeStems();
+    removeStems(files, track.id);
     throw error;
   }
 }

@@ -2,7 +2,7 @@ import type { DecodedAudio, AnalysisServices } from '../../services/practice';
 import { appendPcm } from '../library/pcm';
 import { FRAMES_PER_PEAK, getPeaksPath } from '../library/peaks';
 import { createDownmixMatrix } from './downmix';
-import { withModel } from './withModel';
+import { runWithModel } from './runWithModel';
 
 /** The input length of pcm.onnx. */
 const BLOCK_FRAME_COUNT = 250 * FRAMES_PER_PEAK;
@@ -19,7 +19,7 @@ export function storeMixture(
   const downmix = { data: createDownmixMatrix(channelCount), dims: [2, channelCount] };
   const block = new Float32Array(channelCount * BLOCK_FRAME_COUNT);
 
-  return withModel(services, 'pcm', async (model) => {
+  return runWithModel(services, 'pcm', async (model) => {
     for (let startFrame = 0; startFrame < decoded.frameCount; startFrame += BLOCK_FRAME_COUNT) {
       const frameCount = Math.min(BLOCK_FRAME_COUNT, decoded.frameCount - startFrame);
       if (frameCount < BLOCK_FRAME_COUNT) block.fill(0);

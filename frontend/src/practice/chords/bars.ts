@@ -38,6 +38,12 @@ export function countBeats(beats: readonly number[], timeSec: number): number {
   return countUpTo(beats, timeSec + TIME_TOLERANCE_SEC, Number);
 }
 
+/** Counts from 1. A pickup holds the last beats of its bar. */
+export function getBeatNumber(bar: Bar, beatIndex: number, beatsPerBar: number): number {
+  const skippedCount = bar.number === 0 ? Math.max(0, beatsPerBar - bar.beats.length) : 0;
+  return skippedCount + beatIndex + 1;
+}
+
 export function listBars({ beats, downbeats, durationSec }: Analysis): Bar[] {
   if (beats.length < 2) return [];
   const downbeatSet = new Set(downbeats);

@@ -1,4 +1,5 @@
 import { createAnalysis } from '../../../dev/practice/syntheticTrack';
+import { getBeatNumber } from './bars';
 import { type Chart, createChart, createChordEdit, findUpcomingChords } from './chart';
 import { type Corrections, NO_CORRECTIONS } from './corrections';
 
@@ -18,6 +19,12 @@ describe('bars', () => {
       [0, 0],
       [1, 0.5],
     ]);
+  });
+
+  test('a pickup of one beat is beat 4', () => {
+    const { bars } = createChart({ ...analysis, downbeats: [0.5, 2.5, 4.5, 6.5] });
+
+    expect(getBeatNumber(bars[0]!, 0, 4)).toBe(4);
   });
 
   test('a chord change moves to its nearest beat', () => {
@@ -46,6 +53,14 @@ describe('corrections', () => {
       beats: [0, 1, 2, 3, 4, 5, 6, 7],
       downbeats: [0, 4],
     });
+  });
+
+  test('half tempo starts its bars where the chords change', () => {
+    const doubled = createAnalysis({ bars: ['G', 'C', 'C', 'Am', 'Am', 'F', 'F'] });
+
+    const chart = createChart(doubled, { corrections: { ...NO_CORRECTIONS, tempoFactor: 0.5 } });
+
+    expect(listBarChords(chart)).toEqual(['G', 'C', 'Am', 'F']);
   });
 
   test('double tempo adds a beat between each pair', () => {

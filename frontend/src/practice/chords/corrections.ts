@@ -40,7 +40,7 @@ export function applyCorrections(
 ): Analysis & { beatsPerBar: number } {
   const { tempoFactor, downbeatSec, chordEdits } = corrections;
   const beatsPerBar = corrections.beatsPerBar ?? analysis.beatsPerBar ?? DEFAULT_BEATS_PER_BAR;
-  const anchorSec = downbeatSec ?? analysis.downbeats[0] ?? 0;
+  const anchorSec = downbeatSec ?? findDetectedDownbeat(analysis, tempoFactor);
   const beats = scaleTempo(analysis.beats, tempoFactor, anchorSec);
   // Detected downbeats allow for short bars, so they are kept until a correction contradicts them.
   const keepsDownbeats =
@@ -55,6 +55,14 @@ export function applyCorrections(
     downbeats: keepsDownbeats ? analysis.downbeats : selectEveryNth(beats, beatsPerBar, anchorSec),
     chords: chordEdits.reduce(applyChordEdit, analysis.chords),
   };
+}
+
+/** Half tempo keeps every other detected downbeat: the half on which more chords change. */
+function findDetectedDownbeat({ downbeats, chords }: Analysis, tempoFactor: number): number {
+  const changeTimes = new Set(chords.map(({ t }) => t));
+  const countChanges = (parity: number) =>
+    downbeats.filter((timeSec, index) => index % 2 === parity && changeTimes.has(timeSec)).length;
+  return downbeats[tempoFactor < 1 && countChanges(1) > countChanges(0) ? 1 : 0] ?? 0;
 }
 
 function selectEveryNth(beats: number[], step: number, anchorSec: number): number[] {

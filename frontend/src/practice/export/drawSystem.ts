@@ -1,4 +1,4 @@
-import { calculateSum } from '../analysis/music/statistics';
+import { calculateSum } from '../statistics';
 import { DEFAULT_KEY } from '../chords/chart';
 import { formatChord, parseKey } from '../chords/chordNames';
 import { NO_CHORD } from '../chords/corrections';

@@ -92,6 +92,13 @@ describe('a refused import names the cause and leaves nothing behind', () => {
     expect(await getOutcome(library)).toEqual({ code: 'needsMemory', directories: [] });
   });
 
+  test('a decoder that runs out of memory', async () => {
+    const library = createTestLibrary();
+    library.services.decoder.decodeFile = () => Promise.reject('std::bad_alloc');
+
+    expect(await getOutcome(library)).toEqual({ code: 'needsMemory', directories: [] });
+  });
+
   test('a disk that is nearly full', async () => {
     const library = createTestLibrary();
     library.services.files.getFreeBytes = () => 1e6;

@@ -7,7 +7,7 @@ import {
   HEADER_LENGTH,
   splitFileName,
 } from './audioFormat';
-import { assertFreeStorage, PracticeError } from './errors';
+import { assertFreeStorage, classifyError, PracticeError } from './errors';
 import { PCM_BYTES_PER_FRAME, PCM_SAMPLE_RATE } from './pcm';
 import { normalizeTitle, type Track } from './track';
 import { saveTrack } from './trackStorage';
@@ -88,9 +88,10 @@ async function decodeSource(services: AnalysisServices, path: string): Promise<D
   assertDecoderMemory(services, path, statedDurationSec);
 
   const decoded = await services.decoder.decodeFile(path, PCM_SAMPLE_RATE).catch((error) => {
-    throw new PracticeError('damagedFile', `the file cannot be decoded: ${String(error)}`);
+    const code = classifyError(error) === 'needsMemory' ? 'needsMemory' : 'damagedFile';
+    throw new PracticeError(code, `path=${path} cannot be decoded: ${String(error)}`);
   });
-  if (decoded.frameCount === 0) throw new PracticeError('damagedFile', 'the file has no audio');
+  if (decoded.frameCount === 0) throw new PracticeError('damagedFile', `path=${path} has no audio`);
   assertDuration(decoded.frameCount / PCM_SAMPLE_RATE);
   return decoded;
 }

@@ -3,7 +3,7 @@
  * range is a single read. The four stems add up to the mixture exactly.
  */
 import type { PracticeFiles } from '../../services/practice';
-import type { StemName, Track } from './track';
+import { STEM_NAMES, type StemName, type Track } from './track';
 
 export const PCM_SAMPLE_RATE = 44_100;
 export const PCM_CHANNELS = ['left', 'right'] as const;
@@ -58,6 +58,7 @@ export function appendPcm(
   });
 }
 
-export function removePcm(files: PracticeFiles, trackId: string, source: PcmSource): void {
-  listChannelPaths(trackId, source).forEach((path) => files.removePath(path));
+export function removeStems(files: PracticeFiles, trackId: string): void {
+  const paths = STEM_NAMES.flatMap((stem) => listChannelPaths(trackId, stem));
+  paths.forEach((path) => files.removePath(path));
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { PracticeFiles } from '../../services/practice';
+import { removeStems } from './pcm';
 import { ANALYSIS_STAGES, type Track, trackSchema } from './track';
 
 /** Covers track.json and the PCM and peak files beside it. */
@@ -29,7 +30,7 @@ export function loadTracks(files: PracticeFiles): StoredTracks {
     try {
       const text = files.readText(getRecordPath(trackId));
       if (text === null) files.removePath(trackId);
-      else stored.tracks.push(markInterruptedStages(recordSchema.parse(JSON.parse(text)).track));
+      else stored.tracks.push(recoverTrack(files, recordSchema.parse(JSON.parse(text)).track));
     } catch {
       stored.unreadableTrackIds.push(trackId);
     }
@@ -37,7 +38,9 @@ export function loadTracks(files: PracticeFiles): StoredTracks {
   return stored;
 }
 
-function markInterruptedStages(track: Track): Track {
+/** Marks a running stage as interrupted. Partial stems, which sizeBytes omits, are removed. */
+function recoverTrack(files: PracticeFiles, track: Track): Track {
   const stage = ANALYSIS_STAGES.find((name) => track.stages[name] === 'running');
+  if (stage === 'stems') removeStems(files, track.id);
   return stage ? { ...track, stages: { ...track.stages, [stage]: 'interrupted' } } : track;
 }

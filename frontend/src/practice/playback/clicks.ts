@@ -50,7 +50,10 @@ export function listStreamClicks(
   );
 }
 
-/** Returns clicks at negative stream frames that lead evenly into the beats after startFrame. */
+/**
+ * Returns clicks at negative stream frames that lead evenly into the beats after startFrame. They
+ * have the accents of those beats, so a count-in to beat 3 is heard as 3, 4, 1, 2.
+ */
 export function listCountInClicks(
   trackClicks: Click[],
   startFrame: number,
@@ -63,7 +66,7 @@ export function listCountInClicks(
   const phase = (((nextFrame - startFrame) % period) + period) % period;
   return Array.from({ length: beatCount }, (_, index) => ({
     frame: phase - (beatCount - index) * period,
-    sound: index === 0 ? 'downbeat' : 'beat',
+    sound: trackClicks[nextIndex + index]?.sound ?? 'beat',
   }));
 }
 

@@ -1,4 +1,4 @@
-import { findRangeIndex, type TimeRange } from '../chords/bars';
+import { findRangeIndex, isInRange, type TimeRange } from '../chords/bars';
 import type { Chart } from '../chords/chart';
 import { findNearestIndex } from '../chords/search';
 
@@ -38,7 +38,11 @@ export function moveLoopEnd(
   return snapLoop(grid, { ...loop, [end]: limitedSec });
 }
 
-export function createLoopAt(grid: Grid, positionSec: number): TimeRange {
+/** Returns the loop to switch on: savedRange if it contains positionSec, or else a new one there. */
+export function findLoopAt(grid: Grid, savedRange: TimeRange | null, positionSec: number): TimeRange {
+  const savedLoop = savedRange && snapLoop(grid, savedRange);
+  if (savedLoop && isInRange(savedLoop, positionSec)) return savedLoop;
+
   const firstIndex = Math.max(0, findRangeIndex(grid.bars, positionSec));
   const bars = grid.bars.slice(firstIndex, firstIndex + DEFAULT_BAR_COUNT);
   return snapLoop(grid, {

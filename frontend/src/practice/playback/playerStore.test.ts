@@ -7,7 +7,7 @@ import { DEACTIVATION_DELAY_MS } from './Transport';
 /** Two seconds a bar. */
 const analysis = createAnalysis({ barCount: 12 });
 
-async function playFor(player: TestPlayer, durationSec: number) {
+async function runPlayback(player: TestPlayer, durationSec: number) {
   await player.getState().startPlayback();
   for (let index = 0; index <= 10 * durationSec; index++) {
     await jest.advanceTimersByTimeAsync(50);
@@ -27,7 +27,7 @@ afterEach(() => jest.clearAllTimers());
 
 describe('playback', () => {
   test('the position follows the audio clock', async () => {
-    await playFor(player, 3);
+    await runPlayback(player, 3);
 
     expect(player.getState().positionSec).toBeCloseTo(3);
   });
@@ -35,14 +35,14 @@ describe('playback', () => {
   test('only two seconds of audio are read ahead', async () => {
     const readBytes = jest.spyOn(player.files, 'readBytes');
 
-    await playFor(player, 1);
+    await runPlayback(player, 1);
 
     const endOffsets = readBytes.mock.calls.map(([, offset, length]) => offset + length);
     expect(Math.max(...endOffsets) / 2 / 44_100).toBeLessThanOrEqual(3);
   });
 
   test('an interruption pauses and releases the audio device', async () => {
-    await playFor(player, 1);
+    await runPlayback(player, 1);
 
     player.device.emitInterruption();
     await jest.advanceTimersByTimeAsync(DEACTIVATION_DELAY_MS);
@@ -53,13 +53,21 @@ describe('playback', () => {
   test('the end of the track pauses and rewinds', async () => {
     player.getState().seekTo(23);
 
-    await playFor(player, 2);
+    await runPlayback(player, 2);
 
     expect(player.getState()).toMatchObject({ isPlaying: false, positionSec: 0 });
   });
 
+  test('playing from the end starts the track again', async () => {
+    player.getState().seekTo(24);
+
+    await runPlayback(player, 1);
+
+    expect(player.getState()).toMatchObject({ isPlaying: true, positionSec: expect.closeTo(1) });
+  });
+
   test('a pause while the device is starting cancels the start', async () => {
-    const playback = playFor(player, 1);
+    const playback = runPlayback(player, 1);
     player.getState().pausePlayback();
     await playback;
 
@@ -72,7 +80,7 @@ describe('playback', () => {
       throw new Error('EIO');
     };
 
-    await playFor(player, 1);
+    await runPlayback(player, 1);
 
     expect([player.getState().isPlaying, player.errorCodes]).toEqual([false, ['playbackFailed']]);
   });
@@ -114,6 +122,20 @@ describe('the loop', () => {
     player.getState().seekTo(20);
 
     expect(player.getState()).toMatchObject({ loop: null, positionSec: 20 });
+  });
+
+  test.each([
+    [6, { startSec: 4, endSec: 8 }],
+    [8, { startSec: 8, endSec: 16 }],
+  ])('of 4–8 s, switched back on at %i s, is %j', (positionSec, expected) => {
+    const { setLoop, toggleLoop, seekTo } = player.getState();
+    setLoop({ startSec: 4, endSec: 8 });
+    toggleLoop();
+    seekTo(positionSec);
+
+    toggleLoop();
+
+    expect(player.getState().loop).toEqual(expected);
   });
 
   test('wraps when the user skips past its last bar', () => {

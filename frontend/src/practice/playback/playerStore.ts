@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isInRange, type TimeRange } from '../chords/bars';
 import { type ResumePoint, type StemName, type Track } from '../library/track';
-import { createLoopAt, getLoopBarNumbers } from './loop';
+import { findLoopAt, getLoopBarNumbers } from './loop';
 import { findSkipTarget } from './navigation';
 import {
   createConfiguration,
@@ -25,6 +25,7 @@ const SAVE_DELAY_MS = 300;
 export interface PlayerState extends PlayerConfiguration {
   isPlaying: boolean;
   positionSec: number;
+  /** At the end of the track, starts from its beginning. */
   startPlayback(): Promise<void>;
   pausePlayback(): void;
   /** Seeking out of the loop switches it off. */
@@ -108,9 +109,10 @@ export function createPlayerStore(
       positionSec: initialTrack.resumePoint.positionSec,
 
       async startPlayback() {
-        const { isPlaying, positionSec, settings, chart, pausePlayback } = get();
+        const { isPlaying, settings, chart, pausePlayback } = get();
         if (isPlaying) return;
-        set({ isPlaying: true });
+        const positionSec = get().positionSec < chart.durationSec ? get().positionSec : 0;
+        set({ isPlaying: true, positionSec });
         try {
           transport ??= new Transport(services, createPlan(get()), calculateLevels(settings), {
             onPosition: handlePosition,
@@ -146,10 +148,9 @@ export function createPlayerStore(
       toggleLoop() {
         const { settings, chart, positionSec, updateSettings } = get();
         const { isLooping, loopRange } = settings;
-        const keepsRange = isLooping || (loopRange && isInRange(loopRange, positionSec));
         updateSettings({
           isLooping: !isLooping,
-          loopRange: keepsRange ? loopRange : createLoopAt(chart, positionSec),
+          loopRange: isLooping ? loopRange : findLoopAt(chart, loopRange, positionSec),
         });
       },
 

@@ -24,20 +24,20 @@ export function createPitchTracker(): PitchTracker {
   const detector = PitchDetector.forFloat32Array(SEARCH_LENGTH);
   detector.minVolumeAbsolute = MIN_VOLUME;
   const filterDecay = createDecayFilter();
-  let recent = new Float32Array(0);
+  let recentSamples = new Float32Array(0);
 
   return (samples, sampleRate) => {
     const factor = Math.ceil(sampleRate / SEARCH_SAMPLE_RATE);
-    if (recent.length !== factor * SEARCH_LENGTH) recent = new Float32Array(factor * SEARCH_LENGTH);
-    const added = samples.subarray(-recent.length);
-    recent.set(recent.subarray(added.length));
-    recent.set(added, recent.length - added.length);
+    if (recentSamples.length !== factor * SEARCH_LENGTH) recentSamples = new Float32Array(factor * SEARCH_LENGTH);
+    const newSamples = samples.subarray(-recentSamples.length);
+    recentSamples.set(recentSamples.subarray(newSamples.length));
+    recentSamples.set(newSamples, recentSamples.length - newSamples.length);
 
-    const decimated = decimateSamples(recent, factor);
-    const [roughHz, clarity] = detector.findPitch(decimated, sampleRate / factor);
+    const decimated = decimateSamples(recentSamples, factor);
+    const [coarseHz, clarity] = detector.findPitch(decimated, sampleRate / factor);
     const isPitched =
-      clarity >= MIN_CLARITY && roughHz >= MIN_FREQUENCY_HZ && roughHz <= MAX_FREQUENCY_HZ;
-    const frequencyHz = isPitched ? refineFrequency(recent, sampleRate, roughHz) : null;
+      clarity >= MIN_CLARITY && coarseHz >= MIN_FREQUENCY_HZ && coarseHz <= MAX_FREQUENCY_HZ;
+    const frequencyHz = isPitched ? refineFrequency(recentSamples, sampleRate, coarseHz) : null;
     return filterDecay(frequencyHz, Math.max(...decimated));
   };
 }
@@ -65,8 +65,8 @@ function createDecayFilter(): (frequencyHz: number | null, amplitude: number) =>
   };
 }
 
-function refineFrequency(samples: Float32Array, sampleRate: number, roughHz: number): number {
-  const estimatedHz = correctSubharmonic(samples, sampleRate, roughHz);
+function refineFrequency(samples: Float32Array, sampleRate: number, coarseHz: number): number {
+  const estimatedHz = correctSubharmonic(samples, sampleRate, coarseHz);
   const period = refineLag(samples, sampleRate / estimatedHz);
   const periodCount = Math.ceil(REFINEMENT_LAG_SEC * estimatedHz);
   const lag = periodCount === 1 ? period : refineLag(samples, periodCount * period);
@@ -74,13 +74,13 @@ function refineFrequency(samples: Float32Array, sampleRate: number, roughHz: num
 }
 
 /** A high note's period can fall between two decimated samples, so the search finds a multiple. */
-function correctSubharmonic(samples: Float32Array, sampleRate: number, roughHz: number): number {
-  const measureAt = (lag: number) => measureDifference(samples, Math.round(lag), SEARCH_LENGTH);
+function correctSubharmonic(samples: Float32Array, sampleRate: number, coarseHz: number): number {
+  const measureDifferenceAt = (lag: number) => measureDifference(samples, Math.round(lag), SEARCH_LENGTH);
   const candidatesHz = [4, 3, 2]
-    .map((multiple) => multiple * roughHz)
+    .map((multiple) => multiple * coarseHz)
     .filter((frequencyHz) => frequencyHz > HIGH_FREQUENCY_HZ && frequencyHz <= MAX_FREQUENCY_HZ);
-  const repeatsAt = (lag: number) => measureAt(lag) < (1 - MIN_CLARITY) * measureAt(0.4 * lag);
-  return candidatesHz.find((frequencyHz) => repeatsAt(sampleRate / frequencyHz)) ?? roughHz;
+  const isPeriodicAt = (lag: number) => measureDifferenceAt(lag) < (1 - MIN_CLARITY) * measureDifferenceAt(0.4 * lag);
+  return candidatesHz.find((frequencyHz) => isPeriodicAt(sampleRate / frequencyHz)) ?? coarseHz;
 }
 
 /** Averages each group of factor samples, and removes the microphone's constant offset. */
@@ -109,8 +109,8 @@ function measureDifference(samples: Float32Array, lag: number, length: number): 
 function refineLag(samples: Float32Array, estimatedLag: number): number {
   let lag = Math.round(estimatedLag);
   const length = samples.length - lag - MAX_REFINEMENT_STEPS - 1;
-  const measureAt = (offset: number) => measureDifference(samples, lag + offset, length);
-  let [before, centre, after] = [measureAt(-1), measureAt(0), measureAt(1)];
+  const measureDifferenceAt = (offset: number) => measureDifference(samples, lag + offset, length);
+  let [before, centre, after] = [measureDifferenceAt(-1), measureDifferenceAt(0), measureDifferenceAt(1)];
 
   for (let step = 0; step < MAX_REFINEMENT_STEPS; step++) {
     if (centre < before && centre <= after) {
@@ -119,8 +119,8 @@ function refineLag(samples: Float32Array, estimatedLag: number): number {
     const isRising = before < after;
     lag += isRising ? -1 : 1;
     [before, centre, after] = isRising
-      ? [measureAt(-1), before, centre]
-      : [centre, after, measureAt(1)];
+      ? [measureDifferenceAt(-1), before, centre]
+      : [centre, after, measureDifferenceAt(1)];
   }
   return estimatedLag;
 }

@@ -92,6 +92,14 @@ describe('a reading', () => {
     });
   });
 
+  test('of a string that is a whole tone flat is not in tune', () => {
+    expect(createReading(98, GUITAR)).toMatchObject({ note: 'A2', isInTune: false });
+  });
+
+  test('far above the highest string is named chromatically', () => {
+    expect(createReading(440, GUITAR).note).toBe('A4');
+  });
+
   test('targets the selected string', () => {
     expect(createReading(110, { ...GUITAR, selectedString: 'D3' }).note).toBe('D3');
   });

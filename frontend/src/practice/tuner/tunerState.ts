@@ -1,5 +1,7 @@
 import { Note } from 'tonal';
 
+import { calculateMedian } from '../statistics';
+
 /** Strings in their order across the neck. */
 export const TUNINGS = {
   chromatic: [],
@@ -21,8 +23,11 @@ const A4_MIDI = 69;
 const MEDIAN_LENGTH = 3;
 const TUNED_BUFFER_COUNT = 6;
 const HOLD_BUFFER_COUNT = 15;
-/** A pitch further than this from every string is named chromatically. */
-const MAX_STRING_DISTANCE_SEMITONES = 1.5;
+/**
+ * Half a fifth, so that a string between two open pitches is never in tune. A pitch further than
+ * this from every string is named chromatically.
+ */
+const MAX_STRING_DISTANCE_SEMITONES = 3.5;
 
 export interface TunerOptions {
   strings: string[];
@@ -85,8 +90,7 @@ export function updateTunerState(
   }
 
   const recentHz = [...state.recentHz, frequencyHz].slice(-MEDIAN_LENGTH);
-  const sortedHz = [...recentHz].sort((first, second) => first - second);
-  const reading = createReading(sortedHz[Math.floor(sortedHz.length / 2)]!, options);
+  const reading = createReading(calculateMedian(recentHz), options);
   const inTuneCount = reading.isInTune
     ? 1 + (reading.note === state.reading?.note ? state.inTuneCount : 0)
     : 0;

@@ -5,7 +5,7 @@ import {
   CHORD_FRAME_RATE,
   sumFrames,
 } from './activations';
-import { calculateLogOdds, calculateMean, findLocalMax, findMaxIndex } from './statistics';
+import { calculateLogOdds, calculateMean, findLocalMax, findMaxIndex } from '../../statistics';
 
 const CHORD_CONTEXT_FRAMES = 6;
 // The following are in log odds.

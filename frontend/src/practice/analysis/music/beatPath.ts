@@ -1,4 +1,4 @@
-import { findMaxIndex } from './statistics';
+import { findMaxIndex } from '../../statistics';
 
 /** Cost of a tempo change, per unit of natural-log tempo ratio. */
 const TEMPO_CHANGE_COST = 60;

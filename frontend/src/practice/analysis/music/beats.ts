@@ -7,7 +7,7 @@ import {
   calculateMedian,
   calculateSum,
   findLocalMax,
-} from './statistics';
+} from '../../statistics';
 
 /** A beat adds to a path's score above this probability and subtracts from it below. */
 const NEUTRAL_PROBABILITY = 0.22;

@@ -8,7 +8,7 @@ import {
   sumFrames,
 } from './activations';
 import { type ChordSegment, getChordPitchClasses } from './chordVocabulary';
-import { findMaxIndex } from './statistics';
+import { findMaxIndex } from '../../statistics';
 
 // Costs of a chord change, in log probability.
 const DOWNBEAT_CHANGE_COST = 2;

@@ -10,7 +10,7 @@ import {
 } from './activations';
 import { CHORD_SYMBOLS } from './chordVocabulary';
 import { decodeMusic } from './decodeMusic';
-import { calculateDifferences } from './statistics';
+import { calculateDifferences } from '../../statistics';
 
 const DURATION_SEC = 40;
 

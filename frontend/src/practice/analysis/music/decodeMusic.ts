@@ -1,7 +1,7 @@
 import { type Activations, BEAT_FRAME_RATE, CHORD_FRAME_RATE, SILENCE_POWER } from './activations';
 import { decodeBars } from './bars';
 import { calculateBpm, decodeBeats } from './beats';
-import { spellChord } from './chordNames';
+import { spellChord } from './spellChord';
 import { decodeChords } from './chords';
 import { estimateKey } from './key';
 

@@ -1,6 +1,6 @@
 import { NO_CHORD_CLASS } from './activations';
 import { type ChordSegment, getChordRoot, getChordType } from './chordVocabulary';
-import { calculateSum, findMaxIndex } from './statistics';
+import { calculateSum, findMaxIndex } from '../../statistics';
 
 export interface Key {
   tonic: string;

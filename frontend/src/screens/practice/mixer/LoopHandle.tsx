@@ -25,19 +25,19 @@ export default function LoopHandle({ end, scale, loop, draggedLoop, onDrag }: Lo
   const chart = usePlayer((player) => player.chart);
   const setLoop = usePlayer((player) => player.setLoop);
   const left = scale.getX((draggedLoop ?? loop)[end]);
-  const moveTo = (timeSec: number) => moveLoopEnd(chart, loop, end, timeSec);
-  const moveBy = (distance: number) => moveTo(loop[end] + distance / scale.pointsPerSec);
+  const moveEndTo = (timeSec: number) => moveLoopEnd(chart, loop, end, timeSec);
+  const moveEndBy = (distance: number) => moveEndTo(loop[end] + distance / scale.pointsPerSec);
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
-    .onUpdate(({ translationX }) => onDrag(moveBy(translationX)))
-    .onEnd(({ translationX }) => setLoop(moveBy(translationX)))
+    .onUpdate(({ translationX }) => onDrag(moveEndBy(translationX)))
+    .onEnd(({ translationX }) => setLoop(moveEndBy(translationX)))
     .onFinalize(() => onDrag(null));
   const adjustableProps = getAdjustableProps(
     t(`player.loop.${end}`),
     formatMinutesAndSeconds(loop[end]),
-    (direction) => setLoop(moveTo(findSkipTarget(chart, loop[end], direction))),
+    (direction) => setLoop(moveEndTo(findSkipTarget(chart, loop[end], direction))),
   );
 
   return (

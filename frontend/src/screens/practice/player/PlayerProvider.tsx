@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { showToast } from '../../../components/ToastHost';
 import type { Track } from '../../../practice/library/track';
@@ -8,6 +7,7 @@ import { createPlayerStore } from '../../../practice/playback/playerStore';
 import { useServices } from '../../../services/context';
 import { useLibrary } from '../../../store/libraryStore';
 import { PlayerContext } from '../../../store/playerStore';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 
 interface PlayerProviderProps {
   track: Track;
@@ -20,6 +20,7 @@ export default function PlayerProvider({ track, startsPlaying, children }: Playe
   const { t } = useTranslation();
   const { practice, player } = useServices();
   const saveResumePoint = useLibrary((library) => library.saveResumePoint);
+  const isVisible = useIsScreenVisible();
   const [store] = useState(() =>
     createPlayerStore({ ...practice, ...player }, track, {
       saveResumePoint: (resumePoint) => saveResumePoint(track.id, resumePoint),
@@ -30,17 +31,15 @@ export default function PlayerProvider({ track, startsPlaying, children }: Playe
   useEffect(() => store.getState().updateTrack(track), [store, track]);
 
   useEffect(() => {
-    const { startPlayback, pausePlayback, closePlayer } = store.getState();
+    const { startPlayback, closePlayer } = store.getState();
     if (startsPlaying) void startPlayback();
-    // The scheduler's timer does not run in the background.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') pausePlayback();
-    });
-    return () => {
-      subscription.remove();
-      closePlayer();
-    };
+    return closePlayer;
   }, [store, startsPlaying]);
+
+  // The scheduler's timer does not run in the background, and a covered screen has no Pause button.
+  useEffect(() => {
+    if (!isVisible) store.getState().pausePlayback();
+  }, [store, isVisible]);
 
   return <PlayerContext value={store}>{children}</PlayerContext>;
 }

@@ -8,7 +8,7 @@ import ListRow from '../../../components/ListRow';
 import Stepper from '../../../components/Stepper';
 import { formatMinutesAndSeconds } from '../../../i18n/formatters';
 import type { TimeRange } from '../../../practice/chords/bars';
-import { createLoopAt, getLoopBarNumbers } from '../../../practice/playback/loop';
+import { findLoopAt, getLoopBarNumbers } from '../../../practice/playback/loop';
 import { usePlayer, usePlayerStore } from '../../../store/playerStore';
 
 const LOOP_ENDS = ['startSec', 'endSec'] as const;
@@ -17,7 +17,7 @@ export default function LoopSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const chart = usePlayer((player) => player.chart);
   const isLooping = usePlayer(({ loop }) => loop !== null);
-  const range = usePlayer(({ loop, positionSec }) => loop ?? createLoopAt(chart, positionSec));
+  const range = usePlayer(({ loop, settings, positionSec }) => loop ?? findLoopAt(chart, settings.loopRange, positionSec));
   const { toggleLoop, setLoop } = usePlayerStore().getState();
   const barNumbers = getLoopBarNumbers(chart, range);
 

@@ -9,6 +9,7 @@ import StateView from '../../../components/StateView';
 import { createPitchTracker } from '../../../practice/tuner/pitchTracker';
 import { INITIAL_TUNER_STATE, TUNINGS, updateTunerState } from '../../../practice/tuner/tunerState';
 import { restoreTunerSettings, useTunerSettings } from '../../../store/tunerStore';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import NoteGrid from './NoteGrid';
 import ReadingCard from './ReadingCard';
 import StringPicker from './StringPicker';
@@ -26,7 +27,7 @@ export default function Tuner({ unavailableFooter }: TunerProps) {
   const [trackPitch] = useState(createPitchTracker);
   const [state, setState] = useState(INITIAL_TUNER_STATE);
   const [selectedString, setSelectedString] = useState<string | null>(null);
-  const { status, retryCapture } = useMicrophone((samples, sampleRate) => {
+  const { status, retryCapture } = useMicrophone(useIsScreenVisible(), (samples, sampleRate) => {
     const frequencyHz = trackPitch(samples, sampleRate);
     const options = { strings: TUNINGS[tuning], selectedString, a4Hz };
     setState((previous) => updateTunerState(previous, frequencyHz, options));

@@ -3,13 +3,18 @@ import { AppState } from 'react-native';
 
 import { useServices } from '../../../services/context';
 
+/** A phone call ends the capture without an event, so this long without a buffer is a failure. */
+export const BUFFER_TIMEOUT_MS = 3000;
+
 type MicrophoneStatus = 'starting' | 'listening' | 'denied' | 'failed';
 
-/** Captures audio while it is mounted and the app is in the foreground. */
-export function useMicrophone(onBuffer: (samples: Float32Array, sampleRate: number) => void) {
+/** Asks for permission when it is mounted, and captures audio while isEnabled. */
+export function useMicrophone(
+  isEnabled: boolean,
+  onBuffer: (samples: Float32Array, sampleRate: number) => void,
+) {
   const { microphone } = useServices().player;
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
-  const [isInBackground, setIsInBackground] = useState(false);
   const [captureStatus, setCaptureStatus] = useState<MicrophoneStatus>('starting');
   const [attemptCount, setAttemptCount] = useState(0);
   const handleBuffer = useEffectEvent(onBuffer);
@@ -17,7 +22,6 @@ export function useMicrophone(onBuffer: (samples: Float32Array, sampleRate: numb
   useEffect(() => {
     microphone.requestPermission().then(setIsGranted, () => setIsGranted(false));
     const subscription = AppState.addEventListener('change', (state) => {
-      setIsInBackground(state === 'background');
       // The user may return from Settings. Requesting again here would loop on Android, where the
       // permission dialog also changes the app state.
       if (state === 'active') void microphone.hasPermission().then(setIsGranted);
@@ -26,16 +30,28 @@ export function useMicrophone(onBuffer: (samples: Float32Array, sampleRate: numb
   }, [microphone]);
 
   useEffect(() => {
-    if (!isGranted || isInBackground) return;
+    if (!isGranted || !isEnabled) return;
+    const reportFailure = () => setCaptureStatus('failed');
+    let timer = setTimeout(reportFailure, BUFFER_TIMEOUT_MS);
     const capture = microphone
-      .startCapture((...buffer) => handleBuffer(...buffer))
-      .catch(() => null);
-    void capture.then((stopCapture) => setCaptureStatus(stopCapture ? 'listening' : 'failed'));
-    return () => void capture.then((stopCapture) => stopCapture?.());
-  }, [microphone, isGranted, isInBackground, attemptCount]);
+      .startCapture((samples, sampleRate) => {
+        clearTimeout(timer);
+        timer = setTimeout(reportFailure, BUFFER_TIMEOUT_MS);
+        setCaptureStatus('listening');
+        handleBuffer(samples, sampleRate);
+      })
+      .catch(reportFailure);
+    return () =>
+      void capture.then((stopCapture) => {
+        stopCapture?.();
+        clearTimeout(timer);
+      });
+  }, [microphone, isGranted, isEnabled, attemptCount]);
 
-  return {
-    status: isGranted === false ? 'denied' : captureStatus,
-    retryCapture: () => setAttemptCount(attemptCount + 1),
-  };
+  function retryCapture() {
+    setCaptureStatus('starting');
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { status: isGranted === false ? 'denied' : captureStatus, retryCapture };
 }

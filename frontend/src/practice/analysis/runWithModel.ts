@@ -1,7 +1,7 @@
 import type { ModelName, ModelSession, AnalysisServices } from '../../services/practice';
 
 /** Holds a model in memory only while task runs. */
-export async function withModel<Result>(
+export async function runWithModel<Result>(
   services: AnalysisServices,
   name: ModelName,
   task: (model: ModelSession) => Promise<Result>,

@@ -1,5 +1,6 @@
 import { Note } from 'tonal';
 
+import { NO_CHORD } from '../../chords/corrections';
 import { NO_CHORD_CLASS } from './activations';
 import { type ChordSegment, getChordRoot, getChordSymbol, getChordType } from './chordVocabulary';
 import type { Key } from './key';
@@ -11,12 +12,12 @@ const ROOT_INTERVALS = {
   diminished: ['1P', '1A', '2M', '2A', '3M', '4P', '4A', '5P', '5A', '6M', '6A', '7M'],
 };
 
-/** Returns a name that tonal parses, such as `Bbm7` or `D/F#`, or `N` for no chord. */
+/** Returns a name that tonal parses, such as `Bbm7` or `D/F#`, or NO_CHORD. */
 export function spellChord(
   { chordClass, inversion }: Pick<ChordSegment, 'chordClass' | 'inversion'>,
   key: Key,
 ): string {
-  if (chordClass === NO_CHORD_CLASS) return 'N';
+  if (chordClass === NO_CHORD_CLASS) return NO_CHORD;
 
   const { intervals, quality } = getChordType(chordClass);
   const rootIntervals = quality === 'Diminished' ? ROOT_INTERVALS.diminished : ROOT_INTERVALS.major;
