@@ -75,3 +75,15 @@ test('a track can be renamed, then deleted', async ({ app }) => {
 
   await expect(app.findText('Import a track to start.')).toBeVisible();
 });
+
+test('a guest who signs in keeps their tracks', async ({ app }) => {
+  await importFile(app, 'take 1.wav', createSongWav(1));
+
+  await app.openTab('discover');
+  await app.pressButton(app.t('auth.signIn'));
+  await app.pressButton('Client');
+  await expect(app.findText('Musicians')).toBeVisible();
+  await app.openTab('practice');
+
+  await expect(app.findText('take 1')).toBeVisible();
+});

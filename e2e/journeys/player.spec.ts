@@ -77,6 +77,16 @@ test('a track plays before it is analysed, and without the microphone', async ({
   await expect(app.findText(/^0:0[2-9]$/)).toBeVisible();
 });
 
+test('the export sheet analyses a track that needs it', async ({ app }) => {
+  await importFile(app, 'Sketch.wav', createSongWav(4));
+  await app.pressButton(/^Sketch/);
+  await app.pressButton('Export sheet music');
+
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Analyse' }).click();
+
+  await expect(app.findText('PDF lead sheet')).toBeVisible({ timeout: 120_000 });
+});
+
 test('the tuner opens without a track and tells which way to tune', async ({ app }) => {
   await playIntoMicrophone(app, 109.24);
   await app.pressButton('Tuner');

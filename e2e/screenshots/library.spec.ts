@@ -1,3 +1,5 @@
+import { encodeWav } from '../../frontend/dev/practice/encodeWav';
+import { createAnalysis } from '../../frontend/dev/practice/syntheticTrack';
 import { expect, test } from '../support/fixtures';
 import {
   addDemoSong,
@@ -5,6 +7,7 @@ import {
   createSongWav,
   importFile,
   restartWithLowMemory,
+  restartWithTracks,
   startAnalysis,
 } from '../support/practice';
 
@@ -50,4 +53,34 @@ test('practice library screens', async ({ app, page }) => {
     .getByRole('button', { name: t('common.delete') })
     .click();
   await app.captureScreenshot('library-delete');
+});
+
+test('a large library', async ({ app, page }) => {
+  const { t } = app;
+  const titles = [
+    '深水埗的黃昏（2026 年校際音樂節決賽現場錄音・鋼琴伴奏版）',
+    'Typhoon Signal Blues',
+    ...[1, 2, 3, 4, 5, 6].map((number) => `Rehearsal ${number}`),
+  ];
+  const analysis = createAnalysis({ barCount: 96, bars: ['C'] });
+  await app.pressButton(t('auth.continueAsGuest'));
+  await restartWithTracks(app, Object.fromEntries(titles.map((title) => [title, analysis])));
+  await app.pressButton(/^深水埗/);
+  await app.pressButton(t('common.back'));
+  await app.captureScreenshot('library-large');
+
+  await app.pressButton(t('library.order.recent'));
+  await app.captureScreenshot('library-sort');
+  await app.pressControl('radio', t('library.order.title'));
+  await page.getByPlaceholder(t('library.searchPlaceholder')).fill('waltz');
+  await app.captureScreenshot('library-no-matches');
+
+  const sampleRate = 3000;
+  await importFile(
+    app,
+    'concert.wav',
+    encodeWav([new Float32Array(16 * 60 * sampleRate)], sampleRate),
+  );
+  await expect(app.findText(t('library.importError.tooLong'))).toBeVisible();
+  await app.captureScreenshot('library-too-long');
 });

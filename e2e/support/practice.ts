@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 
 import { encodeWav } from '../../frontend/dev/practice/encodeWav';
 import { generateSong } from '../../frontend/dev/practice/generatedSong';
+import { createTrack } from '../../frontend/dev/practice/syntheticTrack';
+import type { Analysis } from '../../frontend/src/practice/chords/corrections';
+import { PEAKS_PER_SEC } from '../../frontend/src/practice/library/peaks';
 import type { AppDriver } from './AppDriver';
 
 /** The browser runs the models on one WebAssembly thread. */
@@ -35,6 +38,29 @@ export async function analyzeTrack(app: AppDriver): Promise<void> {
   await startAnalysis(app);
   const cancelButton = app.page.getByRole('button', { name: app.t('library.cancelAnalysis') });
   await expect(cancelButton).toHaveCount(0, { timeout: ANALYSIS_TIMEOUT_MS });
+}
+
+/** Restarts the app with analysed tracks that have a waveform and no audio. */
+export async function restartWithTracks(
+  app: AppDriver,
+  analysesByTitle: Record<string, Analysis>,
+): Promise<void> {
+  for (const [index, [title, analysis]] of Object.entries(analysesByTitle).entries()) {
+    const track = { ...createTrack(analysis), id: `stored-${index}`, title, sizeBytes: 50e6 };
+    const peaks = Array.from(
+      { length: track.durationSec * PEAKS_PER_SEC },
+      (_, peakIndex) => 250 - 7 * (peakIndex % 25),
+    );
+    await app.page.evaluate(
+      async ({ track, peaks }) => {
+        const cache = await caches.open('practice');
+        await cache.put(`/${track.id}/track.json`, Response.json({ version: 1, track }));
+        await cache.put(`/${track.id}/peaks.u8`, new Response(Uint8Array.from(peaks)));
+      },
+      { track, peaks },
+    );
+  }
+  await app.page.reload();
 }
 
 /** Restarts the app on a phone with 1 GB of memory. */

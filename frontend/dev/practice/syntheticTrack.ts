@@ -32,6 +32,22 @@ export function createAnalysis({
   return { durationSec, bpm, beatsPerBar: 4, beats, downbeats, key, chords };
 }
 
+/** Returns the record of a fully analysed track. */
+export function createTrack(analysis: Analysis): Track {
+  return {
+    ...analysis,
+    id: 'synthetic',
+    frameCount: convertToFrame(analysis.durationSec),
+    title: 'Synthetic',
+    sourcePath: 'synthetic/source.wav',
+    sizeBytes: 0,
+    importedAt: 0,
+    practisedAt: null,
+    resumePoint: { positionSec: 0, loopBars: null, bpm: null },
+    stages: { music: 'done', stems: 'done' },
+  };
+}
+
 /** Returns the amplitude at a frame. */
 export type Signal = (frame: number) => number;
 
@@ -41,8 +57,8 @@ export function writeSyntheticTrack(
   analysis: Analysis,
   signals: Partial<Record<PcmSource, Signal>>,
 ): Track {
-  const id = 'synthetic';
-  const frameCount = convertToFrame(analysis.durationSec);
+  const track = createTrack(analysis);
+  const { id, frameCount } = track;
   files.createDirectory(id);
   for (const source of signals.mixture ? (['mixture'] as const) : STEM_NAMES) {
     const signal = signals[source];
@@ -53,16 +69,5 @@ export function writeSyntheticTrack(
     appendPcm(files, id, source, samples);
   }
 
-  return {
-    ...analysis,
-    id,
-    frameCount,
-    title: 'Synthetic',
-    sourcePath: `${id}/source.wav`,
-    sizeBytes: 0,
-    importedAt: 0,
-    practisedAt: null,
-    resumePoint: { positionSec: 0, loopBars: null, bpm: null },
-    stages: { music: 'done', stems: signals.mixture ? 'needsMemory' : 'done' },
-  };
+  return signals.mixture ? { ...track, stages: { music: 'done', stems: 'needsMemory' } } : track;
 }

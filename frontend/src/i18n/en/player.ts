@@ -64,7 +64,7 @@ export default {
   soloStem: 'Solo {{stem}}',
   analysis: {
     running: 'Analysing on this phone',
-    runningMessage: 'You can keep playing in the meantime.',
+    runningMessage: 'Keep the app open. You can play in the meantime.',
     noneMessage: 'Analyse this track to get its beat, chords and four stems. It works offline.',
     noStems: 'Stems aren’t separated yet',
     noStemsMessage: 'Analyse this track to mute or solo vocals, drums and bass.',
@@ -120,7 +120,7 @@ export default {
     },
     generating: 'Preparing the file…',
     failed: 'Couldn’t export. Free up some storage and try again.',
-    emptyTitle: 'Nothing to export yet',
-    emptyMessage: 'Sheet music needs the beat or chords that analysis finds.',
+    emptyTitle: 'Nothing to export',
+    emptyMessage: 'No beat or chords were found in this track. Try a longer or clearer recording.',
   },
 };

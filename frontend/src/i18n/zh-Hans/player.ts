@@ -23,10 +23,10 @@ export default {
   bpm: 'BPM',
   noTempo: '没有稳定节拍',
   bar: '第 {{first}} 小节',
-  bars: '{{first}}–{{last}} 小节',
+  bars: '第 {{first}}–{{last}} 小节',
   beat: '第 {{beat}} 拍',
   speed: {
-    title: '速度',
+    title: '播放速度',
     note: '音高保持不变，节拍器同步跟随。',
   },
   loop: {
@@ -39,12 +39,12 @@ export default {
   metronome: {
     title: '节拍器',
     options: '节拍器设置',
-    volume: '节拍音量',
-    countIn: '播放前预备一小节',
+    volume: '节拍器音量',
+    countIn: '预备拍（一小节）',
   },
   grid: {
     title: '校正节拍',
-    tempo: '速度',
+    tempo: '曲速（BPM）',
     half: '减半',
     detected: '识别值',
     double: '加倍',
@@ -67,8 +67,8 @@ export default {
   soloStem: '{{stem}}独奏',
   analysis: {
     running: '正在本机分析',
-    runningMessage: '分析期间可以继续播放。',
-    noneMessage: '分析歌曲即可获得节拍、和弦和四条音轨，无需联网。',
+    runningMessage: '请保持应用开启，期间可以继续播放。',
+    noneMessage: '分析歌曲即可获得节拍、和弦和四条分轨，无需联网。',
     noStems: '尚未分离音轨',
     noStemsMessage: '分析歌曲后，即可将人声、鼓和贝斯静音或独奏。',
     stillWorks: {
@@ -121,7 +121,7 @@ export default {
     },
     generating: '正在生成文件…',
     failed: '导出失败，请清理存储空间后重试。',
-    emptyTitle: '暂无可导出的乐谱',
-    emptyMessage: '需要先通过分析获得节拍或和弦，才能生成乐谱。',
+    emptyTitle: '没有可导出的乐谱',
+    emptyMessage: '这首歌未识别到节拍或和弦，请换一段更长或更清晰的录音。',
   },
 } satisfies Translation<typeof english.default>;

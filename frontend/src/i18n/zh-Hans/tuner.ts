@@ -18,7 +18,7 @@ export default {
   waiting: '请弹奏一个音',
   automatic: '自动识别音高',
   selected: '再次点击该弦可恢复自动识别',
-  inTune: '音已调准',
+  inTune: '已调准',
   flat: '偏低 {{cents}} 音分，请调高',
   sharp: '偏高 {{cents}} 音分，请调低',
   string: '{{note}} 弦',

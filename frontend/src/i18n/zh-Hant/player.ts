@@ -23,10 +23,10 @@ export default {
   bpm: 'BPM',
   noTempo: '沒有穩定拍子',
   bar: '第 {{first}} 小節',
-  bars: '{{first}}–{{last}} 小節',
+  bars: '第 {{first}}–{{last}} 小節',
   beat: '第 {{beat}} 拍',
   speed: {
-    title: '速度',
+    title: '播放速度',
     note: '音高保持不變，拍子機會同步跟隨。',
   },
   loop: {
@@ -39,12 +39,12 @@ export default {
   metronome: {
     title: '拍子機',
     options: '拍子機設定',
-    volume: '拍子音量',
-    countIn: '播放前先數一小節',
+    volume: '拍子機音量',
+    countIn: '預備拍（一小節）',
   },
   grid: {
     title: '修正拍子',
-    tempo: '速度',
+    tempo: '拍速（BPM）',
     half: '減半',
     detected: '偵測值',
     double: '加倍',
@@ -67,13 +67,13 @@ export default {
   soloStem: '{{stem}}獨奏',
   analysis: {
     running: '正在此手機上分析',
-    runningMessage: '分析期間可繼續播放。',
-    noneMessage: '分析歌曲即可取得拍子、和弦及四條音軌，毋須連線。',
+    runningMessage: '請保持應用程式開啟，期間可繼續播放。',
+    noneMessage: '分析歌曲即可取得拍子、和弦及四條分軌，毋須連線。',
     noStems: '尚未分離音軌',
     noStemsMessage: '分析歌曲後，即可將人聲、鼓及低音結他靜音或獨奏。',
     stillWorks: {
       stems: '循環、速度、和弦及拍子機仍可使用。',
-      music: '你仍可播放、循環及減慢這首歌。',
+      music: '你仍可播放、循環及慢速練習這首歌。',
     },
   },
   instruments: {
@@ -89,7 +89,7 @@ export default {
     diagram: '{{chord}} 的{{instrument}}指法圖',
     chart: '和弦譜',
     emptyTitle: '找不到和弦',
-    emptyMessage: '這首歌沒有清晰的和聲，你仍可在混音頁循環及減慢播放。',
+    emptyMessage: '這首歌沒有清晰的和聲，你仍可在混音頁循環及慢速播放。',
     transpose: '移調',
     capo: 'Capo',
     capoFret: 'Capo {{fret}}',
@@ -121,7 +121,7 @@ export default {
     },
     generating: '正在準備檔案…',
     failed: '無法匯出，請騰出儲存空間後再試。',
-    emptyTitle: '暫時沒有可匯出的樂譜',
-    emptyMessage: '須先透過分析取得拍子或和弦，才可製作樂譜。',
+    emptyTitle: '沒有可匯出的樂譜',
+    emptyMessage: '這首歌偵測不到拍子或和弦，請改用較長或較清晰的錄音。',
   },
 } satisfies Translation<typeof english.default>;

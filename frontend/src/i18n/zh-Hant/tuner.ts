@@ -18,7 +18,7 @@ export default {
   waiting: '請彈奏一個音',
   automatic: '自動偵測音高',
   selected: '再點按該弦即可回復自動偵測',
-  inTune: '音準正確',
+  inTune: '已調準',
   flat: '偏低 {{cents}} 音分，請調高',
   sharp: '偏高 {{cents}} 音分，請調低',
   string: '{{note}} 弦',

@@ -33,7 +33,9 @@ export async function separateStems(
   assertFreeStorage(files, STEM_NAMES.length * track.frameCount * PCM_BYTES_PER_FRAME);
 
   try {
-    await runWithModel(services, 'separation', (model) => writeStems(model, files, track, onProgress));
+    await runWithModel(services, 'separation', (model) =>
+      writeStems(model, files, track, onProgress),
+    );
   } catch (error) {
     removeStems(files, track.id);
     throw error;

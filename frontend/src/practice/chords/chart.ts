@@ -13,6 +13,7 @@ import {
   applyCorrections,
   type ChordEdit,
   type Corrections,
+  listChordChanges,
   NO_CHORD,
   NO_CORRECTIONS,
 } from './corrections';
@@ -96,8 +97,8 @@ export function findUpcomingChords(
 }
 
 function listChordSpans({ chords, durationSec }: Analysis): ChordSpan[] {
-  return chords
-    .filter(({ t, name }, index) => t < durationSec && name !== chords[index - 1]?.name)
+  return listChordChanges(chords)
+    .filter(({ t }) => t < durationSec)
     .map(({ t, name }, index, changes) => ({
       name,
       startSec: t,

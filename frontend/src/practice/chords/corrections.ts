@@ -57,9 +57,14 @@ export function applyCorrections(
   };
 }
 
+/** Drops each chord that repeats the one before it. */
+export function listChordChanges(chords: Track['chords']): Track['chords'] {
+  return chords.filter(({ name }, index) => name !== chords[index - 1]?.name);
+}
+
 /** Half tempo keeps every other detected downbeat: the half on which more chords change. */
 function findDetectedDownbeat({ downbeats, chords }: Analysis, tempoFactor: number): number {
-  const changeTimes = new Set(chords.map(({ t }) => t));
+  const changeTimes = new Set(listChordChanges(chords).map(({ t }) => t));
   const countChanges = (parity: number) =>
     downbeats.filter((timeSec, index) => index % 2 === parity && changeTimes.has(timeSec)).length;
   return downbeats[tempoFactor < 1 && countChanges(1) > countChanges(0) ? 1 : 0] ?? 0;

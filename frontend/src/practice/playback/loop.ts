@@ -39,7 +39,11 @@ export function moveLoopEnd(
 }
 
 /** Returns the loop to switch on: savedRange if it contains positionSec, or else a new one there. */
-export function findLoopAt(grid: Grid, savedRange: TimeRange | null, positionSec: number): TimeRange {
+export function findLoopAt(
+  grid: Grid,
+  savedRange: TimeRange | null,
+  positionSec: number,
+): TimeRange {
   const savedLoop = savedRange && snapLoop(grid, savedRange);
   if (savedLoop && isInRange(savedLoop, positionSec)) return savedLoop;
 

@@ -28,7 +28,8 @@ export function createPitchTracker(): PitchTracker {
 
   return (samples, sampleRate) => {
     const factor = Math.ceil(sampleRate / SEARCH_SAMPLE_RATE);
-    if (recentSamples.length !== factor * SEARCH_LENGTH) recentSamples = new Float32Array(factor * SEARCH_LENGTH);
+    if (recentSamples.length !== factor * SEARCH_LENGTH)
+      recentSamples = new Float32Array(factor * SEARCH_LENGTH);
     const newSamples = samples.subarray(-recentSamples.length);
     recentSamples.set(recentSamples.subarray(newSamples.length));
     recentSamples.set(newSamples, recentSamples.length - newSamples.length);
@@ -75,11 +76,13 @@ function refineFrequency(samples: Float32Array, sampleRate: number, coarseHz: nu
 
 /** A high note's period can fall between two decimated samples, so the search finds a multiple. */
 function correctSubharmonic(samples: Float32Array, sampleRate: number, coarseHz: number): number {
-  const measureDifferenceAt = (lag: number) => measureDifference(samples, Math.round(lag), SEARCH_LENGTH);
+  const measureDifferenceAt = (lag: number) =>
+    measureDifference(samples, Math.round(lag), SEARCH_LENGTH);
   const candidatesHz = [4, 3, 2]
     .map((multiple) => multiple * coarseHz)
     .filter((frequencyHz) => frequencyHz > HIGH_FREQUENCY_HZ && frequencyHz <= MAX_FREQUENCY_HZ);
-  const isPeriodicAt = (lag: number) => measureDifferenceAt(lag) < (1 - MIN_CLARITY) * measureDifferenceAt(0.4 * lag);
+  const isPeriodicAt = (lag: number) =>
+    measureDifferenceAt(lag) < (1 - MIN_CLARITY) * measureDifferenceAt(0.4 * lag);
   return candidatesHz.find((frequencyHz) => isPeriodicAt(sampleRate / frequencyHz)) ?? coarseHz;
 }
 
@@ -110,7 +113,11 @@ function refineLag(samples: Float32Array, estimatedLag: number): number {
   let lag = Math.round(estimatedLag);
   const length = samples.length - lag - MAX_REFINEMENT_STEPS - 1;
   const measureDifferenceAt = (offset: number) => measureDifference(samples, lag + offset, length);
-  let [before, centre, after] = [measureDifferenceAt(-1), measureDifferenceAt(0), measureDifferenceAt(1)];
+  let [before, centre, after] = [
+    measureDifferenceAt(-1),
+    measureDifferenceAt(0),
+    measureDifferenceAt(1),
+  ];
 
   for (let step = 0; step < MAX_REFINEMENT_STEPS; step++) {
     if (centre < before && centre <= after) {

@@ -3,19 +3,19 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Row from '../../../components/Row';
 import { spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { findRangeIndex } from '../../../practice/chords/bars';
 import type { ChartBar } from '../../../practice/chords/chart';
 import { usePlayer } from '../../../store/playerStore';
 import BarCell from './BarCell';
 
-const BARS_PER_ROW = 4;
 const CELL_HEIGHT = 46;
 const GAP = 6;
 
 interface ChordChartProps {
   /** Scrolls with the chart. */
   header: ReactElement | null;
-  /** Keeps the current bar in the top row. */
+  /** Keeps the current bar in view, and during playback the row after it too. */
   followsPlayback: boolean;
   onPressBar: (bar: ChartBar) => void;
   onLongPressBar: (bar: ChartBar) => void;
@@ -30,30 +30,37 @@ export default function ChordChart({
   const list = useRef<FlatList>(null);
   const scrollOffset = useRef(0);
   const [headerHeight, setHeaderHeight] = useState<number | null>(null);
+  const [listHeight, setListHeight] = useState(0);
+  const barsPerRow = useIsLargeText() ? 2 : 4;
   const rowHeight = CELL_HEIGHT * Math.max(1, useWindowDimensions().fontScale) + GAP;
   const bars = usePlayer(({ chart }) => chart.bars);
-  // A pickup ends a row of its own, so that every other row starts a four-bar phrase.
-  const indent = bars[0]?.number === 0 ? BARS_PER_ROW - 1 : 0;
+  const isPlaying = usePlayer((player) => player.isPlaying);
+  // A pickup ends a row of its own, so that each four-bar phrase starts a row.
+  const indent = bars[0]?.number === 0 ? barsPerRow - 1 : 0;
   const currentRowIndex = usePlayer(({ positionSec }) =>
-    Math.floor(Math.max(0, indent + findRangeIndex(bars, positionSec)) / BARS_PER_ROW),
+    Math.floor(Math.max(0, indent + findRangeIndex(bars, positionSec)) / barsPerRow),
   );
   const rows = useMemo(
     () =>
-      Array.from({ length: Math.ceil((indent + bars.length) / BARS_PER_ROW) }, (_, rowIndex) =>
+      Array.from({ length: Math.ceil((indent + bars.length) / barsPerRow) }, (_, rowIndex) =>
         Array.from(
-          { length: BARS_PER_ROW },
-          (_, index) => bars[rowIndex * BARS_PER_ROW + index - indent],
+          { length: barsPerRow },
+          (_, index) => bars[rowIndex * barsPerRow + index - indent],
         ),
       ),
-    [bars, indent],
+    [bars, barsPerRow, indent],
   );
 
   useEffect(() => {
+    if (!followsPlayback || headerHeight === null || listHeight === 0) return;
     // A user who has not scrolled past the header is reading it.
-    if (!followsPlayback || headerHeight === null || scrollOffset.current < headerHeight / 2)
-      return;
-    list.current?.scrollToOffset({ offset: headerHeight + currentRowIndex * rowHeight });
-  }, [followsPlayback, headerHeight, currentRowIndex, rowHeight]);
+    if (scrollOffset.current < headerHeight / 2) return;
+    const offset = headerHeight + currentRowIndex * rowHeight;
+    const endOffset = offset + (isPlaying ? 2 : 1) * rowHeight;
+    if (offset < scrollOffset.current || endOffset > scrollOffset.current + listHeight) {
+      list.current?.scrollToOffset({ offset });
+    }
+  }, [followsPlayback, isPlaying, headerHeight, listHeight, currentRowIndex, rowHeight]);
 
   return (
     <FlatList
@@ -65,6 +72,7 @@ export default function ChordChart({
         </View>
       }
       windowSize={7}
+      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
       getItemLayout={(_, index) => ({
         index,

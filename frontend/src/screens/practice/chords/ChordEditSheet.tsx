@@ -5,7 +5,7 @@ import BottomSheet from '../../../components/BottomSheet';
 import ButtonPair from '../../../components/ButtonPair';
 import Checkbox from '../../../components/Checkbox';
 import ChipField from '../../../components/form/ChipField';
-import { findRange } from '../../../practice/chords/bars';
+import { findRange, getBeatNumber } from '../../../practice/chords/bars';
 import { type ChartBar, createChordEdit, DEFAULT_KEY } from '../../../practice/chords/chart';
 import {
   buildChordName,
@@ -63,11 +63,19 @@ export default function ChordEditSheet({ bar, onClose }: { bar: ChartBar; onClos
         options={[...bar.beats.keys()]}
         formatOption={(index) => {
           const change = bar.chords.find((barChord) => barChord.beatIndex === index);
-          return joinDetails(String(index + 1), change && formatChord(change.name));
+          const beatNumber = getBeatNumber(bar, index, chart.beatsPerBar);
+          return joinDetails(String(beatNumber), change && formatChord(change.name));
         }}
         value={beatIndex}
         onChange={setBeatIndex}
       />
+      {original.name !== NO_CHORD && (
+        <Checkbox
+          label={t('player.edit.replaceAll', { chord: original.name })}
+          isChecked={replacesAll}
+          onChange={setReplacesAll}
+        />
+      )}
       <ChipField
         label={t('player.edit.root')}
         options={noteNames}
@@ -89,13 +97,6 @@ export default function ChordEditSheet({ bar, onClose }: { bar: ChartBar; onClos
         value={chord.bass}
         onChange={(bass) => setDraft({ ...chord, bass })}
       />
-      {original.name !== NO_CHORD && (
-        <Checkbox
-          label={t('player.edit.replaceAll', { chord: original.name })}
-          isChecked={replacesAll}
-          onChange={setReplacesAll}
-        />
-      )}
     </BottomSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Column from '../../../components/Column';
 import LinkButton from '../../../components/LinkButton';
@@ -10,20 +10,18 @@ import { spacing } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { ChartBar } from '../../../practice/chords/chart';
 import { usePlayer } from '../../../store/playerStore';
-import AnalysisStatus from '../player/AnalysisStatus';
+import AnalysisCard from '../player/AnalysisCard';
 import TabContent from '../player/TabContent';
+import { useIsShortWindow } from '../useIsShortWindow';
 import ChartToolbar from './ChartToolbar';
 import ChordChart from './ChordChart';
 import ChordEditSheet from './ChordEditSheet';
 import CurrentChordCard from './CurrentChordCard';
 
-/** On a shorter window, the diagrams scroll with the chart. */
-const MIN_HEIGHT_FOR_PINNED_DIAGRAMS = 740;
-
 export default function ChordsTab({ onExport }: { onExport: () => void }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const isHeaderPinned = !useIsLargeText() && height >= MIN_HEIGHT_FOR_PINNED_DIAGRAMS;
+  const isShortWindow = useIsShortWindow();
+  const isHeaderPinned = !useIsLargeText() && !isShortWindow;
   const hasMusic = usePlayer(({ track }) => track.stages.music === 'done');
   const hasBars = usePlayer(({ chart }) => chart.bars.length > 0);
   const seekTo = usePlayer((player) => player.seekTo);
@@ -40,7 +38,7 @@ export default function ChordsTab({ onExport }: { onExport: () => void }) {
             message={t('player.chords.emptyMessage')}
           />
         ) : (
-          <AnalysisStatus stage="music" />
+          <AnalysisCard stage="music" />
         )}
       </TabContent>
     );

@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Chip from '../../../components/Chip';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import { colors, LARGE_FONT_SCALE, spacing } from '../../../constants/theme';
 import { findUpcomingChords } from '../../../practice/chords/chart';
 import { formatChord, listChordNotes, parseChord } from '../../../practice/chords/chordNames';
-import { INSTRUMENTS } from '../../../practice/chords/diagrams';
 import { usePlayer, usePlayerSetting } from '../../../store/playerStore';
 import { joinDetails } from '../../../utils/text';
 import ChordDiagram from './ChordDiagram';
+import InstrumentPicker from './InstrumentPicker';
 
-const INSTRUMENT_ICONS = {
-  guitar: 'guitar-acoustic',
-  piano: 'piano',
-  bass: 'music-clef-bass',
-} as const;
 const ONE_LINE = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
@@ -29,7 +23,7 @@ const MAX_DISPLAY_NAME_LENGTH = 5;
 
 export default function CurrentChordCard() {
   const { t } = useTranslation();
-  const [instrument, setInstrument] = usePlayerSetting('instrument');
+  const [instrument] = usePlayerSetting('instrument');
   const { currentName, nextName, beatCount } = usePlayer(({ chart, loop, positionSec }) =>
     findUpcomingChords(chart, loop, positionSec),
   );
@@ -40,19 +34,7 @@ export default function CurrentChordCard() {
 
   return (
     <Card padding={spacing.compact} gap={spacing.small}>
-      <Row role="radiogroup" gap={6} wraps>
-        {INSTRUMENTS.map((name) => (
-          <View key={name} style={styles.instrument}>
-            <Chip
-              role="radio"
-              icon={INSTRUMENT_ICONS[name]}
-              label={t(`player.instruments.${name}`)}
-              isSelected={name === instrument}
-              onPress={() => setInstrument(name)}
-            />
-          </View>
-        ))}
-      </Row>
+      <InstrumentPicker />
       <Row align="stretch" gap={spacing.tiny}>
         <Column style={styles.current}>
           <Row justify="center" style={styles.heading}>
@@ -70,9 +52,7 @@ export default function CurrentChordCard() {
               numberOfLines={2}
               style={styles.notes}
             >
-              {chord
-                ? joinDetails(...listChordNotes(chord).map(formatChord))
-                : t('player.chords.none')}
+              {chord ? joinDetails(...listChordNotes(chord)) : t('player.chords.none')}
             </AppText>
           </Row>
           <ChordDiagram name={currentName} instrument={instrument} variant="current" />

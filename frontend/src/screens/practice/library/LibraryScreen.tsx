@@ -14,18 +14,16 @@ import SearchField from '../../../components/SearchField';
 import SectionHeader from '../../../components/SectionHeader';
 import StateView from '../../../components/StateView';
 import { spacing } from '../../../constants/theme';
-import type { Track } from '../../../practice/library/track';
 import {
   findLastPractisedTrack,
   listTracks,
   TRACK_ORDERS,
   type TrackOrder,
 } from '../../../practice/library/trackList';
-import { useServices } from '../../../services/context';
 import { useLibrary } from '../../../store/libraryStore';
-import { formatSize } from './labels';
 import LibraryActions from './LibraryActions';
 import ResumeCard from './ResumeCard';
+import StorageFooter from './StorageFooter';
 import TrackRow from './TrackRow';
 import TrackSheet from './TrackSheet';
 import UnreadableTracksNotice from './UnreadableTracksNotice';
@@ -40,7 +38,8 @@ export default function LibraryScreen() {
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
   const [selectedTrackId, setSelectedTrackId] = useState<string>();
   const selectedTrack = tracks.find(({ id }) => id === selectedTrackId);
-  const lastPractisedTrack = findLastPractisedTrack(tracks);
+  // The card would push the search results beneath the keyboard.
+  const lastPractisedTrack = searchText === '' && findLastPractisedTrack(tracks);
 
   const header = (
     <Column gap={spacing.compact}>
@@ -122,27 +121,6 @@ function RowDivider() {
   return <Divider />;
 }
 
-function StorageFooter({ tracks }: { tracks: Track[] }) {
-  const { t } = useTranslation();
-  const { LibraryFooter } = useServices();
-  const size = formatSize(tracks.reduce((sum, track) => sum + track.sizeBytes, 0));
-
-  return (
-    <Column align="center" gap={spacing.tiny} style={styles.footer}>
-      {tracks.length > 0 && (
-        <AppText variant="label" color="contentSecondary" align="center">
-          {t('library.storageUsed', { count: tracks.length, size })}
-        </AppText>
-      )}
-      <AppText variant="label" color="contentTertiary" align="center">
-        {t('library.formats')}
-      </AppText>
-      {LibraryFooter && <LibraryFooter />}
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.medium, paddingTop: spacing.small },
-  footer: { paddingVertical: spacing.medium },
 });

@@ -1,18 +1,16 @@
-import { useMemo } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '../../../constants/theme';
-import { readPeaks, summarizePeaks } from '../../../practice/library/peaks';
+import { summarizePeaks } from '../../../practice/library/peaks';
 import type { Track } from '../../../practice/library/track';
-import { useServices } from '../../../services/context';
+import { usePeaks } from './usePeaks';
 
-const BAR_COUNT = 72;
-const BAR_PITCH = 4.5;
-const BAR_WIDTH = 2.5;
-const WIDTH = BAR_COUNT * BAR_PITCH;
+const BAR_PITCH = 4;
+const BAR_STROKE = { strokeWidth: 2.25, strokeLinecap: 'round' } as const;
 const HEIGHT = 32;
-const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_HEIGHT = 28;
+const MAX_BAR_HEIGHT = 24;
 
 interface OverviewWaveformProps {
   track: Track;
@@ -20,39 +18,40 @@ interface OverviewWaveformProps {
 }
 
 export default function OverviewWaveform({ track, positionSec }: OverviewWaveformProps) {
-  const { files } = useServices().practice;
-  const { id, frameCount, durationSec } = track;
-  const levels = useMemo(
-    () => summarizePeaks(readPeaks(files, { id, frameCount }), BAR_COUNT),
-    [files, id, frameCount],
+  const [width, setWidth] = useState(0);
+  const peaks = usePeaks(track);
+  const barCount = Math.floor(width / BAR_PITCH);
+  const bars = useMemo(
+    () =>
+      summarizePeaks(peaks, barCount).map((level, index) => drawBar(index, level * MAX_BAR_HEIGHT)),
+    [peaks, barCount],
   );
-  const playheadX = Math.min(1, positionSec / durationSec) * (WIDTH - BAR_WIDTH);
+  const playedCount = Math.round(Math.min(1, positionSec / track.durationSec) * (barCount - 1));
 
   return (
-    <Svg
+    <View
       aria-hidden
-      width="100%"
-      height={HEIGHT}
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-      preserveAspectRatio="none"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.waveform}
     >
-      {levels.map((level, index) => {
-        const x = index * BAR_PITCH;
-        const height = Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT);
-        const fill = x < playheadX ? colors.accent : colors.outlineControl;
-        return (
-          <Rect
-            key={x}
-            x={x}
-            y={(HEIGHT - height) / 2}
-            width={BAR_WIDTH}
-            height={height}
-            rx={1}
-            fill={fill}
-          />
-        );
-      })}
-      <Rect x={playheadX} width={BAR_WIDTH} height={HEIGHT} rx={1} fill={colors.contentPrimary} />
-    </Svg>
+      <Svg width="100%" height={HEIGHT}>
+        <Path d={bars.slice(0, playedCount).join('')} stroke={colors.accent} {...BAR_STROKE} />
+        <Path d={bars.slice(playedCount).join('')} stroke={colors.outlineControl} {...BAR_STROKE} />
+        <Path
+          d={drawBar(playedCount, HEIGHT - BAR_PITCH)}
+          stroke={colors.contentPrimary}
+          {...BAR_STROKE}
+          strokeWidth={3}
+        />
+      </Svg>
+    </View>
   );
 }
+
+function drawBar(index: number, height: number): string {
+  return `M${(index + 0.5) * BAR_PITCH} ${(HEIGHT - height) / 2}v${Math.max(1, height)}`;
+}
+
+const styles = StyleSheet.create({
+  waveform: { height: HEIGHT },
+});

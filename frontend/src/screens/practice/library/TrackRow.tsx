@@ -11,13 +11,11 @@ import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { colors, radii, spacing } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { MIN_SEPARATION_MEMORY_BYTES } from '../../../practice/analysis/separateStems';
 import { findAnalysisProblem, type Track } from '../../../practice/library/track';
-import { useServices } from '../../../services/context';
-import { useLibrary } from '../../../store/libraryStore';
 import AnalysisProgressBar from './AnalysisProgressBar';
 import { describeTrack } from './labels';
 import TrackCover from './TrackCover';
+import { useAnalysis } from './useAnalysis';
 
 const COVER_SIZE = 52;
 const MIN_INLINE_ACTION_WIDTH = 375;
@@ -30,24 +28,18 @@ interface TrackRowProps {
 export default function TrackRow({ track, onOpenOptions }: TrackRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const progress = useLibrary((library) => library.progressByTrackId[track.id]);
-  const analyzeTrack = useLibrary((library) => library.analyzeTrack);
-  const cancelAnalysis = useLibrary((library) => library.cancelAnalysis);
-  const { totalMemoryBytes } = useServices().practice;
+  const { progress, canStart, startAnalysis, cancelAnalysis } = useAnalysis(track);
   const isNarrow = useWindowDimensions().width < MIN_INLINE_ACTION_WIDTH;
 
   const problem = !progress && findAnalysisProblem(track);
   const isActionInline = !useIsLargeText() && !isNarrow && !problem;
-  const { music, stems } = track.stages;
-  const lacksMemory = stems === 'needsMemory' && totalMemoryBytes < MIN_SEPARATION_MEMORY_BYTES;
-  const canAnalyse = music !== 'done' || (stems !== 'done' && !lacksMemory);
-  const analyseButton = !progress && canAnalyse && (
+  const analyzeButton = canStart && (
     <ActionButton
       isCompact
       variant="text"
       label={t(problem ? 'library.restart' : 'library.analyse')}
-      onPress={() => analyzeTrack(track.id)}
-      style={styles.analyseButton}
+      onPress={startAnalysis}
+      style={styles.analyzeButton}
     />
   );
 
@@ -73,14 +65,14 @@ export default function TrackRow({ track, onOpenOptions }: TrackRowProps) {
             )}
           </Column>
         </Touchable>
-        {isActionInline && analyseButton}
+        {isActionInline && analyzeButton}
         <IconButton
           color="contentSecondary"
           icon={progress ? 'close-circle-outline' : 'ellipsis-horizontal'}
           label={
             progress ? t('library.cancelAnalysis') : t('library.optionsFor', { title: track.title })
           }
-          onPress={progress ? () => cancelAnalysis(track.id) : onOpenOptions}
+          onPress={progress ? cancelAnalysis : onOpenOptions}
         />
       </Row>
       {!isActionInline && (
@@ -90,7 +82,7 @@ export default function TrackRow({ track, onOpenOptions }: TrackRowProps) {
               {t(`library.problem.${problem}`)}
             </IconText>
           )}
-          {analyseButton}
+          {analyzeButton}
         </Row>
       )}
     </View>
@@ -108,7 +100,7 @@ const styles = StyleSheet.create({
     gap: spacing.compact,
     paddingRight: spacing.small,
   },
-  analyseButton: {
+  analyzeButton: {
     minWidth: 72,
     borderRadius: radii.full,
     borderColor: colors.accent,

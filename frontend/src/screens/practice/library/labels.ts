@@ -10,16 +10,20 @@ export function formatSize(sizeBytes: number): string {
   return megabytes < 1000 ? `${megabytes} MB` : `${(sizeBytes / 1e9).toFixed(1)} GB`;
 }
 
-function formatTempo(t: TFunction, track: Track): string | null {
+export function formatBpm(t: TFunction, bpm: number): string {
+  return t('library.bpm', { bpm: Math.round(bpm) });
+}
+
+function describeTempo(t: TFunction, track: Track): string | null {
   const bpm = track.resumePoint.bpm ?? track.bpm;
-  return bpm === null ? null : t('library.bpm', { bpm: Math.round(bpm) });
+  return bpm === null ? null : formatBpm(t, bpm);
 }
 
 export function describeTrack(t: TFunction, track: Track): string {
   return joinDetails(
     formatMinutesAndSeconds(track.durationSec),
     track.stages.music === 'none' && t('library.notAnalysed'),
-    formatTempo(t, track),
+    describeTempo(t, track),
     track.chords.length > 0 && t('library.chords'),
     track.stages.stems === 'done' && t('library.stems'),
   );
@@ -30,5 +34,5 @@ export function describeResumePoint(t: TFunction, track: Track): string {
   const position = loopBars
     ? t(loopBars.first === loopBars.last ? 'library.loopBar' : 'library.loopBars', loopBars)
     : formatMinutesAndSeconds(positionSec);
-  return joinDetails(formatTempo(t, track), position);
+  return joinDetails(describeTempo(t, track), position);
 }

@@ -10,6 +10,8 @@ import { RULER_HEIGHT, type TimeScale, WAVEFORM_HEIGHT } from './timeScale';
 
 const HEIGHT = RULER_HEIGHT + WAVEFORM_HEIGHT;
 const DIVISION_SEC = 3;
+/** An upper estimate, for leaving out a label that the card would clip. */
+const CHARACTER_WIDTH = 8;
 
 /** Marks bars and beats, or times on a track without bars. */
 export default function BeatGrid({ scale, loop }: { scale: TimeScale; loop: TimeRange | null }) {
@@ -30,15 +32,18 @@ export default function BeatGrid({ scale, loop }: { scale: TimeScale; loop: Time
       </Svg>
       {bars.map(({ number, startSec }) => {
         const isBesideHandle = startSec === loop?.startSec || startSec === loop?.endSec;
+        const left = scale.getX(startSec) + (isBesideHandle ? 15 : 6);
+        const label = hasBars ? String(number) : formatMinutesAndSeconds(startSec);
+        if (left < 0 || left + CHARACTER_WIDTH * label.length > scale.width) return null;
         return (
           <AppText
             key={number}
             variant="micro"
             color="contentSecondary"
             maxFontSizeMultiplier={LARGE_FONT_SCALE}
-            style={[styles.number, { left: scale.getX(startSec) + (isBesideHandle ? 15 : 6) }]}
+            style={[styles.number, { left }]}
           >
-            {hasBars ? number : formatMinutesAndSeconds(startSec)}
+            {label}
           </AppText>
         );
       })}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import ActionButton from '../../../components/ActionButton';
 import BottomSheet from '../../../components/BottomSheet';
@@ -22,6 +23,7 @@ export default function BeatSheet({ onClose }: { onClose: () => void }) {
   const detectedBpm = usePlayer(({ track }) => track.bpm!);
   const beatsPerBar = usePlayer(({ chart }) => chart.beatsPerBar);
   const [corrections, setCorrections] = usePlayerSetting('corrections');
+  const withDetectedBeat = { ...NO_CORRECTIONS, chordEdits: corrections.chordEdits };
 
   function setDownbeat() {
     haptics.playSelection();
@@ -59,7 +61,8 @@ export default function BeatSheet({ onClose }: { onClose: () => void }) {
         variant="text"
         isCompact
         label={t('player.grid.reset')}
-        onPress={() => setCorrections({ ...NO_CORRECTIONS, chordEdits: corrections.chordEdits })}
+        disabled={shallow(corrections, withDetectedBeat)}
+        onPress={() => setCorrections(withDetectedBeat)}
       />
     </BottomSheet>
   );

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Column from '../../../components/Column';
-import { spacing } from '../../../constants/theme';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { radii, spacing } from '../../../constants/theme';
 import type { StemName } from '../../../practice/library/track';
 import { isStemAudible } from '../../../practice/playback/playerSettings';
 import { usePlayer } from '../../../store/playerStore';
@@ -21,18 +19,20 @@ const STEM_COLORS = {
   other: 'stemOther',
 } as const;
 
-export default function StemFader({ stem }: { stem: StemName }) {
+export type FaderLayout = 'vertical' | 'inline' | 'stacked';
+
+export default function StemFader({ stem, layout }: { stem: StemName; layout: FaderLayout }) {
   const { t } = useTranslation();
-  const isHorizontal = useIsLargeText();
   const { volume, isMuted, isSolo } = usePlayer(({ settings }) => settings.mix[stem]);
   const isAudible = usePlayer(({ settings }) => isStemAudible(settings.mix, stem));
   const updateStem = usePlayer((player) => player.updateStem);
   const name = t(`player.stems.${stem}`);
-  const Fader = isHorizontal ? ValueSlider : VerticalFader;
+  const Fader = layout === 'vertical' ? VerticalFader : ValueSlider;
+  const styles = LAYOUT_STYLES[layout];
 
   return (
-    <Card padding={6} gap={6} style={isHorizontal ? styles.wideCard : styles.card}>
-      <Column align="center">
+    <Card gap={6} style={styles.card}>
+      <View style={styles.labels}>
         <AppText
           variant="captionStrong"
           color={isAudible ? STEM_COLORS[stem] : 'contentTertiary'}
@@ -44,15 +44,17 @@ export default function StemFader({ stem }: { stem: StemName }) {
         <AppText variant="label" color="contentSecondary" isTabular>
           {isAudible ? formatVolume(volume) : t('player.muted')}
         </AppText>
-      </Column>
-      <Fader
-        label={name}
-        color={isAudible ? STEM_COLORS[stem] : 'outlineControl'}
-        thumbColor={isAudible ? 'contentPrimary' : 'contentTertiary'}
-        value={volume}
-        onValueChange={(newVolume) => updateStem(stem, { volume: newVolume })}
-      />
-      <View style={[styles.switches, isHorizontal && styles.switchRow]}>
+      </View>
+      <View style={styles.fader}>
+        <Fader
+          label={name}
+          color={isAudible ? STEM_COLORS[stem] : 'outlineControl'}
+          thumbColor={isAudible ? 'contentPrimary' : 'contentTertiary'}
+          value={volume}
+          onValueChange={(newVolume) => updateStem(stem, { volume: newVolume })}
+        />
+      </View>
+      <View style={styles.switches}>
         <StemSwitch
           text={t('player.mute')}
           label={t('player.muteStem', { stem: name })}
@@ -74,9 +76,23 @@ export default function StemFader({ stem }: { stem: StemName }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flex: 1, paddingTop: 10 },
-  wideCard: { padding: spacing.compact },
-  switches: { gap: 6 },
-  switchRow: { flexDirection: 'row' },
-});
+const LAYOUT_STYLES = {
+  vertical: StyleSheet.create({
+    card: { flex: 1, padding: 6, paddingTop: 10 },
+    labels: { alignItems: 'center' },
+    fader: { flexGrow: 1 },
+    switches: { gap: 6 },
+  }),
+  inline: StyleSheet.create({
+    card: { flexGrow: 1, flexDirection: 'row', padding: 2, borderRadius: radii.button },
+    labels: { width: 66, justifyContent: 'center', paddingLeft: 10 },
+    fader: { flex: 1, justifyContent: 'center' },
+    switches: { width: 102, flexDirection: 'row', gap: 2 },
+  }),
+  stacked: StyleSheet.create({
+    card: { padding: spacing.compact },
+    labels: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    fader: { flexGrow: 1 },
+    switches: { flexDirection: 'row', gap: 6 },
+  }),
+};

@@ -41,12 +41,17 @@ export default function StemSwitch({ text, label, icon, color, isOn, onToggle }:
 
 const styles = StyleSheet.create({
   switch: {
-    flexGrow: 1,
+    // Two switches in a row shrink to equal widths, whichever has an icon.
+    width: '100%',
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
+    columnGap: 3,
+    paddingHorizontal: 6,
     borderRadius: radii.field,
     backgroundColor: colors.backgroundRaised,
   },

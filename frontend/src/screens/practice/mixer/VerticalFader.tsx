@@ -6,7 +6,7 @@ import { clamp, useSharedValue } from 'react-native-reanimated';
 import { type ColorName, colors, radii } from '../../../constants/theme';
 import ValueSlider from '../player/ValueSlider';
 
-const TRACK_HEIGHT = 124;
+const MIN_TRACK_HEIGHT = 64;
 const THUMB_HEIGHT = 22;
 const TICK_COUNT = 7;
 
@@ -25,7 +25,7 @@ interface VerticalFaderProps {
  */
 export default function VerticalFader(props: VerticalFaderProps) {
   const { color, thumbColor, value, onValueChange } = props;
-  const [travel, setTravel] = useState(TRACK_HEIGHT);
+  const [travel, setTravel] = useState(MIN_TRACK_HEIGHT);
   const startValue = useSharedValue(value);
 
   const drag = Gesture.Pan()
@@ -70,7 +70,7 @@ export default function VerticalFader(props: VerticalFaderProps) {
 }
 
 const styles = StyleSheet.create({
-  fader: { flexGrow: 1, minHeight: TRACK_HEIGHT + THUMB_HEIGHT, justifyContent: 'center' },
+  fader: { flexGrow: 1, minHeight: MIN_TRACK_HEIGHT + THUMB_HEIGHT, justifyContent: 'center' },
   slider: { marginHorizontal: 2, overflow: 'hidden' },
   surface: {
     position: 'absolute',

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import { isInRange, type TimeRange } from '../../../practice/chords/bars';
-import { PEAKS_PER_SEC, readPeaks, summarizePeaks } from '../../../practice/library/peaks';
-import { useServices } from '../../../services/context';
+import { PEAKS_PER_SEC, summarizePeaks } from '../../../practice/library/peaks';
 import { usePlayer } from '../../../store/playerStore';
+import { usePeaks } from '../library/usePeaks';
 import { type TimeScale, WAVEFORM_HEIGHT } from './timeScale';
 
 const BAR_PITCH = 3.6;
@@ -11,9 +11,7 @@ const MAX_BAR_HEIGHT = 0.8 * WAVEFORM_HEIGHT;
 
 /** Returns a function that gives the SVG path of the waveform's visible bars within a range. */
 export function useWaveformPath(scale: TimeScale): (range: TimeRange) => string {
-  const { files } = useServices().practice;
-  const track = usePlayer(({ track: { id, frameCount } }) => ({ id, frameCount }));
-  const peaks = useMemo(() => readPeaks(files, track), [files, track]);
+  const peaks = usePeaks(usePlayer(({ track }) => track));
 
   return useMemo(() => {
     const startSec = Math.max(0, scale.startSec);

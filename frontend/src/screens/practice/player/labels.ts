@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Chart } from '../../../practice/chords/chart';
 import { parseKey } from '../../../practice/chords/chordNames';
 import { joinDetails } from '../../../utils/text';
+import { formatBpm } from '../library/labels';
 
 export function formatKey(t: TFunction, key: string): string {
   const { tonic, mode } = parseKey(key);
@@ -15,7 +16,7 @@ export function describeMusic(
   key: string | null,
 ): string {
   return joinDetails(
-    bpm !== null && t('library.bpm', { bpm: Math.round(bpm) }),
+    bpm !== null && formatBpm(t, bpm),
     bpm !== null && `${beatsPerBar}/4`,
     key !== null && formatKey(t, key),
   );

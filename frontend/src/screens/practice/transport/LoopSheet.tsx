@@ -17,7 +17,9 @@ export default function LoopSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const chart = usePlayer((player) => player.chart);
   const isLooping = usePlayer(({ loop }) => loop !== null);
-  const range = usePlayer(({ loop, settings, positionSec }) => loop ?? findLoopAt(chart, settings.loopRange, positionSec));
+  const range = usePlayer(
+    ({ loop, settings, positionSec }) => loop ?? findLoopAt(chart, settings.loopRange, positionSec),
+  );
   const { toggleLoop, setLoop } = usePlayerStore().getState();
   const barNumbers = getLoopBarNumbers(chart, range);
 

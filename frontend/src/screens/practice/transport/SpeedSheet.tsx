@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '../../../components/AppText';
 import BottomSheet from '../../../components/BottomSheet';
-import Chip from '../../../components/Chip';
 import ListRow from '../../../components/ListRow';
-import Row from '../../../components/Row';
 import Stepper from '../../../components/Stepper';
 import { MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from '../../../practice/playback/playerSettings';
 import { usePlayer, usePlayerSetting } from '../../../store/playerStore';
+import { formatBpm } from '../library/labels';
+import ChipRow from '../player/ChipRow';
 import { formatSpeed } from '../player/labels';
 import ValueSlider from '../player/ValueSlider';
 
-const PRESET_PERCENTS = [50, 75, 100, 125];
+const PRESETS = [50, 75, 100, 125].map((value) => ({ value, label: formatSpeed(value) }));
 
 export default function SpeedSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export default function SpeedSheet({ onClose }: { onClose: () => void }) {
     <BottomSheet title={title} onClose={onClose}>
       <ListRow
         icon="speedometer-outline"
-        title={bpm ? t('library.bpm', { bpm: Math.round((bpm * speedPercent) / 100) }) : title}
+        title={bpm ? formatBpm(t, (bpm * speedPercent) / 100) : title}
         trailing={
           <Stepper
             value={speedPercent}
@@ -42,17 +42,7 @@ export default function SpeedSheet({ onClose }: { onClose: () => void }) {
         step={5}
         onValueChange={setSpeedPercent}
       />
-      <Row role="radiogroup" gap={4} justify="space-between" wraps>
-        {PRESET_PERCENTS.map((percent) => (
-          <Chip
-            key={percent}
-            role="radio"
-            label={formatSpeed(percent)}
-            isSelected={percent === speedPercent}
-            onPress={() => setSpeedPercent(percent)}
-          />
-        ))}
-      </Row>
+      <ChipRow options={PRESETS} value={speedPercent} onChange={setSpeedPercent} />
       <AppText variant="caption" color="contentSecondary">
         {t('player.speed.note')}
       </AppText>

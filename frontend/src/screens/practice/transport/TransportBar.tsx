@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
-import { colors, LARGE_FONT_SCALE, radii, spacing } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { getLoopBarNumbers } from '../../../practice/playback/loop';
 import { usePlayer, usePlayerSetting, usePlayerStore } from '../../../store/playerStore';
-import { formatSpeed } from '../player/labels';
 import LoopSheet from './LoopSheet';
 import MetronomeSheet from './MetronomeSheet';
+import OptionsButton, { type OptionsButtonProps } from './OptionsButton';
 import Scrubber from './Scrubber';
+import SpeedButton from './SpeedButton';
 import SpeedSheet from './SpeedSheet';
 import TransportToggle from './TransportToggle';
 
@@ -30,41 +31,37 @@ export default function TransportBar() {
     isPlaying,
   }));
   const { startPlayback, pausePlayback, skipBar, toggleLoop } = usePlayerStore().getState();
-  const [speedPercent] = usePlayerSetting('speedPercent');
   const [isMetronomeOn, setIsMetronomeOn] = usePlayerSetting('isMetronomeOn');
   const loopBars = getLoopBarNumbers(chart, loop);
-  const isNormalSpeed = speedPercent === 100;
+  const hasCaptionRow = useIsLargeText();
   const Sheet = sheetName && SHEETS[sheetName];
+
+  const loopProps: OptionsButtonProps = {
+    name: 'loop',
+    caption:
+      loopBars && t(loopBars.first === loopBars.last ? 'player.bar' : 'player.bars', loopBars),
+    isOn: loop !== null,
+    onOpenOptions: () => setSheetName('loop'),
+  };
+  const metronomeProps: OptionsButtonProps = {
+    name: 'metronome',
+    isOn: isMetronomeOn,
+    disabled: chart.beats.length === 0,
+    onOpenOptions: () => setSheetName('metronome'),
+  };
 
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <Row gap={spacing.compact}>
         <Scrubber />
-        <Touchable
-          aria-label={`${t('player.speed.title')} ${formatSpeed(speedPercent)}`}
-          hitSlop={spacing.small}
-          onPress={() => setSheetName('speed')}
-          style={[styles.speed, !isNormalSpeed && styles.changedSpeed]}
-        >
-          <AppText
-            variant="captionStrong"
-            color={isNormalSpeed ? 'contentPrimary' : 'accent'}
-            maxFontSizeMultiplier={LARGE_FONT_SCALE}
-          >
-            {formatSpeed(speedPercent)}
-          </AppText>
-        </Touchable>
+        <SpeedButton onPress={() => setSheetName('speed')} />
       </Row>
       <Row gap={0} justify="space-between">
         <TransportToggle
+          {...loopProps}
           icon="repeat"
-          name="loop"
-          caption={
-            loopBars && t(loopBars.first === loopBars.last ? 'player.bar' : 'player.bars', loopBars)
-          }
-          isOn={loop !== null}
+          hasCaption={!hasCaptionRow}
           onToggle={toggleLoop}
-          onOpenOptions={() => setSheetName('loop')}
         />
         <IconButton
           icon="play-skip-back"
@@ -84,14 +81,18 @@ export default function TransportBar() {
           onPress={() => skipBar(1)}
         />
         <TransportToggle
+          {...metronomeProps}
           icon="metronome"
-          name="metronome"
-          isOn={isMetronomeOn}
-          disabled={chart.beats.length === 0}
+          hasCaption={!hasCaptionRow}
           onToggle={() => setIsMetronomeOn(!isMetronomeOn)}
-          onOpenOptions={() => setSheetName('metronome')}
         />
       </Row>
+      {hasCaptionRow && (
+        <Row justify="space-between" wraps>
+          <OptionsButton {...loopProps} />
+          <OptionsButton {...metronomeProps} />
+        </Row>
+      )}
       {Sheet && <Sheet onClose={() => setSheetName(null)} />}
     </View>
   );
@@ -105,13 +106,6 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.outlineSubtle,
   },
-  speed: {
-    paddingHorizontal: spacing.small,
-    paddingVertical: 5,
-    borderRadius: radii.tag,
-    backgroundColor: colors.backgroundRaised,
-  },
-  changedSpeed: { backgroundColor: colors.accentContainer },
   play: {
     width: 64,
     height: 64,

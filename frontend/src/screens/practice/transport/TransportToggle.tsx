@@ -1,44 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
 import Icon, { type IconName } from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import { colors, MIN_TOUCH_SIZE, radii } from '../../../constants/theme';
 import { useServices } from '../../../services/context';
+import OptionsButton, { type OptionsButtonProps } from './OptionsButton';
 
-interface TransportToggleProps {
+interface TransportToggleProps extends OptionsButtonProps {
   icon: IconName;
-  name: 'loop' | 'metronome';
-  /** Replaces the name below the button. */
-  caption?: string | null;
-  isOn: boolean;
-  disabled?: boolean;
+  hasCaption: boolean;
   onToggle: () => void;
-  onOpenOptions: () => void;
 }
 
 /** A round switch, above a caption that opens its options. */
 export default function TransportToggle({
   icon,
-  name,
-  caption,
-  isOn,
-  disabled,
+  hasCaption,
   onToggle,
-  onOpenOptions,
+  ...optionsProps
 }: TransportToggleProps) {
+  const { name, isOn, disabled, onOpenOptions } = optionsProps;
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const title = t(`player.${name}.title`);
-  const color = isOn ? 'accent' : 'contentSecondary';
 
   return (
     <Column align="center" style={styles.toggle}>
       <Touchable
         role="switch"
-        aria-label={title}
+        aria-label={t(`player.${name}.title`)}
         aria-checked={isOn}
         disabled={disabled}
         onPress={() => {
@@ -48,26 +39,9 @@ export default function TransportToggle({
         onLongPress={onOpenOptions}
         style={[styles.button, isOn && styles.buttonOn]}
       >
-        <Icon name={icon} size={22} color={color} />
+        <Icon name={icon} size={22} color={isOn ? 'accent' : 'contentSecondary'} />
       </Touchable>
-      <Touchable
-        aria-label={t(`player.${name}.options`)}
-        disabled={disabled}
-        hitSlop={{ bottom: 26 }}
-        onPress={onOpenOptions}
-        style={styles.caption}
-      >
-        <AppText
-          variant="micro"
-          color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.text}
-        >
-          {caption ?? title}
-        </AppText>
-        <Icon name="chevron-down" size={10} color={color} />
-      </Touchable>
+      {hasCaption && <OptionsButton {...optionsProps} />}
     </Column>
   );
 }
@@ -85,6 +59,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.backgroundCard,
   },
   buttonOn: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
-  caption: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 2, paddingTop: 4 },
-  text: { flexShrink: 1 },
 });

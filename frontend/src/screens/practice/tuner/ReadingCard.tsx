@@ -6,6 +6,7 @@ import Card from '../../../components/Card';
 import IconText from '../../../components/IconText';
 import Row from '../../../components/Row';
 import { colors, radii, spacing, tones } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { TunerReading } from '../../../practice/tuner/tunerState';
 import { getReadingTone } from './readingTone';
 import TunerGauge from './TunerGauge';
@@ -26,6 +27,7 @@ export default function ReadingCard({ reading, selectedString }: ReadingCardProp
   const { t } = useTranslation();
   const { foreground, container } = tones[getReadingTone(reading)];
   const advice = getAdvice(reading);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card padding={0} gap={spacing.compact} style={styles.card}>
@@ -42,7 +44,13 @@ export default function ReadingCard({ reading, selectedString }: ReadingCardProp
             })
           : t(selectedString ? 'tuner.selected' : 'tuner.automatic')}
       </AppText>
-      <Row style={[styles.advice, { backgroundColor: colors[container] }]}>
+      <Row
+        style={[
+          styles.advice,
+          isLargeText && styles.largeAdvice,
+          { backgroundColor: colors[container] },
+        ]}
+      >
         <IconText
           icon={ADVICE_ICONS[advice]}
           iconColor={foreground}
@@ -71,4 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     borderRadius: radii.bubble,
   },
+  // Holds two lines, so that the strings below do not move with each reading.
+  largeAdvice: { minHeight: 96 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path, Text } from 'react-native-svg';
 import { Note } from 'tonal';
@@ -6,7 +6,7 @@ import { Note } from 'tonal';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
-import { type ColorName, colors, radii } from '../../../constants/theme';
+import { type ColorName, colors, radii, spacing } from '../../../constants/theme';
 import { SVG_FONT_FAMILY } from '../../../practice/chords/diagramStyle';
 import { IN_TUNE_CENTS } from '../../../practice/tuner/tunerState';
 import { formatSigned } from '../player/labels';
@@ -15,6 +15,7 @@ import { formatSigned } from '../player/labels';
 const WIDTH = 358;
 const HEIGHT = 194;
 const RADIUS = 152;
+const NOTE_FONT_SIZE = 88;
 const MAX_CENTS = 50;
 const DEGREES_PER_CENT = 1.36;
 const LABELLED_CENTS = [-50, -25, 0, 25, 50];
@@ -27,6 +28,8 @@ interface TunerGaugeProps {
 }
 
 export default function TunerGauge({ note, cents, color }: TunerGaugeProps) {
+  const scale = (useWindowDimensions().width - 2 * spacing.medium) / WIDTH;
+  const fontSize = Math.min(1, scale) * NOTE_FONT_SIZE;
   const degrees = clamp(cents, -MAX_CENTS, MAX_CENTS) * DEGREES_PER_CENT;
   const needleStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: withTiming(`${degrees}deg`, { duration: 140 }) }],
@@ -83,7 +86,10 @@ export default function TunerGauge({ note, cents, color }: TunerGaugeProps) {
       <View style={styles.note}>
         {note ? (
           <Row gap={2} align="baseline">
-            <AppText allowFontScaling={false} style={styles.letter}>
+            <AppText
+              allowFontScaling={false}
+              style={[styles.letter, { fontSize, lineHeight: fontSize + 4 }]}
+            >
               {Note.pitchClass(note)}
             </AppText>
             <AppText variant="headline" color="contentSecondary" allowFontScaling={false}>
@@ -112,5 +118,5 @@ const styles = StyleSheet.create({
   needleArm: { position: 'absolute', bottom: 0, height: '83%', transformOrigin: 'bottom' },
   needle: { width: 5, height: '36%', borderRadius: radii.full },
   note: { position: 'absolute', bottom: -6 },
-  letter: { fontSize: 88, lineHeight: 92, fontWeight: '800', paddingLeft: 16 },
+  letter: { fontWeight: '800', paddingLeft: 16 },
 });
