@@ -3,6 +3,8 @@ import { PCM_SAMPLE_RATE } from '../../library/pcm';
 
 export const BEAT_FRAME_RATE = 50;
 export const CHORD_FRAME_RATE = 10;
+/** A beat's probability peaks within this many frames of the beat. */
+export const PEAK_RADIUS_FRAMES = 2;
 
 /** A chord class is `12 * qualityIndex + rootPitchClass`, and the last class is no chord. */
 export const NO_CHORD_CLASS = 132;

@@ -3,6 +3,7 @@ import {
   BEAT_FRAME_RATE,
   CHORD_CLASS_COUNT,
   CHORD_FRAME_RATE,
+  PEAK_RADIUS_FRAMES,
   sumFrames,
 } from './activations';
 import { calculateLogOdds, calculateMean, findLocalMax, findMaxIndex } from '../../statistics';
@@ -36,8 +37,8 @@ function measureChordChange(chordScores: Float32Array, timeSec: number): number 
 
 function scoreDownbeat(activations: Activations, timeSec: number): number {
   const frame = Math.round(timeSec * BEAT_FRAME_RATE);
-  const beat = findLocalMax(activations.beat, frame, 2);
-  const downbeat = findLocalMax(activations.downbeat, frame, 2);
+  const beat = findLocalMax(activations.beat, frame, PEAK_RADIUS_FRAMES);
+  const downbeat = findLocalMax(activations.downbeat, frame, PEAK_RADIUS_FRAMES);
   const probability = Math.min(1, (downbeat + 0.01) / (beat + 0.04));
   return (
     calculateLogOdds(probability, 0.02) +

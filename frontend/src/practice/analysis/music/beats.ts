@@ -1,23 +1,13 @@
-import { BEAT_FRAME_RATE } from './activations';
-import { findBeatPath } from './beatPath';
 import {
   calculateDifferences,
-  calculateLogOdds,
   calculateMean,
   calculateMedian,
   calculateSum,
   findLocalMax,
 } from '../../statistics';
+import { BEAT_FRAME_RATE, PEAK_RADIUS_FRAMES } from './activations';
+import { findBeatFrames } from './tempo';
 
-/** A beat adds to a path's score above this probability and subtracts from it below. */
-const NEUTRAL_PROBABILITY = 0.22;
-const PROBABILITY_UNCERTAINTY = 0.02;
-/** The centre of the log-normal tempo prior: the tempo at which listeners prefer to tap. */
-const PREFERRED_BPM = 120;
-const TEMPO_PRIOR_COST_PER_SEC = 2;
-const OTHER_TEMPO_COST_PER_SEC = 1.5;
-const SAME_TEMPO_OCTAVES = 0.3;
-const PEAK_RADIUS_FRAMES = 2;
 const MIN_BEAT_COUNT = 6;
 /** The grid starts at the first beat with this probability and ends at the last. */
 const MIN_BEAT_PROBABILITY = 0.15;
@@ -44,31 +34,6 @@ function smoothBeatTimes(beats: number[]): number[] {
     const radius = Math.min(SMOOTHING_RADIUS_BEATS, index, beats.length - 1 - index);
     const shiftSec = calculateMean(beats.slice(index - radius, index + radius + 1)) - beat;
     return beat + Math.max(-MAX_SMOOTHING_SEC, Math.min(MAX_SMOOTHING_SEC, shiftSec));
-  });
-}
-
-function calculateTempoPriorCost(periodFrames: number): number {
-  const periodSec = periodFrames / BEAT_FRAME_RATE;
-  return TEMPO_PRIOR_COST_PER_SEC * periodSec * Math.log2(60 / periodSec / PREFERRED_BPM) ** 2;
-}
-
-function findBeatFrames(probabilities: Float32Array): number[] {
-  const neutralScore = calculateLogOdds(NEUTRAL_PROBABILITY, PROBABILITY_UNCERTAINTY);
-  const scores = probabilities.map(
-    (value) => calculateLogOdds(value, PROBABILITY_UNCERTAINTY) - neutralScore,
-  );
-  const intervals = calculateDifferences(findBeatPath(scores, calculateTempoPriorCost));
-  // Each interval is repeated once per frame, so the median is weighted by duration.
-  const prevailingPeriod = calculateMedian(
-    intervals.flatMap((interval) => new Array<number>(interval).fill(interval)),
-  );
-  // The second search keeps a sparse verse and a busy chorus at one metrical level. A real tempo
-  // change outweighs its cost, because the prevailing tempo would miss most beats there.
-  return findBeatPath(scores, (period) => {
-    const isOtherTempo = Math.abs(Math.log2(period / prevailingPeriod)) > SAME_TEMPO_OCTAVES;
-    return isOtherTempo
-      ? (OTHER_TEMPO_COST_PER_SEC * period) / BEAT_FRAME_RATE + calculateTempoPriorCost(period)
-      : 0;
   });
 }
 

@@ -103,6 +103,25 @@ describe('beats', () => {
     expect(decodeMusic(activations, DURATION_SEC).beats).toHaveLength(listBeats(80, 1).length);
   });
 
+  test.each([
+    [0.5, 76],
+    [0.75, 152],
+  ])('a pulse at 76 BPM with off-beats of probability %d gives %i BPM', (probability, expected) => {
+    const activations = createActivations();
+    addPulses(activations.beat, listBeats(152, 1), probability);
+    addPulses(activations.beat, listBeats(76, 1));
+
+    expect(decodeMusic(activations, DURATION_SEC).bpm).toBeCloseTo(expected, 0);
+  });
+
+  test('a slow song keeps its tempo through a chorus of even eighth notes', () => {
+    const activations = createActivations();
+    addPulses(activations.beat, listBeats(150), 0.45);
+    addPulses(activations.beat, [...listBeats(75), ...listBeats(150, 16, 26)]);
+
+    expect(decodeMusic(activations, DURATION_SEC).beats).toHaveLength(listBeats(75).length);
+  });
+
   test('an equal probability in every frame, as noise has, gives no tempo', () => {
     const activations = createActivations();
     activations.beat.fill(0.3);
