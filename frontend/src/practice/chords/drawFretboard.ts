@@ -49,7 +49,7 @@ export function drawFretboard(fretboard: Fretboard, style: DiagramStyle): string
           String(firstFret),
           10,
           getY(firstFret),
-          style.hasLabels ? 14 : 18,
+          18,
           style.textColor,
         ),
     ...mutedStringIndices.map((index) =>

@@ -37,9 +37,11 @@ export function drawKeyboard(chord: ChordParts, style: DiagramStyle): string[] {
     const { width, height, labelY } = isBlack ? BLACK_KEY : WHITE_KEY;
     const keyColor = isBlack ? style.blackKeyColor : style.whiteKeyColor;
     const paint = `fill="${note ? style.noteColor : keyColor}" stroke="${style.blackKeyColor}"`;
-    const label =
-      note && style.hasLabels ? drawLabel(note, centreX, labelY, 13, style.textColor) : '';
-    return `<rect x="${centreX - width / 2}" y="${TOP}" width="${width}" height="${height}" rx="2.5" ${paint} stroke-width="1.5"/>${label}`;
+    const key = `<rect x="${centreX - width / 2}" y="${TOP}" width="${width}" height="${height}" rx="2.5" ${paint} stroke-width="1.5"/>`;
+    if (!note) return key;
+    // The dot marks a pressed key in a diagram without colour.
+    const dot = `<circle cx="${centreX}" cy="${TOP + height - width}" r="${0.3 * width}" fill="${style.blackKeyColor}"/>`;
+    return key + dot + (style.hasLabels ? drawLabel(note, centreX, labelY, 12, style.textColor) : '');
   }
 
   const keys = listPianoKeys(chord);

@@ -17,10 +17,10 @@ const PRINT_DIAGRAM_STYLE: DiagramStyle = {
   hasLabels: true,
 };
 /** A pressed key must differ from both black and white keys. */
-const PRINT_KEYBOARD_STYLE: DiagramStyle = { ...PRINT_DIAGRAM_STYLE, noteColor: '#aaa' };
+const PRINT_KEYBOARD_STYLE: DiagramStyle = { ...PRINT_DIAGRAM_STYLE, noteColor: '#bbb' };
 
 const STYLE_SHEET = `
-@page { size: A4; margin: 14mm; }
+@page { size: A4; margin: 14mm; @bottom-center { content: counter(page); font: 9pt sans-serif; } }
 body { margin: 0; font-family: ${SVG_FONT_FAMILY}; color: #000; background: #fff; }
 header { text-align: center; }
 h1 { margin: 0; font-size: 24pt; overflow-wrap: anywhere; }
