@@ -10,7 +10,7 @@ export default {
   formats: 'MP3、M4A、WAV 或 FLAC，最长 15 分钟',
   sourceHint: '请选择音频文件，音乐平台的加密歌曲无法导入。',
   emptyTitle: '导入歌曲即可开始。',
-  emptyMessage: '把自己的声部静音，看着和弦，跟着节拍器反复练习较难的小节。',
+  emptyMessage: '把自己的声部静音，看着和弦，跟节拍器反复练习较难的小节。',
   continuePractising: '继续练习',
   resume: '继续播放',
   loopBars: '循环第 {{first}}–{{last}} 小节',
