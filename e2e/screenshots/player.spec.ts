@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { createAnalysis } from '../../frontend/dev/practice/syntheticTrack';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
@@ -42,8 +44,11 @@ test('player screens', async ({ app, page }) => {
   await app.captureScreenshot('player-not-analysed');
   await captureSheet(app, t('player.export.title'), 'player-export-not-analysed');
   await openPlayerTab(app, 'chords');
+  // The analysis waits for its model until the route continues.
+  const modelRoute = new Promise<Route>((resolve) => void page.route(/music.*\.onnx/, resolve));
   await startAnalysis(app);
   await app.captureScreenshot('player-chords-analysing');
+  await (await modelRoute).continue();
   await openPlayerTab(app, 'mixer');
   await expect(app.findText(t('library.stage.stems'))).toBeVisible({ timeout: 200_000 });
   await app.captureScreenshot('player-analysing');

@@ -49,7 +49,7 @@ export async function restartWithTracks(
     const track = { ...createTrack(analysis), id: `stored-${index}`, title, sizeBytes: 50e6 };
     const peaks = Array.from(
       { length: track.durationSec * PEAKS_PER_SEC },
-      (_, peakIndex) => 250 - 7 * (peakIndex % 25),
+      (_, peakIndex) => 180 + 70 * Math.sin(peakIndex / 700) - 4 * (peakIndex % 25),
     );
     await app.page.evaluate(
       async ({ track, peaks }) => {

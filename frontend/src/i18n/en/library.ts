@@ -5,7 +5,7 @@ export default {
   importing: 'Importing “{{name}}”…',
   tuner: 'Tuner',
   formats: 'MP3, M4A, WAV or FLAC, up to 15 minutes',
-  sourceHint: 'Choose an audio file. Streaming apps don’t share their songs.',
+  sourceHint: 'Songs in streaming apps can’t be imported.',
   emptyTitle: 'Import a track to start.',
   emptyMessage: 'Mute your own part, follow the chords and loop the tricky bars with a click.',
   continuePractising: 'Continue practising',

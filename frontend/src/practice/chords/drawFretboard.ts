@@ -45,13 +45,7 @@ export function drawFretboard(fretboard: Fretboard, style: DiagramStyle): string
     drawStroke(gridPath.join(''), style.lineColor, 1.2),
     firstFret === 1
       ? drawStroke(`M${LEFT} ${TOP}H${RIGHT}`, style.nutColor, 5)
-      : drawLabel(
-          String(firstFret),
-          10,
-          getY(firstFret),
-          18,
-          style.textColor,
-        ),
+      : drawLabel(String(firstFret), 10, getY(firstFret), 18, style.textColor),
     ...mutedStringIndices.map((index) =>
       drawStroke(`M${getX(index) - 4.5} ${MARKER_Y - 4.5}l9 9m0 -9l-9 9`, style.textColor, 1.6),
     ),

@@ -41,7 +41,9 @@ export function drawKeyboard(chord: ChordParts, style: DiagramStyle): string[] {
     if (!note) return key;
     // The dot marks a pressed key in a diagram without colour.
     const dot = `<circle cx="${centreX}" cy="${TOP + height - width}" r="${0.3 * width}" fill="${style.blackKeyColor}"/>`;
-    return key + dot + (style.hasLabels ? drawLabel(note, centreX, labelY, 12, style.textColor) : '');
+    return (
+      key + dot + (style.hasLabels ? drawLabel(note, centreX, labelY, 12, style.textColor) : '')
+    );
   }
 
   const keys = listPianoKeys(chord);

@@ -71,7 +71,9 @@ function measureOffbeatRatio(probabilities: Float32Array, path: number[]): numbe
   let strongSum = 0;
   for (let end = GROUP_BEAT_COUNT; end <= peaks.length; end += GROUP_BEAT_COUNT) {
     const group = peaks.slice(end - GROUP_BEAT_COUNT, end);
-    const sums = [0, 1].map((parity) => calculateSum(group.filter((_, index) => index % 2 === parity)));
+    const sums = [0, 1].map((parity) =>
+      calculateSum(group.filter((_, index) => index % 2 === parity)),
+    );
     weakSum += Math.min(...sums);
     strongSum += Math.max(...sums);
   }

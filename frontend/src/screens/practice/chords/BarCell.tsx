@@ -12,7 +12,7 @@ import { usePlayer } from '../../../store/playerStore';
 import { joinDetails } from '../../../utils/text';
 
 /** Longer text uses a smaller font. */
-const MAX_LARGE_TEXT_LENGTH = 6;
+const MAX_HEADING_LENGTH = 5;
 
 interface BarCellProps {
   bar: ChartBar;
@@ -28,6 +28,7 @@ export default function BarCell({ bar, onPress, onLongPress }: BarCellProps) {
   const loop = usePlayer((player) => player.loop);
   const isLooped = loop !== null && bar.startSec >= loop.startSec && bar.endSec <= loop.endSec;
   const text = bar.chords.map(({ name }) => formatChord(name)).join('  ');
+  const isLong = text.length > MAX_HEADING_LENGTH;
 
   return (
     <Touchable
@@ -47,11 +48,12 @@ export default function BarCell({ bar, onPress, onLongPress }: BarCellProps) {
         </AppText>
       </Row>
       <AppText
-        variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'labelStrong' : 'heading'}
+        variant={isLong ? 'labelStrong' : 'heading'}
         color={isCurrent ? 'onAccent' : 'contentPrimary'}
         align="center"
         numberOfLines={Math.min(2, bar.chords.length)}
         adjustsFontSizeToFit
+        style={[isLong && styles.longText, bar.chords.length > 2 && styles.denseText]}
       >
         {text}
       </AppText>
@@ -68,6 +70,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.backgroundCard,
   },
+  // Two lines stay clear of the bar number, whatever the locale's line height.
+  longText: { lineHeight: 14, marginTop: 6 },
+  denseText: { fontSize: 10 },
   looped: { backgroundColor: colors.accentContainer },
   current: { backgroundColor: colors.accent },
   corners: { position: 'absolute', top: 2, left: 7, right: 7 },

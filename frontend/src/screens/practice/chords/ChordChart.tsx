@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import Row from '../../../components/Row';
 import { spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { findRangeIndex } from '../../../practice/chords/bars';
 import type { ChartBar } from '../../../practice/chords/chart';
@@ -32,7 +33,7 @@ export default function ChordChart({
   const [headerHeight, setHeaderHeight] = useState<number | null>(null);
   const [listHeight, setListHeight] = useState(0);
   const barsPerRow = useIsLargeText() ? 2 : 4;
-  const rowHeight = CELL_HEIGHT * Math.max(1, useWindowDimensions().fontScale) + GAP;
+  const rowHeight = CELL_HEIGHT * Math.max(1, useFontScale()) + GAP;
   const bars = usePlayer(({ chart }) => chart.bars);
   const isPlaying = usePlayer((player) => player.isPlaying);
   // A pickup ends a row of its own, so that each four-bar phrase starts a row.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -18,8 +18,8 @@ const ONE_LINE = {
   adjustsFontSizeToFit: true,
   maxFontSizeMultiplier: LARGE_FONT_SCALE,
 };
-/** A longer name needs a smaller font to leave room for its notes. */
-const MAX_DISPLAY_NAME_LENGTH = 5;
+/** A longer name has a smaller font, with its notes below it. */
+const MAX_DISPLAY_NAME_LENGTH = 4;
 
 export default function CurrentChordCard() {
   const { t } = useTranslation();
@@ -28,6 +28,7 @@ export default function CurrentChordCard() {
     findUpcomingChords(chart, loop, positionSec),
   );
   const chord = parseChord(currentName);
+  const isLongName = currentName.length > MAX_DISPLAY_NAME_LENGTH;
   const nextCaption = beatCount
     ? t('player.chords.nextInBeats', { count: beatCount })
     : t('player.chords.next');
@@ -37,12 +38,8 @@ export default function CurrentChordCard() {
       <InstrumentPicker />
       <Row align="stretch" gap={spacing.tiny}>
         <Column style={styles.current}>
-          <Row justify="center" style={styles.heading}>
-            <AppText
-              variant={currentName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-              color="accent"
-              {...ONE_LINE}
-            >
+          <View style={[styles.heading, !isLongName && styles.inlineHeading]}>
+            <AppText variant={isLongName ? 'title' : 'display'} color="accent" {...ONE_LINE}>
               {formatChord(currentName)}
             </AppText>
             <AppText
@@ -54,7 +51,7 @@ export default function CurrentChordCard() {
             >
               {chord ? joinDetails(...listChordNotes(chord)) : t('player.chords.none')}
             </AppText>
-          </Row>
+          </View>
           <ChordDiagram name={currentName} instrument={instrument} variant="current" />
         </Column>
         <Column align="center" style={styles.next}>
@@ -76,9 +73,9 @@ export default function CurrentChordCard() {
 }
 
 const styles = StyleSheet.create({
-  instrument: { flexGrow: 1 },
   current: { width: '59%' },
-  heading: { height: 44 },
+  heading: { height: 46, alignItems: 'center', justifyContent: 'center' },
+  inlineHeading: { flexDirection: 'row', gap: spacing.small },
   notes: { flexShrink: 100 },
   next: {
     flex: 1,

@@ -16,7 +16,7 @@ type ImportState =
   | { status: 'failed'; code: PracticeErrorCode };
 
 /** The Import and Tuner buttons, and the state of the last import. */
-export default function LibraryActions() {
+export default function LibraryActions({ onImport }: { onImport: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice, haptics } = useServices();
@@ -31,6 +31,7 @@ export default function LibraryActions() {
         setState({ status: 'importing', fileName: file.name });
         await importTrack(file);
         haptics.playSuccess();
+        onImport();
       }
       setState({ status: 'idle' });
     } catch (error) {

@@ -51,7 +51,7 @@ export default function LibraryScreen() {
           {t('library.privacyNote')}
         </IconText>
       </Column>
-      <LibraryActions />
+      <LibraryActions onImport={() => setSearchText('')} />
       <UnreadableTracksNotice />
       {lastPractisedTrack && <ResumeCard track={lastPractisedTrack} />}
       {tracks.length > 0 && (

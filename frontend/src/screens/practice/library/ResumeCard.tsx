@@ -10,6 +10,7 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import Touchable from '../../../components/Touchable';
 import { colors, spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { Track } from '../../../practice/library/track';
 import { describeResumePoint } from './labels';
 import OverviewWaveform from './OverviewWaveform';
@@ -18,6 +19,7 @@ import TrackCover from './TrackCover';
 export default function ResumeCard({ track }: { track: Track }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const trackId = track.id;
 
   return (
@@ -33,7 +35,7 @@ export default function ResumeCard({ track }: { track: Track }) {
           onPress={() => navigation.navigate('Player', { trackId })}
           style={styles.summary}
         >
-          <TrackCover trackId={trackId} size={72} />
+          {!isLargeText && <TrackCover trackId={trackId} size={72} />}
           <Column grows>
             <AppText variant="labelStrong" color="accent">
               {t('library.continuePractising')}

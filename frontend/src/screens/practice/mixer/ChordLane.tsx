@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../../components/AppText';
 import Touchable from '../../../components/Touchable';
 import { colors, LARGE_FONT_SCALE, radii, type TextVariant } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { findRange } from '../../../practice/chords/bars';
 import { parseChord } from '../../../practice/chords/chordNames';
 import { NO_CHORD } from '../../../practice/chords/corrections';
@@ -12,16 +13,17 @@ import type { TimeScale } from './timeScale';
 const HEIGHT = 32;
 const EDGE_INSET = 6;
 const HALF_GAP = 1.5;
-const MIN_WIDTH = 12;
-// Upper estimates for the two fonts.
+const MIN_WIDTH = 4;
+const MIN_LABELLED_WIDTH = 16;
+// Estimates for the two fonts.
 const LARGE_CHARACTER_WIDTH = 11;
-const SMALL_CHARACTER_WIDTH = 7.5;
+const SMALL_CHARACTER_WIDTH = 6.5;
 
 export default function ChordLane({ scale }: { scale: TimeScale }) {
   const chords = usePlayer(({ chart }) => chart.chords);
   const currentChord = usePlayer(({ chart, positionSec }) => findRange(chart.chords, positionSec));
   const seekTo = usePlayer((player) => player.seekTo);
-  const fontScale = Math.min(useWindowDimensions().fontScale, LARGE_FONT_SCALE);
+  const fontScale = Math.min(useFontScale(), LARGE_FONT_SCALE);
 
   if (chords.length === 0) return null;
   return (
@@ -65,8 +67,9 @@ export default function ChordLane({ scale }: { scale: TimeScale }) {
 /** A name that is too wide breaks after its root, because a truncated Cmaj7 would read as Cm. */
 function fitChordName(name: string, width: number): { variant: TextVariant; lines: string[] } {
   if (width > LARGE_CHARACTER_WIDTH * name.length) return { variant: 'bodyStrong', lines: [name] };
+  if (width < MIN_LABELLED_WIDTH && name.length > 1) return { variant: 'micro', lines: [] };
   const { root } = parseChord(name)!;
-  const isOneLine = name === root || width > SMALL_CHARACTER_WIDTH * name.length;
+  const isOneLine = name === root || width > SMALL_CHARACTER_WIDTH * (name.length + 1);
   return { variant: 'micro', lines: isOneLine ? [name] : [root, name.slice(root.length)] };
 }
 

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.bubble,
   },
   // Holds two lines, so that the strings below do not move with each reading.
-  largeAdvice: { minHeight: 96 },
+  largeAdvice: { width: '92%', minHeight: 96, justifyContent: 'center' },
 });
