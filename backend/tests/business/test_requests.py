@@ -1,8 +1,11 @@
 import pytest
 
+from harbour_jam.bookings.weather.models import WeatherPeriod, WeatherWarning
 from tests.support.bookings import answer_request, cancel_booking, reschedule_booking
 from tests.support.checkout import book_slot
-from tests.support.times import format_time
+from tests.support.series import book_series
+from tests.support.times import format_time, parse_time
+from tests.support.weather import request_refund
 
 
 @pytest.fixture
@@ -68,3 +71,18 @@ def test_withdrawn_request_leaves_the_list(client, musician_client, service):
     cancel_booking(client, book_slot(client, service, "01-11 10:00")).raise_for_status()
 
     assert list_requests(musician_client) == []
+
+
+def test_weather_refund_request_in_a_series_shows_the_price_of_its_session(
+    client, clock, factory, musician_client, service
+):
+    booking, _ = book_series(client, service, "01-11 10:00", 2)
+    answer_request(musician_client, booking, "accept")
+    factory.insert_row(
+        WeatherPeriod(warning=WeatherWarning.TYPHOON, starts_at=parse_time("01-11 08:00"))
+    )
+    clock.now = parse_time("01-11 10:30")
+
+    request_refund(client, booking).raise_for_status()
+
+    assert [request["totalHKD"] for request in list_requests(musician_client)] == [225]
