@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import delete, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from harbour_jam.accounts.deletion_records import record_deletion
@@ -12,9 +12,8 @@ from harbour_jam.accounts.schemas import BlockerKind, DeletionBlocker
 from harbour_jam.audit.models import AuditEntry
 from harbour_jam.auth.models import AuthSession, SignInCode
 from harbour_jam.bookings.erasure import erase_user_bookings
-from harbour_jam.bookings.models import Booking
+from harbour_jam.bookings.models import OPEN_STATUSES, Booking
 from harbour_jam.bookings.offers.service import close_user_offers
-from harbour_jam.bookings.queries import list_open_bookings
 from harbour_jam.business.erasure import erase_provider_data
 from harbour_jam.calendar_feed.tokens import delete_feed_token
 from harbour_jam.chat.administration import erase_user_messages
@@ -24,6 +23,7 @@ from harbour_jam.notifications.inbox import erase_user_notifications
 from harbour_jam.payments.models import Payment, SavedCard
 from harbour_jam.payments.service import erase_payment_methods
 from harbour_jam.payouts.balances import calculate_unpaid_earnings_hkd
+from harbour_jam.providers.models import Provider
 from harbour_jam.providers.service import find_user_provider
 from harbour_jam.reviews.models import Review
 from harbour_jam.reviews.service import erase_user_reviews
@@ -42,15 +42,16 @@ ERASED_TITLE = "—"
 
 
 def list_deletion_blockers(session: Session, user: User, *, now: datetime) -> list[DeletionBlocker]:
-    bookings = list_open_bookings(session, user_id=user.id)
-    client_booking_count = sum(booking.client_id == user.id for booking in bookings)
+    provider_id = select(Provider.id).filter_by(user_id=user.id).scalar_subquery()
     events = list_open_events(session, user_id=user.id, now=now)
     # A suspended user can neither show nor transfer a ticket.
     can_use_tickets = user.status is UserStatus.ACTIVE
     ticket_count = count_valid_tickets(session, user_id=user.id, now=now) if can_use_tickets else 0
     quantities = {
-        BlockerKind.CLIENT_BOOKINGS: client_booking_count,
-        BlockerKind.PROVIDER_BOOKINGS: len(bookings) - client_booking_count,
+        BlockerKind.CLIENT_BOOKINGS: _count_open_bookings(session, Booking.client_id == user.id),
+        BlockerKind.PROVIDER_BOOKINGS: _count_open_bookings(
+            session, Booking.provider_id == provider_id
+        ),
         BlockerKind.TICKETS: ticket_count,
         BlockerKind.EVENTS: sum(event.sold_count > 0 for event in events),
         BlockerKind.EARNINGS: calculate_unpaid_earnings_hkd(session, user_id=user.id),
@@ -91,6 +92,11 @@ def delete_user(
     _erase_identity(session, user)
     erase_user_submissions(session, storage, user_id=user_id)
     erase_user_images(session, storage, user_id=user_id)
+
+
+def _count_open_bookings(session: Session, condition: ColumnElement[bool]) -> int:
+    query = select(func.count()).where(condition, Booking.status.in_(OPEN_STATUSES))
+    return session.scalars(query).one()
 
 
 def _anonymize_sales(session: Session, *, user_id: UUID) -> None:
