@@ -30,7 +30,7 @@ export default function ReviewCard({ review, providerName, children }: ReviewCar
         <RingAvatar name={review.author.displayName} size={40} />
         <Column grows>
           <AppText variant="bodyStrong">{review.author.displayName}</AppText>
-          <Row wraps style={styles.rating}>
+          <Row wraps style={{ rowGap: 0 }}>
             <StarRating stars={review.stars} />
             <AppText variant="label" color="contentTertiary">
               {formatDate(review.createdAt, 'monthAndYear')}
@@ -56,6 +56,5 @@ export default function ReviewCard({ review, providerName, children }: ReviewCar
 }
 
 const styles = StyleSheet.create({
-  rating: { rowGap: 0 },
   reply: { paddingLeft: spacing.compact, borderLeftWidth: 2, borderLeftColor: colors.accent },
 });

@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SlotDay } from '../../api/generated';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useFormatters } from '../../i18n/useFormatters';
 import AppText from '../AppText';
 import Touchable from '../Touchable';
@@ -35,7 +36,7 @@ interface DateStripProps {
 export default function DateStrip({ days, selectedDate, onSelect }: DateStripProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_CELL_WIDTH * useFontScale();
   const scrollViewRef = useRef<ScrollView>(null);
   const selectedIndex = days.findIndex(({ date }) => date === selectedDate);
 

@@ -26,7 +26,7 @@ export default function SlotPicker({ picker }: { picker: SlotPickerState }) {
 
   return (
     <Column gap={spacing.compact}>
-      <Row justify="space-between" wraps style={styles.header}>
+      <Row justify="space-between" wraps style={{ columnGap: 0 }}>
         <Row gap={0} style={styles.month}>
           <AppText role="heading" variant="heading" style={styles.title}>
             {formatDate(picker.date, 'monthAndYear')}
@@ -117,7 +117,6 @@ function NoSlotsCard({ picker, listing }: { picker: SlotPickerState; listing: Sl
 }
 
 const styles = StyleSheet.create({
-  header: { columnGap: 0 },
   month: { flexShrink: 1, marginVertical: -spacing.small },
   title: { flexShrink: 1 },
 });

@@ -33,6 +33,8 @@ export default {
   },
   detailTitle: 'Booking details',
   startsIn: 'Starts in {{duration}}',
+  experience_one: '{{count}} year',
+  experience_other: '{{count}} years',
   address: 'Address',
   access: 'Getting in',
   accessFrom: 'Shown here from {{time}}',

@@ -38,7 +38,7 @@ export default {
   otherTimes: 'You haven’t been charged.\nThere are other times on {{date}}.',
   continueWith: 'Continue with {{time}}',
   chooseAnotherTime: 'Choose another time',
-  holdFailed: 'We couldn’t hold this time',
+  holdFailed: 'We couldn’t hold this slot',
   holdAgain: 'Hold this slot again',
   confirmedTitle: 'Booking confirmed',
   confirmedMessage: 'See you on {{time}}.',

@@ -25,7 +25,7 @@ export default {
   rooms: 'Rooms',
   hourSuffix: '/hr',
   allTimes: 'All times',
-  sessionLength: 'Session length',
+  sessionLength: 'Duration',
   compare: 'Compare',
   compareRoom: 'Compare {{name}}',
   compareRooms: 'Compare rooms',

@@ -36,6 +36,7 @@ export default {
   },
   detailTitle: '预约详情',
   startsIn: '{{duration}}后开始',
+  experience_other: '{{count}} 年经验',
   address: '地址',
   access: '入场指引',
   accessFrom: '将于 {{time}} 起显示',

@@ -19,7 +19,7 @@ export default {
   replyFrom: '{{name}} 的回复',
   notBookable: '暂不接受预约',
   instantBooking: '即时确认',
-  byRequest: '需对方确认',
+  byRequest: '需确认',
   pickTime: '选择时段',
   bookNow: '立即预约',
   request: '申请预约',

@@ -36,6 +36,7 @@ export default {
   },
   detailTitle: '預約詳情',
   startsIn: '{{duration}}後開始',
+  experience_other: '{{count}} 年經驗',
   address: '地址',
   access: '進場指示',
   accessFrom: '將於 {{time}} 起顯示',

@@ -1,8 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
-import { spacing } from '../../constants/theme';
 import { formatPrice } from '../../i18n/formatters';
 
 interface AmountRowProps {
@@ -13,7 +10,7 @@ interface AmountRowProps {
 
 export default function AmountRow({ label, amountHkd, isTotal }: AmountRowProps) {
   return (
-    <Row accessible gap={0} justify="space-between" wraps style={styles.row}>
+    <Row accessible justify="space-between" wraps style={{ rowGap: 0 }}>
       <AppText
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'contentPrimary' : 'contentSecondary'}
@@ -26,7 +23,3 @@ export default function AmountRow({ label, amountHkd, isTotal }: AmountRowProps)
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { columnGap: spacing.small },
-});

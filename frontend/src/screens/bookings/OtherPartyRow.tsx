@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../i18n/useFormatters';
+import { joinDetails } from '../../utils/text';
 import { buildThreadParams } from '../chat/threadParams';
 
 /** The provider as the client sees them, or the client as the provider does. */
@@ -20,6 +21,10 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
   const { formatCategories } = useFormatters();
   const navigation = useNavigation();
   const { client, provider, isProviderView } = booking;
+  const providerDetails = joinDetails(
+    formatCategories({ ...provider, categories: provider.categories.slice(0, 1) }),
+    provider.experienceYears ? t('bookings.experience', { count: provider.experienceYears }) : null,
+  );
 
   return (
     <Row stacksOnLargeText>
@@ -41,7 +46,7 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
             <Column grows>
               <ProviderName provider={provider} variant="bodyStrong" />
               <AppText variant="caption" color="contentSecondary">
-                {formatCategories({ ...provider, categories: provider.categories.slice(0, 1) })}
+                {providerDetails}
               </AppText>
             </Column>
           </Row>

@@ -93,7 +93,7 @@ function StepRow({ step, isLast }: { step: Step; isLast: boolean }) {
         {!isLast && <View style={styles.connector} />}
       </Column>
       <Column grows style={!isLast && styles.spaced}>
-        <Row wraps justify="space-between" style={styles.step}>
+        <Row wraps justify="space-between" style={{ rowGap: 0 }}>
           <AppText color={step.isDone ? 'contentPrimary' : 'contentSecondary'}>
             {step.label}
           </AppText>
@@ -107,6 +107,5 @@ function StepRow({ step, isLast }: { step: Step; isLast: boolean }) {
 
 const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, backgroundColor: colors.outlineSubtle },
-  step: { rowGap: 0 },
   spaced: { paddingBottom: spacing.compact },
 });

@@ -80,6 +80,12 @@ export default function CheckoutForm({ hold, form, expiresAtMs, onHoldAgain }: C
     }
   }
 
+  function clearFieldError() {
+    if (getErrorField(error)) {
+      confirmMutation.reset();
+    }
+  }
+
   function getConfirmLabel(): string {
     const action = hold.instantBooking ? 'confirm' : 'sendRequest';
     return preview
@@ -135,6 +141,7 @@ export default function CheckoutForm({ hold, form, expiresAtMs, onHoldAgain }: C
               label={t('checkout.address')}
               hint={t('checkout.addressHint')}
               requestError={error}
+              onChange={clearFieldError}
               autoComplete="street-address"
               maxLength={MAX_SHORT_TEXT_LENGTH}
             />
@@ -150,6 +157,7 @@ export default function CheckoutForm({ hold, form, expiresAtMs, onHoldAgain }: C
             label={t('checkout.note')}
             placeholder={t('checkout.notePlaceholder')}
             requestError={error}
+            onChange={clearFieldError}
             maxLength={MAX_LONG_TEXT_LENGTH}
             multiline
           />

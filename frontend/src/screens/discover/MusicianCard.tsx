@@ -10,6 +10,7 @@ import ProviderName from '../../components/ProviderName';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import { radii, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatTime } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import FromPrice from './FromPrice';
@@ -23,13 +24,14 @@ export interface ResultCardProps {
 export default function MusicianCard({ provider, onPress }: ResultCardProps) {
   const { t } = useTranslation();
   const { formatCategories, formatRelativeDay } = useFormatters();
+  const photoWidth = useIsNarrow() ? 64 : 96;
   const [nextStart] = provider.nextStarts;
   const availabilityColor = nextStart ? 'statusSuccess' : 'contentTertiary';
 
   return (
     <Card padding={spacing.compact} onPress={onPress}>
       <Row gap={spacing.compact} stacksOnLargeText>
-        <RemotePhoto photo={provider.photo} style={styles.photo} />
+        <RemotePhoto photo={provider.photo} style={[styles.photo, { width: photoWidth }]} />
         <Column grows gap={3}>
           <ProviderName provider={provider} />
           <AppText variant="caption" color="contentSecondary">
@@ -54,6 +56,5 @@ export default function MusicianCard({ provider, onPress }: ResultCardProps) {
 }
 
 const styles = StyleSheet.create({
-  // Narrow phones give the text more of the card.
-  photo: { width: '29%', minWidth: 72, aspectRatio: 1, borderRadius: radii.button },
+  photo: { aspectRatio: 1, borderRadius: radii.button },
 });

@@ -35,7 +35,7 @@ export default function VenueCard({ provider, onPress }: ResultCardProps) {
       <RemotePhoto photo={provider.photo} isLarge style={styles.photo} />
       {provider.instantBooking && <PhotoLabel icon="flash" label={t('discover.instant')} />}
       <Column gap={2} style={styles.details}>
-        <Row justify="space-between" wraps style={styles.heading}>
+        <Row justify="space-between" wraps style={{ rowGap: 0 }}>
           <ProviderName provider={provider} variant="heading" />
           <FromPrice provider={provider} />
         </Row>
@@ -56,6 +56,5 @@ export default function VenueCard({ provider, onPress }: ResultCardProps) {
 const styles = StyleSheet.create({
   photo: { height: 136 },
   details: { padding: spacing.compact, paddingTop: 10 },
-  heading: { rowGap: 0 },
   times: { marginTop: 6 },
 });

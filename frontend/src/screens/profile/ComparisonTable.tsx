@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import HorizontalList from '../../components/HorizontalList';
 import Row from '../../components/Row';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { AmenityCell, NextFreeCell, PriceCell, RoomCell } from './ComparisonCells';
 
 const MIN_LABEL_WIDTH = 66;
@@ -34,7 +35,8 @@ export default function ComparisonTable({
   onSelect,
 }: ComparisonTableProps) {
   const { t } = useTranslation();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const fontScale = useFontScale();
   const minColumnWidth = rooms.some((room) => room.hourlyHKD >= 1000)
     ? FOUR_DIGIT_PRICE_COLUMN_WIDTH
     : MIN_COLUMN_WIDTH;

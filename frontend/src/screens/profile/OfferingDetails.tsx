@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import { spacing } from '../../constants/theme';
 
 interface OfferingDetailsProps {
   details: string;
@@ -15,7 +13,7 @@ export default function OfferingDetails({ details, isInstant }: OfferingDetailsP
   const { t } = useTranslation();
 
   return (
-    <Row gap={0} wraps style={styles.details}>
+    <Row wraps style={{ rowGap: 0 }}>
       <AppText variant="caption" color="contentSecondary">
         {details}
       </AppText>
@@ -32,7 +30,3 @@ export default function OfferingDetails({ details, isInstant }: OfferingDetailsP
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { columnGap: spacing.small },
-});
