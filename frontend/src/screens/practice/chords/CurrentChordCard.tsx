@@ -6,6 +6,7 @@ import Card from '../../../components/Card';
 import Column from '../../../components/Column';
 import Row from '../../../components/Row';
 import { colors, LARGE_FONT_SCALE, spacing } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { findUpcomingChords } from '../../../practice/chords/chart';
 import { formatChord, listChordNotes, parseChord } from '../../../practice/chords/chordNames';
 import { usePlayer, usePlayerSetting } from '../../../store/playerStore';
@@ -13,6 +14,8 @@ import { joinDetails } from '../../../utils/text';
 import ChordDiagram from './ChordDiagram';
 import InstrumentPicker from './InstrumentPicker';
 
+/** Fixed, so that the diagram does not move when the chord changes. */
+const HEADING_HEIGHT = 48;
 const ONE_LINE = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
@@ -29,6 +32,7 @@ export default function CurrentChordCard() {
   );
   const chord = parseChord(currentName);
   const isLongName = currentName.length > MAX_DISPLAY_NAME_LENGTH;
+  const headingHeight = HEADING_HEIGHT * Math.min(useFontScale(), LARGE_FONT_SCALE);
   const nextCaption = beatCount
     ? t('player.chords.nextInBeats', { count: beatCount })
     : t('player.chords.next');
@@ -38,7 +42,9 @@ export default function CurrentChordCard() {
       <InstrumentPicker />
       <Row align="stretch" gap={spacing.tiny}>
         <Column style={styles.current}>
-          <View style={[styles.heading, !isLongName && styles.inlineHeading]}>
+          <View
+            style={[styles.heading, !isLongName && styles.inlineHeading, { height: headingHeight }]}
+          >
             <AppText variant={isLongName ? 'title' : 'display'} color="accent" {...ONE_LINE}>
               {formatChord(currentName)}
             </AppText>
@@ -74,7 +80,7 @@ export default function CurrentChordCard() {
 
 const styles = StyleSheet.create({
   current: { width: '59%' },
-  heading: { height: 46, alignItems: 'center', justifyContent: 'center' },
+  heading: { alignItems: 'center', justifyContent: 'center' },
   inlineHeading: { flexDirection: 'row', gap: spacing.small },
   notes: { flexShrink: 100 },
   next: {
