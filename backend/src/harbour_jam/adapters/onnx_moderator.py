@@ -62,7 +62,7 @@ class OnnxModerator:
         except Exception as error:
             inference.cancel()
             logger.exception("model_name=%s gave no verdict", model_name)
-            raise ModeratorUnavailableError(f"model_path={model_path} failed") from error
+            raise ModeratorUnavailableError(f"model_path={model_path} failed: {error!r}") from error
 
 
 @cache
