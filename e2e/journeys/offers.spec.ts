@@ -34,3 +34,18 @@ test('an offer is corrected, withdrawn, sent again and booked on two phones', as
   await venueApp.pressButton(/^View booking$/);
   await expect(venueApp.findText('HK$855')).toBeVisible();
 });
+
+test('the notification of a declined offer opens its thread', async ({ app, venueApp }) => {
+  await openThread(venueApp, 'Jason Wong');
+  await fillOffer(venueApp, 'An early start for your video shoot.');
+  await venueApp.pressButton('Send offer');
+  await app.signInAs('Client');
+  await openThread(app, 'Offer · HK$1,200');
+  await closeOffer(app, 'decline');
+  await venueApp.pressButton('Back');
+
+  await venueApp.pressButton('Notifications');
+  await venueApp.pressButton(/offer.*declined|declined.*offer/i);
+
+  await expect(venueApp.findText('An early start for your video shoot.')).toBeVisible();
+});

@@ -9,18 +9,18 @@ export const WALLET_OPTION_ID = 'wallet';
 export type PaymentChoice = ReturnType<typeof usePaymentChoice>;
 
 /** The selected saved card or wallet. It starts as the default card, which is listed first. */
-export function usePaymentChoice(paymentMutation?: { error: unknown; reset: () => void }) {
+export function usePaymentChoice(paymentMutation: { error: unknown; reset: () => void }) {
   const cardsQuery = useCardsQuery();
   const walletMutation = useWalletTokenMutation();
   const [pickedOptionId, setPickedOptionId] = useState<string>();
   const optionId = pickedOptionId ?? cardsQuery.data?.[0]?.id ?? WALLET_OPTION_ID;
-  const isDeclined = hasErrorCode(paymentMutation?.error, 'payment_declined');
+  const isDeclined = hasErrorCode(paymentMutation.error, 'payment_declined');
 
   function selectOption(selectedOptionId: string) {
     setPickedOptionId(selectedOptionId);
     walletMutation.reset();
     if (isDeclined) {
-      paymentMutation?.reset();
+      paymentMutation.reset();
     }
   }
 
@@ -42,8 +42,7 @@ export function usePaymentChoice(paymentMutation?: { error: unknown; reset: () =
     cardsQuery,
     optionId,
     isBusy: cardsQuery.isLoading || walletMutation.isPending,
-    walletError: walletMutation.error,
-    error: walletMutation.error ?? paymentMutation?.error,
+    error: walletMutation.error ?? paymentMutation.error,
     isDeclined,
     selectOption,
     requestPaymentMethod,

@@ -44,8 +44,8 @@ export default {
   },
   form: {
     title: 'Event name',
-    image: 'Image',
-    description: 'Description',
+    image: 'Image (optional)',
+    description: 'Description (optional)',
     descriptionPlaceholder: 'Line-up, when doors open, age limit',
     date: 'Date',
     time: 'Time',

@@ -45,8 +45,8 @@ export default {
   },
   form: {
     title: '活动名称',
-    image: '图片',
-    description: '介绍',
+    image: '图片（选填）',
+    description: '介绍（选填）',
     descriptionPlaceholder: '演出阵容、入场时间、年龄限制',
     date: '日期',
     time: '时间',

@@ -49,7 +49,7 @@ export default {
     emptyMessage: '每筆預先授權、扣款及退款都會在這裏列出。',
     partialRefund: '已退款 {{amount}}',
     status: {
-      authorized: '已預先授權',
+      authorized: '預先授權',
       paid: '已付款',
       refunded: '已退款',
       released: '沒有扣款',

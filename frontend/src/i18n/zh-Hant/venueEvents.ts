@@ -45,8 +45,8 @@ export default {
   },
   form: {
     title: '活動名稱',
-    image: '圖片',
-    description: '簡介',
+    image: '圖片（選填）',
+    description: '簡介（選填）',
     descriptionPlaceholder: '演出陣容、入場時間、年齡限制',
     date: '日期',
     time: '時間',

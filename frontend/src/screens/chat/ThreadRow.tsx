@@ -56,7 +56,7 @@ export default function ThreadRow({ peer, lastMessage, unreadCount = 0 }: Thread
             <ProviderName provider={peer.provider ?? { name: peer.name, verified: false }} />
             <CountBadge aria-label={t('chat.unread', { count: unreadCount })} count={unreadCount} />
           </Row>
-          <Row gap={spacing.tiny} justify="space-between" stacksOnLargeText>
+          <Row justify="space-between" stacksOnLargeText>
             <ThreadPreview peerId={peer.id} item={item} isUnread={isUnread} />
             <AppText
               variant="label"

@@ -79,7 +79,7 @@ function TicketDetails({ ticket }: { ticket: TicketResponse }) {
           {joinDetails(event.venue.name, event.address)}
         </AppText>
       </Touchable>
-      <Row align="flex-start" justify="space-between" wraps>
+      <Row gap={spacing.compact} align="flex-start" justify="space-between" wraps>
         {fields.map(({ label, value }) => (
           <View key={label} accessible style={styles.field}>
             <AppText variant="label" color="contentSecondary">

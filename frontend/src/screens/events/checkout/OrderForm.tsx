@@ -1,18 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, isOutcomeUnknown } from '../../../api/errors';
+import { hasErrorCode } from '../../../api/errors';
 import type { OrderResponse } from '../../../api/generated';
 import AppText from '../../../components/AppText';
 import HoldCountdown from '../../../components/payment/HoldCountdown';
 import PaymentBar from '../../../components/payment/PaymentBar';
 import PaymentMethodPicker from '../../../components/payment/PaymentMethodPicker';
+import { useHoldStatus } from '../../../components/payment/useHoldStatus';
 import { usePaymentChoice } from '../../../components/payment/usePaymentChoice';
 import ScrollContent from '../../../components/ScrollContent';
 import StateView from '../../../components/StateView';
-import { showToast } from '../../../components/ToastHost';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatPrice } from '../../../i18n/formatters';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useConfirmOrderMutation } from '../../../queries/events';
@@ -30,18 +29,13 @@ export default function OrderForm({ order, expiresAtMs, onHoldAgain }: OrderForm
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'TicketCheckout'>['navigation']>();
   const { haptics } = useServices();
-  const paymentChoice = usePaymentChoice();
-  const {
-    mutate: confirmOrder,
-    data: tickets,
-    isPending,
-    error,
-  } = useConfirmOrderMutation(order.id);
-  const remainingSec = Math.max(0, (expiresAtMs - useCurrentTime(1000)) / 1000);
+  const confirmMutation = useConfirmOrderMutation(order.id);
+  const paymentChoice = usePaymentChoice(confirmMutation);
+  const { remainingSec, hasExpired } = useHoldStatus(expiresAtMs, confirmMutation);
+  const { mutate: confirmOrder, data: tickets, isPending, error } = confirmMutation;
   const isFree = order.totalHKD === 0;
   const price = formatPrice(order.totalHKD);
 
-  usePreventRemove(isPending, () => showToast('info', t('payment.inProgress')));
   useEffect(() => {
     if (tickets?.[0]) {
       haptics.playSuccess();
@@ -63,10 +57,8 @@ export default function OrderForm({ order, expiresAtMs, onHoldAgain }: OrderForm
     }
   }
 
-  // While the tickets may have been issued, only the server can say that the hold has ended.
-  const mayBeConfirmed = isPending || tickets !== undefined || isOutcomeUnknown(error);
   const isRefusedAsExpired = hasErrorCode(error, 'order_expired');
-  if (isRefusedAsExpired || (remainingSec === 0 && !mayBeConfirmed)) {
+  if (isRefusedAsExpired || hasExpired) {
     return (
       <ScrollContent>
         <StateView
@@ -91,7 +83,7 @@ export default function OrderForm({ order, expiresAtMs, onHoldAgain }: OrderForm
         {!isFree && <PaymentMethodPicker choice={paymentChoice} />}
       </ScrollContent>
       <PaymentBar
-        error={paymentChoice.walletError ?? error}
+        error={paymentChoice.error}
         action={{
           icon: isFree ? 'ticket' : 'lock-closed',
           label: isFree ? t('events.checkout.confirmFree') : t('events.checkout.pay', { price }),

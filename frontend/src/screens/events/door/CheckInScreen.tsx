@@ -51,8 +51,8 @@ export default function CheckInScreen({ navigation, route }: RootScreenProps<'Ch
                   title={t('door.emptyTitle')}
                   message={t('door.emptyMessage')}
                   action={{
-                    label: t('events.title'),
-                    onPress: () => navigation.replace('VenueEvents'),
+                    label: t('venueEvents.create'),
+                    onPress: () => navigation.replace('EventEditor'),
                   }}
                 />
               </ScrollContent>
