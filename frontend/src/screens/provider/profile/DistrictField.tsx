@@ -24,6 +24,7 @@ export default function DistrictField() {
       {isSheetOpen && (
         <BottomSheet title={t('providerProfile.district')} onClose={() => setIsSheetOpen(false)}>
           <DistrictPicker
+            role="radio"
             selectedDistricts={field.value ? [field.value] : []}
             onToggle={(district) => {
               field.onChange(district);

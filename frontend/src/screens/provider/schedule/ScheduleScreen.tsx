@@ -40,16 +40,25 @@ export default function ScheduleScreen({ navigation }: RootScreenProps<'Provider
 
   function startBlock(resourceId: string, startMs: number) {
     const [start, end] = [new Date(startMs).toISOString(), addHours(startMs, 1).toISOString()];
-    setEditedBlock({ id: randomUUID(), kind: 'time_block', resourceId, start, end, note: '' });
+    setEditedBlock({
+      id: randomUUID(),
+      kind: 'time_block',
+      resourceId,
+      start,
+      end,
+      note: '',
+      eventId: null,
+    });
   }
 
-  function openEntry({ id, kind }: ScheduleEntry) {
-    if (kind === 'booking') {
+  function openEntry({ id }: ScheduleEntry) {
+    const block = blocks.find((candidate) => candidate.id === id);
+    if (!block) {
       navigation.navigate('BookingDetail', { bookingId: id });
-    } else if (kind === 'timeBlock') {
-      setEditedBlock(blocks.find((block) => block.id === id));
+    } else if (block.eventId) {
+      navigation.navigate('VenueEvent', { eventId: block.eventId });
     } else {
-      navigation.navigate('VenueEvents');
+      setEditedBlock(block);
     }
   }
 
