@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import { BOOKING_STATUS_APPEARANCES } from '../../components/BookingStatusTag';
 import Column from '../../components/Column';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import OtherPartyRow from './OtherPartyRow';
@@ -16,6 +17,7 @@ export default function BookingOverview({ booking }: { booking: BookingResponse 
   const { t } = useTranslation();
   const { formatDateTime, formatLocation, formatPeriodDuration, formatTimeDistance } =
     useFormatters();
+  const isNarrow = useIsNarrow();
   const now = useCurrentTime();
   const { status, requestExpiresAt } = booking;
   const viewer = booking.isProviderView ? 'provider' : 'client';
@@ -42,7 +44,7 @@ export default function BookingOverview({ booking }: { booking: BookingResponse 
       caption={getCountdown()}
     >
       <Column gap={2}>
-        <AppText variant="headline">{formatDateTime(booking.start)}</AppText>
+        <AppText variant={isNarrow ? 'title' : 'headline'}>{formatDateTime(booking.start)}</AppText>
         <AppText color="contentSecondary">
           {joinDetails(booking.title, formatPeriodDuration(booking), formatLocation(booking))}
         </AppText>

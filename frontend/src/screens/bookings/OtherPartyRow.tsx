@@ -11,6 +11,7 @@ import RingAvatar from '../../components/RingAvatar';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
 import { buildThreadParams } from '../chat/threadParams';
@@ -20,10 +21,12 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
   const { t } = useTranslation();
   const { formatCategories } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { client, provider, isProviderView } = booking;
+  const experienceYears = provider.kind === 'musician' ? provider.experienceYears : null;
   const providerDetails = joinDetails(
     formatCategories({ ...provider, categories: provider.categories.slice(0, 1) }),
-    provider.experienceYears ? t('bookings.experience', { count: provider.experienceYears }) : null,
+    experienceYears && !isNarrow ? t('bookings.experience', { count: experienceYears }) : null,
   );
 
   return (

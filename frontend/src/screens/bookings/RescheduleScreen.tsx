@@ -15,7 +15,6 @@ import ScrollContent from '../../components/ScrollContent';
 import { BlocksSkeleton } from '../../components/Skeleton';
 import SlotPicker from '../../components/slots/SlotPicker';
 import { useSlotPicker } from '../../components/slots/useSlotPicker';
-import TintedIcon from '../../components/TintedIcon';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/types';
@@ -73,7 +72,7 @@ function RescheduleForm({ booking }: { booking: BookingResponse }) {
         )}
         <ListGroup>
           <ListRow
-            leading={<TintedIcon icon="calendar" tone="neutral" />}
+            icon="calendar-outline"
             title={formatPeriod(booking)}
             subtitle={joinDetails(t('bookings.reschedule.current'), formatPrice(booking.priceHKD))}
           />

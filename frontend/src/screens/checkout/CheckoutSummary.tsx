@@ -10,7 +10,7 @@ import IconText from '../../components/IconText';
 import RemotePhoto from '../../components/RemotePhoto';
 import Row from '../../components/Row';
 import { radii, spacing } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatPrice } from '../../i18n/formatters';
 import { useFormatters } from '../../i18n/useFormatters';
 import { joinDetails } from '../../utils/text';
@@ -26,12 +26,12 @@ interface CheckoutSummaryProps {
 export default function CheckoutSummary({ purchase, isFirstOfSeries }: CheckoutSummaryProps) {
   const { t } = useTranslation();
   const { formatLocation, formatPeriod, formatPeriodDuration } = useFormatters();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
 
   return (
     <Card>
       <Row gap={spacing.compact}>
-        {!isLargeText && <RemotePhoto photo={purchase.photo} style={styles.photo} />}
+        {!isNarrow && <RemotePhoto photo={purchase.photo} style={styles.photo} />}
         <Column grows gap={2}>
           <AppText variant="heading">{purchase.title}</AppText>
           <IconText icon="person-outline">
@@ -59,5 +59,5 @@ export default function CheckoutSummary({ purchase, isFirstOfSeries }: CheckoutS
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '19%', aspectRatio: 1, borderRadius: radii.button },
+  photo: { width: 64, height: 64, borderRadius: radii.button },
 });
