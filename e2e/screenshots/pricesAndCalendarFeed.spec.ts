@@ -19,7 +19,8 @@ test('price rule editor', async ({ app }) => {
   await app.signInAs('Venue');
   await openDashboard(app);
   await pressExactButton(app, app.t('offerings.venue.title'));
-  await app.pressButton(app.t('prices.link'));
+  await app.pressButton(new RegExp(`^${app.t('prices.link')}$`));
+  await expect(app.findText(app.t('prices.title'))).toBeVisible();
   await app.captureScreenshot('prices-editor');
   await app.fillField(app.t('offerings.hourlyPrice'), '１２０');
   await app.pressButton(new RegExp(`^${app.t('common.save')}`));

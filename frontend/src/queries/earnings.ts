@@ -66,6 +66,7 @@ export function useSalesQuery() {
 
   return useInfiniteQuery({
     ...offsetPagination,
+    ...persistedQueryOptions,
     queryKey: earningsKeys.sales,
     queryFn: async ({ pageParam: offset, signal }) => {
       const response = await listSales({ client, query: { offset }, signal });

@@ -21,7 +21,7 @@ export default {
   netAmount: '实收 {{price}}',
   paymentHeld: '已预授权',
   nothingToday: '今天没有其他安排',
-  nextBooking: '下一个预约：{{time}}',
+  nextBooking: '下一次：{{time}}',
   bookings: '客户预约',
   noBookingsMessage: '客户向你发起的预约会显示在这里。',
   editHours: '修改开放时间',

@@ -7,7 +7,7 @@ export const calendarErrors = {
 
 export default {
   title: '日曆',
-  slotLength: '每 {{slotMin}} 分鐘一節',
+  slotLength: '每隔 {{slotMin}} 分鐘',
   slotStep: '每節開始時間相隔',
   weeklyHours: '每星期開放時間',
   slotsPerWeek_other: '每星期 {{count}} 個時段',

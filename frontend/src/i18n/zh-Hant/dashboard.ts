@@ -21,7 +21,7 @@ export default {
   netAmount: '實收 {{price}}',
   paymentHeld: '已預先授權',
   nothingToday: '今天沒有其他安排',
-  nextBooking: '下一個預約：{{time}}',
+  nextBooking: '下一節：{{time}}',
   bookings: '客人預約',
   noBookingsMessage: '客人的預約會在此顯示。',
   editHours: '修改開放時間',

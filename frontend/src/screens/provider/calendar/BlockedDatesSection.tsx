@@ -65,7 +65,7 @@ export default function BlockedDatesSection({
       </SectionHeader>
       <Card padding={spacing.tiny} gap={spacing.tiny}>
         <MonthGrid renderDay={renderDay} />
-        <Row gap={0} justify="center" wraps style={styles.legend}>
+        <Row gap={spacing.medium} justify="center" wraps style={styles.legend}>
           <Row gap={6}>
             <DayDot />
             <AppText variant="label" color="contentSecondary">
@@ -88,5 +88,5 @@ export default function BlockedDatesSection({
 
 const styles = StyleSheet.create({
   struckThrough: { textDecorationLine: 'line-through' },
-  legend: { columnGap: spacing.large, paddingBottom: spacing.small },
+  legend: { paddingBottom: spacing.small },
 });

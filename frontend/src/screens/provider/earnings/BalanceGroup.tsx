@@ -31,6 +31,10 @@ export default function BalanceGroup({ business }: { business: BusinessResponse 
   const isInReview = useReviewStatus(business.id) === 'pending';
   const { payoutAccount, verified } = business;
 
+  // The list below already shows the offline state.
+  if (balanceQuery.isPaused && !balanceQuery.data) {
+    return null;
+  }
   return (
     <>
       {!verified && (

@@ -48,12 +48,14 @@ export default function EarningsChart({ bars, selectedIndex, onSelect }: Earning
               aria-label={`${label}, ${formatPrice(amountHkd)}`}
               aria-selected={index === selectedIndex}
               onPress={() => onSelect(index === selectedIndex ? null : index)}
-              style={styles.column}
+              style={[styles.column, isHighlighted && styles.raised]}
             >
               {isHighlighted && (
-                <ChartText color="contentPrimary" style={styles.barLabel}>
-                  {formatPrice(amountHkd).replace('HK$', '')}
-                </ChartText>
+                <View style={styles.amountLabel}>
+                  <ChartText color="contentPrimary" style={styles.amount}>
+                    {formatPrice(amountHkd).replace('HK$', '')}
+                  </ChartText>
+                </View>
               )}
               <LinearGradient
                 colors={
@@ -99,6 +101,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
+  raised: { zIndex: 1 },
+  amountLabel: {
+    width: LABEL_WIDTH,
+    height: LABEL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  // The background keeps the amount legible over a taller neighbouring bar.
+  amount: { paddingHorizontal: 2, borderRadius: 4, backgroundColor: colors.backgroundCard },
   bar: { width: '66%', maxWidth: 24, borderRadius: 6 },
   barLabel: {
     width: LABEL_WIDTH,

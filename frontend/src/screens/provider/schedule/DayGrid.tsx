@@ -17,7 +17,7 @@ import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatTime } from '../../../i18n/formatters';
 import ResourceColumn from './ResourceColumn';
 import type { ScheduleEntry } from './scheduleEntries';
-import { listVisibleHours } from './timeline';
+import { listVisibleHours, overlapsAnother } from './timeline';
 
 const HOUR_HEIGHT = 64;
 const AXIS_WIDTH = 54;
@@ -54,7 +54,16 @@ export default function DayGrid({
   const hourHeight = HOUR_HEIGHT * fontScale;
   const axisWidth = AXIS_WIDTH * fontScale;
   const availableWidth = width - axisWidth - spacing.compact;
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH * fontScale, availableWidth / resources.length);
+  const columns = resources.map((resource) => {
+    const ownEntries = entries.filter((entry) => entry.resourceId === resource.id);
+    const hasOverlap = ownEntries.some((entry) => overlapsAnother(entry, ownEntries));
+    const minWidth = MIN_COLUMN_WIDTH * fontScale * (hasOverlap ? 2 : 1);
+    return {
+      resource,
+      entries: ownEntries,
+      width: Math.max(minWidth, availableWidth / resources.length),
+    };
+  });
   const hours = listVisibleHours(date, [
     ...entries,
     ...resources.flatMap((resource) => resource.openPeriods),
@@ -76,10 +85,10 @@ export default function DayGrid({
     <>
       <View style={[styles.namesClip, { marginLeft: axisWidth }]}>
         <Animated.View style={[styles.names, namesStyle]}>
-          {resources.map(({ id, name }) => (
-            <View key={id} style={{ width: columnWidth }}>
+          {columns.map((column) => (
+            <View key={column.resource.id} style={{ width: column.width }}>
               <AppText variant="captionStrong" align="center" numberOfLines={2}>
-                {name}
+                {column.resource.name}
               </AppText>
             </View>
           ))}
@@ -111,15 +120,13 @@ export default function DayGrid({
             onScroll={handleScroll}
             contentContainerStyle={styles.columns}
           >
-            {resources.map((resource) => (
+            {columns.map((column) => (
               <ResourceColumn
-                key={resource.id}
-                resource={resource}
-                entries={entries.filter((entry) => entry.resourceId === resource.id)}
+                key={column.resource.id}
+                {...column}
                 hours={hours}
                 hourHeight={hourHeight}
-                width={columnWidth}
-                onPressHour={(hourMs) => onPressHour(resource.id, hourMs)}
+                onPressHour={(hourMs) => onPressHour(column.resource.id, hourMs)}
                 onPressEntry={onPressEntry}
               />
             ))}

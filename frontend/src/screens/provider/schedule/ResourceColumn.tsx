@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScheduleResource } from '../../../api/generated';
 import AppText from '../../../components/AppText';
+import Column from '../../../components/Column';
 import IconText from '../../../components/IconText';
 import Touchable from '../../../components/Touchable';
 import { colors, radii, spacing, tones } from '../../../constants/theme';
@@ -73,21 +74,24 @@ export default function ResourceColumn({
               { borderColor: colors[foreground], backgroundColor: colors[container] },
             ]}
           >
-            <IconText
-              icon={entry.icon}
-              iconColor={foreground}
-              variant="labelStrong"
-              color="contentPrimary"
-              numberOfLines={2}
-            >
-              {entry.title}
-            </IconText>
-            <AppText variant="micro" color="contentSecondary" isTabular>
-              {joinDetails(
-                formatTimeRange(entry),
-                entry.subtitle !== resource.name && entry.subtitle,
-              )}
-            </AppText>
+            {/* Column does not shrink, so a short entry clips its lines instead of overlapping them. */}
+            <Column>
+              <IconText
+                icon={entry.icon}
+                iconColor={foreground}
+                variant="labelStrong"
+                color="contentPrimary"
+                numberOfLines={2}
+              >
+                {entry.title}
+              </IconText>
+              <AppText variant="micro" color="contentSecondary" isTabular>
+                {joinDetails(
+                  formatTimeRange(entry),
+                  entry.subtitle !== resource.name && entry.subtitle,
+                )}
+              </AppText>
+            </Column>
           </Touchable>
         );
       })}
