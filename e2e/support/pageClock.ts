@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/**
- * Makes Date.now run from now, across reloads too. Playwright's own clock replaces the Date class
- * with one that TZDate cannot extend.
- */
+/** Makes Date.now run from now, across reloads too. Unlike page.clock, it leaves timers alone. */
 export async function setPageTime(page: Page, now: string): Promise<void> {
   const offsetMs = Date.parse(now) - Date.now();
   await page.addInitScript(shiftClock, offsetMs);
