@@ -103,7 +103,7 @@ function AmountRow({ icon, title, amountHkd, caption }: AmountRowProps) {
     <Row gap={spacing.compact} style={styles.balance}>
       <Icon name={icon} size={22} />
       <Column grows>
-        <Row gap={0} justify="space-between" wraps>
+        <Row justify="space-between" wraps>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="price">{formatPrice(amountHkd)}</AppText>
         </Row>
