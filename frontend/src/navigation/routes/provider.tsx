@@ -26,7 +26,7 @@ export type ProviderRoutes = {
   OfferingEditor: { offeringId: string } | undefined;
   PriceRules: { offeringId: string };
   ProfileEditor: undefined;
-  Earnings: undefined;
+  Earnings: { listName: 'payouts' } | undefined;
   PayoutAccount: undefined;
 };
 

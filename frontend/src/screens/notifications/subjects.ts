@@ -40,7 +40,7 @@ export function useOpenSubject(): (subject: NotificationSubject) => void {
     } else if (subjectType === 'tickets') {
       navigation.navigate('Tickets', { segment: 'mine' });
     } else if (subjectType === 'earnings') {
-      navigation.navigate('Earnings');
+      navigation.navigate('Earnings', { listName: 'payouts' });
     } else if (subjectType === 'verification') {
       navigation.navigate('Verification');
     } else {

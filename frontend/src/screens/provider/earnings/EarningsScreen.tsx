@@ -12,6 +12,7 @@ import { BlocksSkeleton } from '../../../components/Skeleton';
 import StateView from '../../../components/StateView';
 import { spacing } from '../../../constants/theme';
 import { useFormatters } from '../../../i18n/useFormatters';
+import type { RootScreenProps } from '../../../navigation/types';
 import { useRefreshBusiness } from '../../../queries/business';
 import { usePayoutsQuery, useSalesQuery } from '../../../queries/earnings';
 import BusinessScreen from '../BusinessScreen';
@@ -22,20 +23,28 @@ import SaleCard from './SaleCard';
 
 const LIST_NAMES = ['sales', 'payouts'] as const;
 
-export default function EarningsScreen() {
+type ListName = (typeof LIST_NAMES)[number];
+
+export default function EarningsScreen({ route }: RootScreenProps<'Earnings'>) {
   const { t } = useTranslation();
+  const initialListName = route.params?.listName ?? 'sales';
 
   return (
     <BusinessScreen title={t('earnings.title')}>
-      {(business) => <EarningsLists business={business} />}
+      {(business) => <EarningsLists business={business} initialListName={initialListName} />}
     </BusinessScreen>
   );
 }
 
-function EarningsLists({ business }: { business: BusinessResponse }) {
+interface EarningsListsProps {
+  business: BusinessResponse;
+  initialListName: ListName;
+}
+
+function EarningsLists({ business, initialListName }: EarningsListsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>('sales');
+  const [listName, setListName] = useState(initialListName);
   const salesQuery = useSalesQuery();
   const payoutsQuery = usePayoutsQuery();
   const listProps = {
