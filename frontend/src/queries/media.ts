@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useApiClient } from '../api/context';
 import { hasErrorCode } from '../api/errors';
@@ -22,6 +22,7 @@ export function usePhotoUploads(onApproved: (photo: Photo) => void) {
   const { images } = useServices();
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
   const [controllers] = useState(() => new Map<LocalImage, AbortController>());
+  const startedUploads = useRef<Promise<unknown>>(undefined);
 
   useEffect(() => () => controllers.forEach((controller) => controller.abort()), [controllers]);
 
@@ -39,7 +40,12 @@ export function usePhotoUploads(onApproved: (photo: Photo) => void) {
   }
 
   /** Also retries a failed upload. */
-  async function startUpload(image: LocalImage) {
+  function startUpload(image: LocalImage) {
+    const earlierUploads = startedUploads.current;
+    startedUploads.current = Promise.all([earlierUploads, runUpload(image, earlierUploads)]);
+  }
+
+  async function runUpload(image: LocalImage, earlierUploads: Promise<unknown> | undefined) {
     const controller = new AbortController();
     const { signal } = controller;
     controllers.set(image, controller);
@@ -52,6 +58,9 @@ export function usePhotoUploads(onApproved: (photo: Photo) => void) {
         await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
         ({ data } = await getUpload({ client, signal, path: { image_id: data.id } }));
       }
+      // Keeps the order of selection, because the first photo is the avatar.
+      await earlierUploads;
+      if (signal.aborted) return;
       removeUpload(image);
       onApproved(data.photo);
     } catch (error) {
