@@ -108,6 +108,12 @@ def test_service_with_hours_makes_a_provider_bookable(client):
     assert (business["isBookable"], get_business(client)["isBookable"]) == (False, True)
 
 
+def test_hidden_service_with_hours_leaves_the_hours_step_done(factory, create_client):
+    owner_client = create_client(factory.get_owner(factory.create_service(active=False)))
+
+    assert "hours" not in list_open_steps(owner_client)
+
+
 @pytest.mark.parametrize(("location_type", "is_required"), [("provider", True), ("online", False)])
 def test_address_is_required_only_for_sessions_there(client, location_type, is_required):
     client.post("/business", json=MUSICIAN_PROFILE)

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -56,7 +58,9 @@ def build_business_response(session: Session, provider: Provider) -> BusinessRes
         fee_percent=FEE_PERCENT,
         is_bookable=is_bookable,
         checklist=_build_checklist(
-            provider, is_bookable=is_bookable, has_payout_account=payout_account is not None
+            provider,
+            offering_ids_with_hours=offering_ids_with_hours,
+            has_payout_account=payout_account is not None,
         ),
     )
 
@@ -72,10 +76,16 @@ def _build_settings(offering: Offering, *, has_hours: bool) -> OfferingSettings:
 
 
 def _build_checklist(
-    provider: Provider, *, is_bookable: bool, has_payout_account: bool
+    provider: Provider, *, offering_ids_with_hours: set[UUID], has_payout_account: bool
 ) -> list[ChecklistItem]:
     active_offerings = [offering for offering in provider.offerings if offering.active]
-    is_done_by_step = {SetupStep.OFFERING: bool(active_offerings), SetupStep.HOURS: is_bookable}
+    unarchived_offerings = [offering for offering in provider.offerings if not offering.is_archived]
+    # While every offering is hidden, showing one may be all that is left to do.
+    has_hours = any(
+        offering.id in offering_ids_with_hours
+        for offering in active_offerings or unarchived_offerings
+    )
+    is_done_by_step = {SetupStep.OFFERING: bool(active_offerings), SetupStep.HOURS: has_hours}
     if not provider.address and any(
         offering.location_type is LocationType.PROVIDER for offering in active_offerings
     ):
