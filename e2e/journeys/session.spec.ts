@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { preventNameBreaks } from '../../frontend/src/utils/text';
 import { expect, test } from '../support/fixtures';
 import { requestEmailedCode } from '../support/steps';
 
@@ -60,7 +61,7 @@ test('cached results show under a banner after an offline restart', async ({ app
   await page.reload();
 
   await expect(app.findText(/^Offline · saved Fri 8 Jan/)).toBeVisible();
-  await expect(app.findText('Carmen Leung 梁嘉雯')).toBeVisible();
+  await expect(app.findText(preventNameBreaks('Carmen Leung 梁嘉雯'))).toBeVisible();
 });
 
 test('signing out deletes the cached account data', async ({ app, page }) => {

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import type { ProviderSummary } from '../api/generated';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { NO_BREAK_SPACE } from '../utils/text';
+import { NO_BREAK_SPACE, preventNameBreaks } from '../utils/text';
 import AppText, { type AppTextProps } from './AppText';
 import Icon from './Icon';
 
@@ -25,7 +25,7 @@ export default function ProviderName({ provider, ...textProps }: ProviderNamePro
       style={styles.name}
       {...textProps}
     >
-      <Text>{provider.name}</Text>
+      <Text>{preventNameBreaks(provider.name)}</Text>
       {provider.verified && (
         <>
           {NO_BREAK_SPACE}
