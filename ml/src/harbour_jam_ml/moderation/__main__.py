@@ -48,7 +48,7 @@ def run_training(
     chinese_vectors_path: ExistingFile,
     example_directory: Path = EXAMPLE_DIRECTORY,
     checkpoint_path: Path = CHECKPOINT_PATH,
-    epoch_count: int = 13,
+    epoch_count: int = 15,
 ) -> None:
     """Train the text classifier."""
     examples = load_examples(corpus_directory, example_directory, Split.TRAINING)

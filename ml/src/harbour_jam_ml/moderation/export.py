@@ -16,10 +16,10 @@ from harbour_jam_ml.moderation.network import HIDDEN_SIZE
 from harbour_jam_ml.moderation.vocabulary import UNKNOWN_INDEX
 from harbour_jam_ml.onnx_export import convert_to_onnx_gate_order
 
-# Chosen on the validation split. A text is blocked if, for either row, the weighted sum of the
-# networks' and the linear model's log-odds reaches that row's threshold.
-DECISION_WEIGHTS = np.array([[1, 0.3], [0.15, 1]], dtype=np.float32)
-DECISION_THRESHOLDS = np.array([1.1, 0.9], dtype=np.float32)
+# Chosen on the validation split. The columns weight the log-odds of the networks and of the linear
+# model's two outputs. A text is blocked if any row's sum reaches that row's threshold.
+DECISION_WEIGHTS = np.array([[1, 0.3, 0], [0.15, 1, 0], [0.3, 0, 1]], dtype=np.float32)
+DECISION_THRESHOLDS = np.array([1.6, 0.9, 0], dtype=np.float32)
 
 
 def export_classifier(classifier: TextClassifier) -> onnx.ModelProto:
@@ -47,7 +47,7 @@ def export_classifier(classifier: TextClassifier) -> onnx.ModelProto:
         "text",
         [helper.make_tensor_value_info("input", TensorProto.STRING, input_shape)],
         [
-            helper.make_tensor_value_info("log_odds", TensorProto.FLOAT, [2]),
+            helper.make_tensor_value_info("log_odds", TensorProto.FLOAT, [3]),
             helper.make_tensor_value_info("is_blocked", TensorProto.BOOL, [1]),
             helper.make_tensor_value_info("reason", TensorProto.STRING, [1]),
         ],
@@ -94,7 +94,7 @@ def _add_linear_model(graph: GraphBuilder, indices: str, model: LinearModel) -> 
     values = _add_lookup(graph, indices, model.inverse_frequencies.half())
     values = graph.add_node("LpNormalization", values)
     product = graph.add_node("MatMul", values, _add_lookup(graph, indices, model.weights.half()))
-    return graph.add_node("Add", product, graph.add_constant(model.bias[None]))
+    return graph.add_node("Add", product, graph.add_constant(model.bias))
 
 
 def _add_decision(graph: GraphBuilder, logits: str, linear_log_odds: str) -> None:

@@ -16,8 +16,8 @@ CONCATENATION_RATE = 0.15
 MIN_SAMPLING_WEIGHT = 0.08
 # The model-labelled groups are small but closest to what users write, so they are oversampled.
 SAMPLE_COUNTS = {
-    "marketplace_allowed": 5000,
-    "marketplace_abuse": 5000,
+    "marketplace_allowed": 6000,
+    "marketplace_abuse": 6500,
     "generated": 5500,
     "everyday": 14000,
     "contentious_allowed": 700,
