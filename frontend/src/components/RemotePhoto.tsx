@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../api/generated';
@@ -14,9 +14,18 @@ interface RemotePhotoProps {
   /** Loads the full-size file instead of the thumbnail. */
   isLarge?: boolean;
   contentFit?: ImageProps['contentFit'];
+  /** Shown if photo is missing or fails to load. */
+  fallback?: ReactNode;
 }
 
-export default function RemotePhoto({ photo, style, isLarge, contentFit }: RemotePhotoProps) {
+export default function RemotePhoto({
+  photo,
+  style,
+  isLarge,
+  contentFit,
+  fallback = <Icon name="musical-notes" size={24} color="outlineControl" />,
+}: RemotePhotoProps) {
+  const [failedPhotoId, setFailedPhotoId] = useState<string>();
   const { apiUrl } = useServices();
   const token = useSessionStore((session) => (photo?.isPrivate ? session.token : null));
   const path = isLarge ? photo?.url : photo?.thumbnailUrl;
@@ -31,15 +40,15 @@ export default function RemotePhoto({ photo, style, isLarge, contentFit }: Remot
 
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {photo ? (
+      {(!photo || photo.id === failedPhotoId) && fallback}
+      {photo && (
         <Image
           source={source}
           recyclingKey={photo.id}
           contentFit={contentFit}
           style={StyleSheet.absoluteFill}
+          onError={() => setFailedPhotoId(photo.id)}
         />
-      ) : (
-        <Icon name="musical-notes" size={24} color="outlineControl" />
       )}
     </View>
   );

@@ -20,15 +20,15 @@ export default function RingAvatar({ name, photo, size = 48, ringColor }: RingAv
         ringColor && [styles.ring, { borderColor: colors[ringColor] }],
       ]}
     >
-      {photo ? (
-        <RemotePhoto photo={photo} style={styles.face} />
-      ) : (
-        <View style={styles.face}>
+      <RemotePhoto
+        photo={photo}
+        style={styles.face}
+        fallback={
           <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.4 }]}>
             {[...name][0]?.toUpperCase()}
           </Text>
-        </View>
-      )}
+        }
+      />
     </View>
   );
 }
@@ -40,12 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.backgroundBase,
   },
-  face: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: colors.backgroundRaised,
-  },
+  face: { flex: 1, borderRadius: radii.full },
   initial: { color: colors.contentPrimary, fontWeight: '700' },
 });
