@@ -37,6 +37,25 @@ def test_publishing_a_draft_lists_it(client, venue):
     assert list_titles(client) == ["Indie Night"]
 
 
+def test_venue_lists_its_open_events_before_its_past_ones(venue, clock):
+    for start in ("01-20 20:00", "01-09 20:00", "01-15 20:00", "01-10 20:00"):
+        venue.create_event(title=start, **build_event_times(start))
+    clock.now = parse_time("01-12 12:00")
+
+    events = venue.client.get("/business/events").json()["items"]
+
+    assert [event["title"][:5] for event in events] == ["01-15", "01-20", "01-10", "01-09"]
+
+
+def test_venue_list_has_the_same_figures_as_the_event(client, venue, room):
+    event = venue.create_event(roomId=str(room.id))
+    buy_tickets(client, event, 2)
+
+    events = venue.client.get("/business/events").json()["items"]
+
+    assert events == [venue.client.get(f"/business/events/{event['id']}").json()]
+
+
 def test_listing_is_in_start_order(client, venue):
     venue.create_event(title="Later")
     venue.create_event(title="Sooner", **build_event_times("01-10 20:00"))

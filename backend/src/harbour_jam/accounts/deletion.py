@@ -28,9 +28,9 @@ from harbour_jam.providers.service import find_user_provider
 from harbour_jam.reviews.models import Review
 from harbour_jam.reviews.service import erase_user_reviews
 from harbour_jam.ticketing.administration import (
+    count_events_with_sales,
     count_valid_tickets,
     erase_ticketing_data,
-    list_open_events,
 )
 from harbour_jam.users.blocks import erase_user_blocks
 from harbour_jam.users.models import User, UserRole, UserStatus
@@ -43,7 +43,6 @@ ERASED_TITLE = "—"
 
 def list_deletion_blockers(session: Session, user: User, *, now: datetime) -> list[DeletionBlocker]:
     provider_id = select(Provider.id).filter_by(user_id=user.id).scalar_subquery()
-    events = list_open_events(session, user_id=user.id, now=now)
     # A suspended user can neither show nor transfer a ticket.
     can_use_tickets = user.status is UserStatus.ACTIVE
     ticket_count = count_valid_tickets(session, user_id=user.id, now=now) if can_use_tickets else 0
@@ -53,7 +52,7 @@ def list_deletion_blockers(session: Session, user: User, *, now: datetime) -> li
             session, Booking.provider_id == provider_id
         ),
         BlockerKind.TICKETS: ticket_count,
-        BlockerKind.EVENTS: sum(event.sold_count > 0 for event in events),
+        BlockerKind.EVENTS: count_events_with_sales(session, user_id=user.id, now=now),
         BlockerKind.EARNINGS: calculate_unpaid_earnings_hkd(session, user_id=user.id),
     }
     return [
@@ -95,8 +94,12 @@ def delete_user(
 
 
 def _count_open_bookings(session: Session, condition: ColumnElement[bool]) -> int:
-    query = select(func.count()).where(condition, Booking.status.in_(OPEN_STATUSES))
-    return session.scalars(query).one()
+    # With IN, PostgreSQL reads a provider's whole history instead of seeking to each status.
+    requested_count, confirmed_count = (
+        select(func.count()).where(condition, Booking.status == status).scalar_subquery()
+        for status in OPEN_STATUSES
+    )
+    return session.scalars(select(requested_count + confirmed_count)).one()
 
 
 def _anonymize_sales(session: Session, *, user_id: UUID) -> None:

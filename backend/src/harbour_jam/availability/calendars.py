@@ -17,7 +17,7 @@ from harbour_jam.availability.policy import (
     get_weekday,
     list_dates,
 )
-from harbour_jam.core.hong_kong_time import combine_local_time
+from harbour_jam.core.hong_kong_time import HONG_KONG_TIMEZONE, combine_local_time
 from harbour_jam.providers.models import Offering
 
 # A session that starts late on the last date can last 24 hours, and a buffer follows it.
@@ -94,7 +94,14 @@ def load_calendars(
             "now": now,
         },
     ):
-        busy_periods[resource_id].append(BusyPeriod(starts_at, ends_at, buffer_min))
+        # Datetimes that share a tzinfo object compare several times faster.
+        busy_periods[resource_id].append(
+            BusyPeriod(
+                starts_at.astimezone(HONG_KONG_TIMEZONE),
+                ends_at.astimezone(HONG_KONG_TIMEZONE),
+                buffer_min,
+            )
+        )
 
     return {
         offering.id: Calendar(

@@ -70,8 +70,8 @@ def generate_slot_starts(
     earliest_start = max(combine_local_time(first_date), local_now + MIN_LEAD_TIME)
     latest_start = min(combine_local_time(last_date, time.max), local_now + MAX_LEAD_TIME)
     for starts_at, ends_at in free_periods:
-        min_start = max(starts_at, earliest_start).astimezone(HONG_KONG_TIMEZONE)
-        max_start = min(ends_at - duration, latest_start).astimezone(HONG_KONG_TIMEZONE)
+        min_start = max(starts_at, earliest_start)
+        max_start = min(ends_at - duration, latest_start)
         if min_start <= max_start:
             yield from sorted(set(_generate_rule_starts(openings, min_start, max_start)))
 

@@ -18,6 +18,7 @@ from harbour_jam.providers.policy import resolve_duration
 from harbour_jam.providers.price_rules import PriceRule
 
 ONE_HOUR = timedelta(hours=1)
+HALF_HOUR = ONE_HOUR / 2
 
 
 class PriceSegment(NamedTuple):
@@ -67,14 +68,15 @@ def list_price_segments(room: Offering, *, period: Period) -> list[PriceSegment]
 
 
 def sum_segments_hkd(segments: Sequence[PriceSegment], *, period: Period) -> int:
-    """Return the price of the part of segments that lies in period, rounded half up once."""
-    first_index = bisect_right(segments, period.starts_at, key=attrgetter("ends_at"))
+    """Return the price of period, rounded half up once. segments cover it without a gap."""
+    starts_at, ends_at = period
+    index = bisect_right(segments, starts_at, key=attrgetter("ends_at"))
     total = timedelta()
-    for starts_at, ends_at, hourly_hkd in segments[first_index:]:
-        if starts_at >= period.ends_at:
-            break
-        total += hourly_hkd * (min(ends_at, period.ends_at) - max(starts_at, period.starts_at))
-    return (total + ONE_HOUR / 2) // ONE_HOUR
+    while starts_at < ends_at:
+        _, segment_end, hourly_hkd = segments[index]
+        total += hourly_hkd * (min(segment_end, ends_at) - starts_at)
+        starts_at, index = segment_end, index + 1
+    return (total + HALF_HOUR) // ONE_HOUR
 
 
 def _list_rule_occurrences(room: Offering, *, period: Period) -> list[PriceSegment]:

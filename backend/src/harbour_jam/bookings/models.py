@@ -111,7 +111,8 @@ class Booking(Entity):
     __tablename__ = "bookings"
     __table_args__ = (
         Index(None, "client_id", "starts_at"),
-        Index(None, "provider_id", "starts_at", postgresql_include=["status"]),
+        Index(None, "provider_id", "starts_at"),
+        Index(None, "provider_id", "status"),
         Index(None, "ends_at"),
         Index(
             None,

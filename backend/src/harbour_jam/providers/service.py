@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, contains_eager
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.providers.models import Offering, Provider
 
+_USER_PROVIDER_QUERY = select(Provider).where(Provider.user_id == bindparam("user_id"))
 _BOOKABLE_OFFERING_QUERY = (
     select(Offering)
     .join(Offering.provider)
@@ -15,7 +16,7 @@ _BOOKABLE_OFFERING_QUERY = (
 
 
 def find_user_provider(session: Session, *, user_id: UUID) -> Provider | None:
-    return session.scalar(select(Provider).where(Provider.user_id == user_id))
+    return session.scalar(_USER_PROVIDER_QUERY, {"user_id": user_id})
 
 
 def lock_provider(session: Session, *, provider_id: UUID) -> Provider:

@@ -4,13 +4,13 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from harbour_jam.providers.models import Provider
 from harbour_jam.ticketing.events import EVENTS_QUERY, build_open_condition, lock_event
 from harbour_jam.ticketing.holds import release_hold
-from harbour_jam.ticketing.inventory import load_inventories
+from harbour_jam.ticketing.inventory import IS_SOLD, load_inventories
 from harbour_jam.ticketing.models import Event, Order, OrderStatus, Ticket
 from harbour_jam.ticketing.refunds import cancel_event
 from harbour_jam.ticketing.rooms import release_room
@@ -32,6 +32,16 @@ def list_open_events(session: Session, *, user_id: UUID, now: datetime) -> list[
         OpenEvent(event.id, event.title, event.starts_at, inventory.sold_counts.total())
         for event, inventory in zip(events, load_inventories(session, events, now=now), strict=True)
     ]
+
+
+def count_events_with_sales(session: Session, *, user_id: UUID, now: datetime) -> int:
+    """Count the events of list_open_events that have a sold ticket."""
+    has_sales = exists().where(Ticket.event_id == Event.id, IS_SOLD)
+    return session.scalars(
+        select(func.count(Event.id))
+        .join(Event.venue)
+        .where(Provider.user_id == user_id, build_open_condition(now), has_sales)
+    ).one()
 
 
 def cancel_event_by_admin(session: Session, *, event_id: UUID, now: datetime) -> None:

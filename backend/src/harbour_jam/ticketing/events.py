@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, exists, select
 from sqlalchemy.orm import Session, contains_eager, joinedload, selectinload
 
 from harbour_jam.core.errors import NotFoundError
 from harbour_jam.core.pagination import PageRequest
-from harbour_jam.providers.models import Provider
+from harbour_jam.providers.models import Offering, Provider
 from harbour_jam.ticketing.models import Event, EventStatus, Ticket
 from harbour_jam.ticketing.policy import MAX_EVENT_DURATION
 
@@ -57,7 +58,7 @@ def get_visible_event(session: Session, *, event_id: UUID, viewer_id: UUID) -> E
     return _get_event(session, is_visible, event_id=event_id)
 
 
-def build_open_condition(now: datetime) -> ColumnElement[bool]:
+def build_open_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Return the SQL form of Event.is_open."""
     # The bound on starts_at is implied by the one on ends_at, but lets the index skip the past.
     is_recent = Event.starts_at > now - MAX_EVENT_DURATION
@@ -76,16 +77,33 @@ def list_public_events(
 
 
 def list_venue_events(
-    session: Session, *, venue_id: UUID, page: PageRequest, now: datetime
+    session: Session, *, venue: Provider, page: PageRequest, now: datetime
 ) -> Sequence[Event]:
-    """Return drafts and open events, soonest first, then the others, latest first."""
+    """Return drafts and open events, soonest first, then the others, latest first.
+
+    venue is in session, so the events need no join to it.
+    """
+    parameters = {
+        "venue_id": venue.id,
+        "now": now,
+        "offset": page.offset,
+        "limit": page.fetch_limit,
+    }
+    return session.scalars(_build_venue_events_query(), parameters).unique().all()
+
+
+@cache
+def _build_venue_events_query() -> Select[Event]:
+    now = bindparam("now", type_=Event.starts_at.type)
     is_current = (Event.status == EventStatus.DRAFT) | build_open_condition(now)
-    return session.scalars(
-        EVENTS_QUERY.where(Event.venue_id == venue_id)
+    return (
+        select(Event)
+        .where(Event.venue_id == bindparam("venue_id"))
+        .options(joinedload(Event.room).load_only(Offering.name), joinedload(Event.entry_types))
         .order_by(case((is_current, Event.starts_at)), Event.starts_at.desc(), Event.id)
-        .offset(page.offset)
-        .limit(page.fetch_limit)
-    ).all()
+        .offset(bindparam("offset"))
+        .limit(bindparam("limit"))
+    )
 
 
 def _get_event(session: Session, condition: ColumnElement[bool], *, event_id: UUID) -> Event:

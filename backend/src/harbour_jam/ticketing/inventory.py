@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import any_, bindparam, func, select
@@ -50,7 +51,7 @@ class Inventory:
     held_counts: Counter[UUID] = field(default_factory=Counter)
     admitted_count: int = 0
 
-    @property
+    @cached_property
     def taken_counts(self) -> Counter[UUID]:
         return self.sold_counts + self.held_counts
 

@@ -47,7 +47,8 @@ def list_venue_events(
     venue: AuthenticatedVenue, page: Pagination, session_factory: SessionFactory, now: RequestTime
 ) -> Page[VenueEventResponse]:
     with session_factory.begin() as session:
-        own_events = events.list_venue_events(session, venue_id=venue.id, page=page, now=now)
+        venue = session.merge(venue, load=False)
+        own_events = events.list_venue_events(session, venue=venue, page=page, now=now)
         return page.build_page(_load_responses(session, own_events, now=now))
 
 
