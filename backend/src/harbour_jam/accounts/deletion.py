@@ -95,11 +95,11 @@ def delete_user(
 
 def _count_open_bookings(session: Session, condition: ColumnElement[bool]) -> int:
     # With IN, PostgreSQL reads a provider's whole history instead of seeking to each status.
-    requested_count, confirmed_count = (
+    count_columns = [
         select(func.count()).where(condition, Booking.status == status).scalar_subquery()
         for status in OPEN_STATUSES
-    )
-    return session.scalars(select(requested_count + confirmed_count)).one()
+    ]
+    return sum(session.execute(select(*count_columns)).one())
 
 
 def _anonymize_sales(session: Session, *, user_id: UUID) -> None:
