@@ -13,7 +13,7 @@ import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useFormatters } from '../../i18n/useFormatters';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventNameBreaks } from '../../utils/text';
 import { buildThreadParams } from '../chat/threadParams';
 
 /** The provider as the client sees them, or the client as the provider does. */
@@ -35,7 +35,7 @@ export default function OtherPartyRow({ booking }: { booking: BookingResponse })
         <Row gap={spacing.compact} style={styles.identity}>
           <RingAvatar name={client.displayName} ringColor="accent" />
           <Column grows>
-            <AppText variant="bodyStrong">{client.displayName}</AppText>
+            <AppText variant="bodyStrong">{preventNameBreaks(client.displayName)}</AppText>
             <AppText variant="caption" color="contentSecondary">{`@${client.handle}`}</AppText>
           </Column>
         </Row>
