@@ -123,7 +123,8 @@ def _book_hold(
         locked_hold = holds.lock_hold(session, hold=hold)
         if locked_hold is None:
             return False
-        payment = _lock_or_create_payment(session, hold=locked_hold, now=now)
+        assert locked_hold.payment_id is not None
+        payment = lock_payment(session, payment_id=locked_hold.payment_id)
         is_held = _is_bookable(locked_hold) and are_starts_held(
             session, locked_hold, later_starts=request.later_starts, now=now
         )
